@@ -1,0 +1,65 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+const TESTS = ['**/*.test.{ts,tsx}'];
+const forbid = (target, from) => ({ target, from });
+
+module.exports = defineConfig([
+  { ignores: ['dist', '.build', '.expo', 'android', 'ios'] },
+  expo,
+  { files: ['**/*.{js,mjs}'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+  {
+    files: ['src/**', 'components/**'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            forbid('./components', './src'),
+            forbid('./src/hooks', ['./src/components', './components']),
+            forbid('./src/context', ['./src/components', './src/hooks']),
+            forbid('./src/utils', ['./src/components', './src/hooks', './src/context', './components']),
+            forbid(
+              ['./src/!(utils)/**', './src/utils/*.ts', './src/utils/!(platform)/**'],
+              './src/utils/platform',
+            ),
+          ],
+        },
+      ],
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex:
+                '^(expo-(print|sharing|file-system|document-picker|haptics)|@react-native-async-storage/)',
+              message: 'Device services belong in src/utils/platform.',
+            },
+          ],
+        },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Identifier[name=/^(RelativeTimeFormat|signDisplay)$/]',
+          message: 'Hermes may lack this.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/utils/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^@?(react|expo)', message: 'src/utils is plain TypeScript.' }] },
+      ],
+    },
+  },
+  { files: ['src/utils/platform/**'], rules: { 'no-restricted-imports': 'off' } },
+]);
