@@ -1,0 +1,72 @@
+import type { Camera } from './camera';
+import { angleBetween, mix, normalize, tangentToward, type Vector } from './vector';
+
+// SVG path data for lines on the ball. An orthographic projection is linear, so a Bézier that follows
+// a circle in space still follows its ellipse on screen, even edge-on, where SVG's arc command fails.
+
+/** 4/3·tan(θ/4) is the handle length for an arc of θ. A quarter circle is then off by 0.03% of its radius. */
+const handleFor = (angle: number): number => (4 / 3) * Math.tan(angle / 4);
+const QUARTER = handleFor(Math.PI / 2);
+
+/** Paths are in whole tenths of a pixel, because integers print several times faster than fractions. */
+export const PATH_UNITS_PER_PX = 10;
+
+export const pathPoint = (x: number, y: number): string =>
+  `${Math.round(x * PATH_UNITS_PER_PX)} ${Math.round(y * PATH_UNITS_PER_PX)}`;
+
+/** The near and the far half of the great circle with this normal. */
+export function circlePaths(camera: Camera, normal: Vector): readonly [near: string, far: string] {
+  const { centerX, centerY, radius } = camera;
+  const [x, y, z] = camera.toView(normal);
+  const tilt = Math.sqrt(x * x + y * y);
+  // A face-on circle is the rim itself, and any diameter will do.
+  const [alongX, alongY] = tilt < 1e-9 ? [radius, 0] : [(-y / tilt) * radius, (-x / tilt) * radius];
+  const at = (along: number, across: number): string =>
+    pathPoint(centerX + along * alongX + across * z * alongY, centerY + along * alongY - across * z * alongX);
+  const start = at(1, 0);
+  const end = at(-1, 0);
+  const half = (side: number): string =>
+    `M${start}C${at(1, side * QUARTER)} ${at(QUARTER, side)} ${at(0, side)}S${at(-1, side * QUARTER)} ${end}`;
+  return tilt < 1e-9 ? [half(1) + half(-1), ''] : [half(1), half(-1)];
+}
+
+/** The visible part of an arc of at most a quarter turn. */
+export function arcPath(camera: Camera, from: Vector, to: Vector): string {
+  const [a, b] = [camera.toView(from), camera.toView(to)];
+  if (a[2] < -1e-9 && b[2] < -1e-9) return '';
+  const onRim = (): Vector => normalize(mix(a, Math.abs(b[2]), b, Math.abs(a[2])));
+  const start = a[2] < -1e-9 ? onRim() : a;
+  const end = b[2] < -1e-9 ? onRim() : b;
+  const angle = angleBetween(start, end);
+  if (angle < 1e-6) return '';
+  const at = (point: Vector): string =>
+    pathPoint(camera.centerX + camera.radius * point[0], camera.centerY - camera.radius * point[1]);
+  const handle = (own: Vector, other: Vector): string =>
+    at(mix(own, 1, tangentToward(own, other), handleFor(angle)));
+  return `M${at(start)}C${handle(start, end)} ${handle(end, start)} ${at(end)}`;
+}
+
+/** A zero-length stroke at each visible point. With round caps they draw as dots, all in one path. */
+export function dotsPath(camera: Camera, points: readonly Vector[]): string {
+  let path = '';
+  for (const point of points) {
+    const inView = camera.toView(point);
+    if (inView[2] <= 0) continue;
+    path += `M${pathPoint(camera.centerX + camera.radius * inView[0], camera.centerY - camera.radius * inView[1])}h1`;
+  }
+  return path;
+}
+
+/** A flat arrow that leaves a pin head in the direction of a move along the ball. */
+export function arrowPath(camera: Camera, point: Vector, move: Vector, pinRadius: number): string {
+  const [x, y, z] = camera.toView(point);
+  const [right, up] = camera.toView(move);
+  const length = Math.hypot(right, up);
+  if (z <= 0 || length < 1e-9) return '';
+  const at = (ahead: number, aside: number): string =>
+    pathPoint(
+      camera.centerX + camera.radius * x + ((ahead * right + aside * up) / length) * pinRadius,
+      camera.centerY - camera.radius * y - ((ahead * up - aside * right) / length) * pinRadius,
+    );
+  return `M${at(1.3, 0)}L${at(3, 0)}M${at(2.4, 0.5)}L${at(3, 0)}L${at(2.4, -0.5)}`;
+}
