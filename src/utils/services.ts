@@ -1,0 +1,39 @@
+/** What the app needs from a device. `src/utils/platform` provides these, and tests provide fakes. */
+export type Services = {
+  readonly store: KeyValueStore;
+  readonly print: (pdf: Uint8Array) => Promise<Outcome>;
+  readonly share: (file: OutgoingFile, anchor?: Anchor) => Promise<Outcome>;
+  /** Only where the share sheet may offer no local target. */
+  readonly saveToFolder?: (file: OutgoingFile) => Promise<Outcome>;
+  /** Gives null on cancel. In a browser a cancel may never be reported. */
+  readonly pickFile: () => Promise<PickedFile | null>;
+  readonly tick: (kind: 'complete' | 'outlier') => void;
+  readonly loadFont: FontLoader;
+};
+
+export type KeyValueStore = {
+  readonly keys: () => Promise<readonly string[]>;
+  readonly get: (key: string) => Promise<string | null>;
+  readonly set: (key: string, value: string) => Promise<void>;
+  readonly remove: (keys: readonly string[]) => Promise<void>;
+  /** Reports writes made by another window. Returns the way to stop. */
+  readonly watch?: (onChange: (key: string | null) => void) => () => void;
+};
+
+/** "done" means that a dialog opened, not that anything was printed or saved. */
+export type Outcome = 'done' | 'cancelled' | 'unavailable';
+
+export type OutgoingFile = { readonly name: string; readonly mimeType: string; readonly bytes: Uint8Array };
+
+/** Where an iPad's share popover points, in window coordinates. */
+export type Anchor = {
+  readonly x: number;
+  readonly y: number;
+  readonly width: number;
+  readonly height: number;
+};
+
+export type PickedFile = { readonly size: number | null; readonly read: () => Promise<Uint8Array> };
+
+export type FontName = 'latin' | 'japanese';
+export type FontLoader = (font: FontName) => Promise<Uint8Array>;

@@ -1,0 +1,13 @@
+export const PAPERS = ['letter', 'a4'] as const;
+export type Paper = (typeof PAPERS)[number];
+
+export const MARGIN_MM = 10;
+
+/** Landscape. */
+export const PAPER_SIZES: Record<
+  Paper,
+  { readonly name: string; readonly widthMm: number; readonly heightMm: number }
+> = {
+  letter: { name: 'US Letter', widthMm: 279.4, heightMm: 215.9 },
+  a4: { name: 'A4', widthMm: 297, heightMm: 210 },
+};
