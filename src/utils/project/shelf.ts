@@ -1,0 +1,82 @@
+import type { KeyValueStore } from '../services';
+import { messageOf } from '../text';
+import type { Edit } from './edits';
+import { slotOf } from './generations';
+import { createRepository, type Listing } from './repository';
+import type { Project } from './schema';
+
+export type ShelfState = Listing &
+  ({ readonly status: 'loading' | 'ready' } | { readonly status: 'unreadable'; readonly reason: string });
+
+/** The projects in memory. They change only after a write has succeeded. */
+export type Shelf = {
+  readonly getState: () => ShelfState;
+  readonly subscribe: (listener: () => void) => () => void;
+  readonly reload: () => Promise<ShelfState>;
+  /** Follows what other windows write. Returns the way to stop. */
+  readonly watch: () => () => void;
+  readonly add: (project: Project) => Promise<void>;
+  readonly edit: (id: string, edit: Edit) => Promise<void>;
+  readonly remove: (id: string) => Promise<void>;
+  readonly replaceAll: (projects: readonly Project[]) => Promise<unknown>;
+  readonly merge: (projects: readonly Project[]) => Promise<unknown>;
+};
+
+/** Another window's import writes many keys at once, and one reload serves them all. */
+const RELOAD_DELAY_MS = 50;
+
+const without = <T extends { id: string }>(items: readonly T[], id: string): T[] =>
+  items.filter((item) => item.id !== id);
+
+export function createShelf(store: KeyValueStore): Shelf {
+  const repository = createRepository(store);
+  const listeners = new Set<() => void>();
+  let state: ShelfState = { status: 'loading', projects: [], damaged: [] };
+
+  function publish(next: ShelfState): ShelfState {
+    state = next;
+    listeners.forEach((listener) => listener());
+    return next;
+  }
+
+  const put = (project: Project): void =>
+    void publish({ ...state, projects: [project, ...without(state.projects, project.id)] });
+
+  const reload = (): Promise<ShelfState> =>
+    repository.list().then(
+      (listing) => publish({ status: 'ready', ...listing }),
+      (error) => publish({ status: 'unreadable', reason: messageOf(error), projects: [], damaged: [] }),
+    );
+
+  return {
+    getState: () => state,
+    subscribe: (listener) => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    reload,
+    watch: () => {
+      let timer: ReturnType<typeof setTimeout>;
+      const stop = store.watch?.(async (key) => {
+        const id = slotOf(key ?? '')?.id;
+        const isKnown = state.projects.some((project) => project.id === id);
+        const changed = id && isKnown ? await repository.get(id).catch(() => null) : null;
+        if (changed) return put(changed);
+        clearTimeout(timer);
+        timer = setTimeout(reload, RELOAD_DELAY_MS);
+      });
+      return () => {
+        stop?.();
+        clearTimeout(timer);
+      };
+    },
+    add: (project) => repository.save(project).then(() => put(project)),
+    edit: (id, edit) => repository.update(id, edit).then(put),
+    remove: async (id) => {
+      await repository.delete(id);
+      publish({ ...state, projects: without(state.projects, id), damaged: without(state.damaged, id) });
+    },
+    replaceAll: (projects) => repository.replaceAll(projects).then(reload),
+    merge: (projects) => repository.merge(projects).then(reload),
+  };
+}
