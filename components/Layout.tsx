@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { colors, CORNER, space } from './theme';
+
+type Props = ViewProps & { gap?: keyof typeof space };
+
+export const Stack = ({ gap = 'sm', style, ...rest }: Props): ReactElement => (
+  <View style={[{ gap: space[gap] }, style]} {...rest} />
+);
+
+/** With `wraps`, what does not fit goes to the next line. */
+export const Row = ({ wraps, style, ...rest }: Props & { wraps?: boolean }): ReactElement => (
+  <Stack style={[layout.row, wraps && layout.wraps, style]} {...rest} />
+);
+
+export const Card = ({ style, ...rest }: Props): ReactElement => (
+  <Stack style={[layout.card, style]} {...rest} />
+);
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wraps: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+  start: { alignSelf: 'flex-start' },
+  pushedRight: { marginLeft: 'auto' },
+  ruled: { borderTopWidth: 1, borderColor: colors.hairline },
+  card: {
+    padding: space.lg,
+    backgroundColor: colors.panel,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    borderRadius: CORNER,
+  },
+});

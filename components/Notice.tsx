@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, type ViewProps } from 'react-native';
+import { Icon, TONE_ICONS } from './Icon';
+import { Row, Stack } from './Layout';
+import { Text } from './Text';
+import { CORNER, space, tones, type Tone } from './theme';
+
+type Props = ViewProps & { tone?: Tone; title: string; message?: string; isFixed?: boolean };
+
+export function Notice({
+  tone = 'neutral',
+  title,
+  message,
+  isFixed,
+  children,
+  style,
+  ...rest
+}: Props): ReactElement {
+  const { color, wash } = tones[tone];
+  return (
+    <Stack gap="xs" style={[styles.notice, { backgroundColor: wash }, style]} {...rest}>
+      <Row>
+        <Icon name={TONE_ICONS[tone]} color={color} />
+        <Text variant="strong" isFixed={isFixed}>
+          {title}
+        </Text>
+      </Row>
+      {message !== undefined && (
+        <Text variant="small" isFixed={isFixed}>
+          {message}
+        </Text>
+      )}
+      {children}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ notice: { padding: space.md, borderRadius: CORNER } });

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
+import { colors, FIXED_TEXT_SCALE, fonts, textSize } from './theme';
+
+const VARIANTS = {
+  value: [30, 38, fonts.strong],
+  title: [22, 28, fonts.strong],
+  heading: [19, 26, fonts.strong],
+  body: [17, 24, fonts.regular],
+  strong: [17, 24, fonts.strong],
+  small: [14, 20, fonts.regular],
+  label: [14, 20, fonts.strong],
+  tiny: [11, 15, fonts.regular],
+} as const;
+type Variant = keyof typeof VARIANTS;
+
+const sheetFor = (isFixed: boolean): Record<string, TextStyle> =>
+  StyleSheet.create(
+    Object.fromEntries(
+      Object.entries(VARIANTS).map(([variant, [size, lineHeight, fontFamily]]) => [
+        variant,
+        {
+          color: colors.ink,
+          fontFamily,
+          fontSize: textSize(size, isFixed),
+          lineHeight: textSize(lineHeight, isFixed),
+          flexShrink: 1,
+        },
+      ]),
+    ),
+  );
+const scaling = sheetFor(false);
+const fixed = sheetFor(true);
+
+type Props = TextProps & {
+  variant?: Variant;
+  color?: string;
+  /** For text that cannot be scrolled away, which grows less with the system's text size. */
+  isFixed?: boolean;
+};
+
+export function Text({ variant = 'body', color, isFixed, style, ...rest }: Props): ReactElement {
+  return (
+    <NativeText
+      role={variant === 'title' || variant === 'heading' ? 'heading' : undefined}
+      maxFontSizeMultiplier={isFixed ? FIXED_TEXT_SCALE : undefined}
+      style={[(isFixed ? fixed : scaling)[variant], color !== undefined && { color }, style]}
+      {...rest}
+    />
+  );
+}
