@@ -1,0 +1,41 @@
+import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { colors } from '../../components/theme';
+import type { Routes } from './routes';
+import { AboutScreen } from './screens/AboutScreen';
+import { BackupScreen } from './screens/BackupScreen';
+import { FormScreen } from './screens/FormScreen';
+import { HubScreen } from './screens/HubScreen';
+import { ListScreen } from './screens/ListScreen';
+
+const Screens = createNativeStackNavigator<Routes>();
+
+const theme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: colors.paper, primary: colors.indigo },
+};
+
+/** A browser's Back steps through the screens. Only the fragment changes, so any static server will do. */
+const linking: LinkingOptions<Routes> = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  getStateFromPath: () => undefined,
+  getPathFromState: ({ routes, index = 0 }) => `${location.pathname}#${routes[index].name.toLowerCase()}`,
+};
+
+export function Navigator(): ReactElement {
+  return (
+    <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
+      <Screens.Navigator screenOptions={{ headerShown: false }}>
+        {/* With Metro's inline requires, getComponent keeps a screen's code from running until it opens. */}
+        <Screens.Screen name="List" component={ListScreen} />
+        <Screens.Screen name="Form" getComponent={() => FormScreen} />
+        <Screens.Screen name="Hub" getComponent={() => HubScreen} />
+        <Screens.Screen name="Backup" getComponent={() => BackupScreen} />
+        <Screens.Screen name="About" getComponent={() => AboutScreen} />
+      </Screens.Navigator>
+    </NavigationContainer>
+  );
+}

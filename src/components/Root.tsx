@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { KeyboardAvoidingView, StatusBar } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { layout } from '../../components/Layout';
+import { ServicesContext } from '../context/ServicesContext';
+import { ShelfProvider } from '../context/ShelfContext';
+import { ToastProvider } from '../context/ToastContext';
+import type { Services } from '../utils/services';
+import { Navigator } from './Navigator';
+import { CrashScreen } from './screens/CrashScreen';
+
+export function Root({ services }: { services: Services }): ReactElement {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <StatusBar barStyle="dark-content" />
+      {/* Android 15 draws edge to edge and no longer resizes the window for the keyboard. */}
+      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+        <ServicesContext value={services}>
+          <ToastProvider>
+            <ShelfProvider>
+              <ErrorBoundary FallbackComponent={CrashScreen}>
+                <Navigator />
+              </ErrorBoundary>
+            </ShelfProvider>
+          </ToastProvider>
+        </ServicesContext>
+      </KeyboardAvoidingView>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../../../components/theme';
+import { clamp } from '../../utils/collections';
+
+const WIDTH = 84;
+const NEEDLE = 3;
+
+type Props = { deviationMm: number; toleranceMm: number; color: string };
+
+/** The green band is the tolerance, and the bar runs to twice that. */
+export function DeviationBar({ deviationMm, toleranceMm, color }: Props): ReactElement {
+  const left = ((clamp(deviationMm / toleranceMm / 2, -1, 1) + 1) / 2) * (WIDTH - NEEDLE);
+  return (
+    <View style={styles.track}>
+      <View style={styles.band} />
+      <View style={[styles.needle, { left, backgroundColor: color }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    width: WIDTH,
+    height: 6,
+    marginVertical: 3,
+    backgroundColor: colors.hairline,
+    alignItems: 'center',
+  },
+  band: { width: (WIDTH - NEEDLE) / 2, height: 6, backgroundColor: colors.passBand },
+  needle: { position: 'absolute', top: -3, width: NEEDLE, height: 12 },
+});

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../../components/Button';
+import { layout, Stack } from '../../../components/Layout';
+import { Notice } from '../../../components/Notice';
+import { Text } from '../../../components/Text';
+import { colors } from '../../../components/theme';
+import type { AuditView } from '../../hooks/useAudit';
+import { useProject } from '../../hooks/useProject';
+import { adviceFor } from '../../utils/audit/advice';
+import { focusOf, type Focus } from '../../utils/audit/auditScene';
+import { toBench } from '../../utils/length/decimal';
+import { setFields } from '../../utils/project/edits';
+import { isCircumference } from '../../utils/project/typedInput';
+
+type Props = AuditView & { onShow: (focus: Focus) => void };
+
+export function Findings({ audit, readings, findings, onShow }: Props): ReactElement {
+  const { division, edit } = useProject();
+  return (
+    <Stack testID="audit-findings" aria-live="polite">
+      {findings.length === 0 && (
+        <Text variant="small" color={colors.muted}>
+          {audit.status === 'Complete'
+            ? 'Nothing to correct.'
+            : 'Nothing to correct so far. Advice appears here as soon as the readings point to a cause.'}
+        </Text>
+      )}
+      {findings.map((finding, at) => {
+        const { headline, detail } = adviceFor(finding, readings);
+        const focus = focusOf(finding, division);
+        const circumferenceMm = finding.kind === 'circumference' ? toBench(finding.impliedMm) : 0;
+        return (
+          <Notice key={at} tone="caution" title={headline} message={detail}>
+            {focus && (
+              <Button
+                label="Show on the ball"
+                icon="globe-outline"
+                kind="quiet"
+                style={layout.start}
+                onPress={() => onShow(focus)}
+              />
+            )}
+            {isCircumference(circumferenceMm) && (
+              <Button
+                label={`Use ${circumferenceMm} mm`}
+                style={layout.start}
+                onPress={() => edit(setFields({ circumferenceMm }))}
+              />
+            )}
+          </Notice>
+        );
+      })}
+    </Stack>
+  );
+}

@@ -1,0 +1,53 @@
+import { useCallback, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { layout } from '../../../components/Layout';
+import { useSize } from '../../../components/useSize';
+import { useGlobeGestures } from '../../hooks/useGlobeGestures';
+import { useWheelAndKeys } from '../../hooks/useWheelAndKeys';
+import type { ScreenPoint } from '../../utils/geometry/camera';
+import { drawFrame, pinAt } from '../../utils/geometry/frame';
+import type { GlobeCamera } from '../../utils/geometry/globeCamera';
+import type { Scene } from '../../utils/geometry/scene';
+import { Drawing } from './Drawing';
+
+type Props = {
+  scene: Scene;
+  camera: GlobeCamera;
+  description: string;
+  testID: string;
+  /** Gets null for a tap that is near no pin. */
+  onTapPin?: (label: string | null) => void;
+};
+
+export function Globe({ scene, camera, description, testID, onTapPin }: Props): ReactElement {
+  const [size, onLayout] = useSize();
+  const surface = useRef<View>(null);
+  const onTap = useCallback(
+    (point: ScreenPoint) => onTapPin?.(pinAt(drawFrame(scene, camera.getView(), size), point)),
+    [onTapPin, scene, camera, size],
+  );
+  const gesture = useGlobeGestures(camera, size, onTap);
+  useWheelAndKeys(surface, camera);
+  return (
+    <GestureHandlerRootView style={layout.fill}>
+      <GestureDetector gesture={gesture}>
+        <View
+          ref={surface}
+          testID={testID}
+          accessible
+          role="img"
+          aria-label={description}
+          tabIndex={0}
+          collapsable={false}
+          onLayout={onLayout}
+          style={styles.surface}
+        >
+          {size.width > 0 && size.height > 0 && <Drawing scene={scene} camera={camera} size={size} />}
+        </View>
+      </GestureDetector>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ surface: { flex: 1, overflow: 'hidden', outlineOffset: -2 } });

@@ -1,0 +1,27 @@
+import { colors } from '../../../components/theme';
+import type { LineStyle } from '../../utils/geometry/scene';
+
+type Stroke = {
+  readonly color: string;
+  readonly width: number;
+  readonly dash?: number;
+  readonly core?: number;
+};
+
+/** Widths are in px on a full-size globe. A `core` is a pale stroke down the middle, which makes a dot a ring. */
+export const LINE_STYLES: Record<LineStyle, Stroke> = {
+  guide: { color: '#B9AF9B', width: 1 },
+  kept: { color: colors.indigo, width: 1.8 },
+  added: { color: colors.gold, width: 1.5 },
+  temporary: { color: colors.muted, width: 1.8, dash: 7 },
+  keptEdge: { color: colors.indigo, width: 4.5 },
+  addedEdge: { color: colors.gold, width: 4.5 },
+  highlight: { color: colors.highlight, width: 13 },
+  wrap: { color: colors.fail, width: 5 },
+  unmeasured: { color: colors.outline, width: 2 },
+  pass: { color: colors.pass, width: 3.5 },
+  fail: { color: colors.fail, width: 5.5, dash: 6 },
+  sixWay: { color: colors.ink, width: 11 },
+  fourWay: { color: colors.ink, width: 10, core: 6.5 },
+  arrow: { color: colors.ink, width: 4.5 },
+};

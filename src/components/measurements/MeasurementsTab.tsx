@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { Field } from '../../../components/Field';
+import { ScrollPane } from '../../../components/ScrollPane';
+import { Text } from '../../../components/Text';
+import { colors } from '../../../components/theme';
+import { useLengthInput } from '../../hooks/useLengthInput';
+import { useProject } from '../../hooks/useProject';
+import { setFields } from '../../utils/project/edits';
+import { readCircumference } from '../../utils/project/typedInput';
+import { BenchTable } from './BenchTable';
+
+export function MeasurementsTab(): ReactElement {
+  const { project, division, edit } = useProject();
+  const input = useLengthInput({
+    saved: project.circumferenceMm,
+    read: readCircumference,
+    save: (circumferenceMm) => edit(setFields({ circumferenceMm })),
+  });
+  const typed = readCircumference(input.props.value);
+  const circumferenceMm = typed.error === undefined ? typed.value : project.circumferenceMm;
+  return (
+    <ScrollPane>
+      <Field
+        testID="bench-circumference"
+        label="Circumference, C (mm)"
+        error={input.error}
+        returnKeyType="done"
+        {...input.props}
+      />
+      <Text variant="small" color={colors.muted}>
+        {`Planning references for a ${circumferenceMm} mm ball, to 0.5 mm. Always measure the real one.`}
+      </Text>
+      <BenchTable division={division} circumferenceMm={circumferenceMm} />
+    </ScrollPane>
+  );
+}

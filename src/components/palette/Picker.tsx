@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import ColorPicker, { HueSlider, Panel1 } from 'reanimated-color-picker';
+import { space } from '../../../components/theme';
+
+type Props = { start: string; onPick: (hex: string) => void };
+
+/** A dialog is a window of its own on Android, so it needs its own gesture root. */
+export function Picker({ start, onPick }: Props): ReactElement {
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <ColorPicker
+        value={start}
+        boundedThumb
+        sliderThickness={36}
+        thumbSize={36}
+        style={styles.picker}
+        onCompleteJS={({ hex }) => onPick(hex.slice(0, 7).toUpperCase())}
+      >
+        <Panel1 style={styles.panel} />
+        <HueSlider />
+      </ColorPicker>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flexGrow: 0 },
+  picker: { gap: space.md },
+  panel: { height: 160 },
+});

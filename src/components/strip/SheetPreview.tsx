@@ -1,0 +1,97 @@
+import { useState, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Row } from '../../../components/Layout';
+import { colors, space } from '../../../components/theme';
+import { useSize } from '../../../components/useSize';
+import { useLazy } from '../../hooks/useLazy';
+import type { Pdf } from '../../hooks/useStripExport';
+import type { Sheet } from '../../utils/strip/sheet';
+import { plural } from '../../utils/text';
+import { SheetArtwork } from './SheetArtwork';
+
+/** Wide enough to read the smallest figures. */
+const MAX_WIDTH = 2600;
+const ZOOM_STEP = 2;
+const loadViewer = () => import('./PdfPage');
+
+export function SheetPreview({ sheet, pdf }: { sheet: Sheet; pdf: Pdf | null }): ReactElement {
+  const [pane, onLayout] = useSize();
+  const [zoom, setZoom] = useState(1);
+  const [rendered, setRendered] = useState<string | null>(null);
+  const viewer = useLazy(loadViewer);
+  const aspect = sheet.widthMm / sheet.heightMm;
+  const fitted = Math.min(pane.width - 2 * space.md, Math.max(240, (pane.height - 2 * space.md) * aspect));
+  const width = Math.floor(Math.max(0, Math.min(MAX_WIDTH, fitted * zoom)));
+  const description = `Preview: the strip in ${plural(sheet.stripPieces.length, 'piece')}, a pole gauge and two calibration rulers`;
+  return (
+    <View style={styles.desk} onLayout={onLayout}>
+      <ScrollView
+        contentContainerStyle={styles.grow}
+        tabIndex={0}
+        role="group"
+        aria-label="Sheet, up and down"
+      >
+        <ScrollView
+          horizontal
+          contentContainerStyle={styles.centered}
+          tabIndex={0}
+          role="group"
+          aria-label="Sheet, left and right"
+        >
+          <View
+            testID="strip-preview"
+            accessible
+            role="img"
+            aria-label={description}
+            style={[styles.paper, { width, height: width / aspect }]}
+          >
+            <View style={styles.layer}>
+              {viewer && pdf && (
+                <ErrorBoundary fallback={null}>
+                  <viewer.default
+                    base64={pdf.base64}
+                    width={width}
+                    onRendered={async (base64) => setRendered(base64)}
+                    dom={{ scrollEnabled: false }}
+                  />
+                </ErrorBoundary>
+              )}
+            </View>
+            {rendered !== pdf?.base64 && (
+              <View style={[styles.layer, styles.paper]}>
+                <SheetArtwork sheet={sheet} />
+              </View>
+            )}
+          </View>
+        </ScrollView>
+      </ScrollView>
+      <Row gap="xs" style={styles.zoom}>
+        <Button
+          label="Zoom out"
+          icon="remove"
+          iconOnly
+          disabled={zoom === 1}
+          onPress={() => setZoom(zoom / ZOOM_STEP)}
+        />
+        <Button
+          label="Zoom in"
+          icon="add"
+          iconOnly
+          disabled={width >= MAX_WIDTH}
+          onPress={() => setZoom(zoom * ZOOM_STEP)}
+        />
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  desk: { flex: 1, backgroundColor: colors.hairline, overflow: 'hidden' },
+  grow: { flexGrow: 1 },
+  centered: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.md },
+  paper: { backgroundColor: colors.white },
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  zoom: { position: 'absolute', right: space.sm, bottom: space.sm },
+});

@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { useServices } from '../context/ServicesContext';
+import { useShelf } from '../context/ShelfContext';
+import { useToast } from '../context/ToastContext';
+import { now } from '../utils/project/edits';
+import type { Project } from '../utils/project/schema';
+import { writeBackup } from '../utils/project/writeBackup';
+import type { Anchor, OutgoingFile } from '../utils/services';
+import { messageOf, plural } from '../utils/text';
+import { SHARING_UNAVAILABLE, useHandOff } from './useHandOff';
+
+export type ImportState =
+  | { readonly step: 'idle' | 'working' }
+  | { readonly step: 'preview'; readonly projects: readonly Project[] }
+  | { readonly step: 'failed' | 'done'; readonly message: string };
+
+export type Backup = {
+  readonly exportAll: (anchor?: Anchor) => void;
+  readonly saveToFolder?: () => void;
+  readonly importState: ImportState;
+  readonly pickFile: () => void;
+  readonly importPicked: (how: 'merge' | 'replaceAll') => void;
+  readonly cancelImport: () => void;
+};
+
+export function useBackup(): Backup {
+  const { share, saveToFolder, pickFile } = useServices();
+  const shelf = useShelf();
+  const showToast = useToast();
+  const handOff = useHandOff();
+  const [importState, setImportState] = useState<ImportState>({ step: 'idle' });
+  const fail = (error: unknown): void => setImportState({ step: 'failed', message: messageOf(error) });
+
+  function backupFile(): OutgoingFile {
+    const { projects, status } = shelf.getState();
+    if (status !== 'ready') throw new Error('Storage could not be read.');
+    return writeBackup(projects, now());
+  }
+
+  async function pick(): Promise<void> {
+    const file = await pickFile();
+    if (!file) return;
+    setImportState({ step: 'working' });
+    const { readBackup } = await import('../utils/project/readBackup');
+    setImportState({ step: 'preview', projects: await readBackup(file) });
+  }
+
+  async function importPicked(how: 'merge' | 'replaceAll'): Promise<void> {
+    if (importState.step !== 'preview') return;
+    setImportState({ step: 'working' });
+    await shelf[how](importState.projects);
+    setImportState({ step: 'done', message: `Imported ${plural(importState.projects.length, 'project')}.` });
+  }
+
+  async function save(write: NonNullable<typeof saveToFolder>): Promise<void> {
+    const outcome = await handOff('The folder picker is unavailable on this device.', () =>
+      write(backupFile()),
+    );
+    if (outcome === 'done') showToast({ message: 'The backup is in the folder that you chose.' });
+  }
+
+  return {
+    exportAll: (anchor) => handOff(SHARING_UNAVAILABLE, () => share(backupFile(), anchor)),
+    saveToFolder: saveToFolder && (() => save(saveToFolder)),
+    importState,
+    pickFile: () => pick().catch(fail),
+    importPicked: (how) => importPicked(how).catch(fail),
+    cancelImport: () => setImportState({ step: 'idle' }),
+  };
+}

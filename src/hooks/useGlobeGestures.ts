@@ -1,0 +1,41 @@
+import { useMemo } from 'react';
+import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import type { ScreenPoint, Size } from '../utils/geometry/camera';
+import type { GlobeCamera } from '../utils/geometry/globeCamera';
+
+const DRAG_THRESHOLD = 4;
+
+function gesturesFor(camera: GlobeCamera, size: Size, onTap: (point: ScreenPoint) => void): ComposedGesture {
+  let finger: ScreenPoint | null = null;
+  let lastScale = 1;
+  const pan = Gesture.Pan()
+    .withTestId('globe-pan')
+    .runOnJS(true)
+    .minDistance(DRAG_THRESHOLD)
+    .maxPointers(1)
+    .onBegin(({ x, y }) => (finger = { x, y }))
+    .onUpdate(({ x, y, numberOfPointers }) => {
+      // A second finger moves the reported point, which would jerk the ball.
+      if (finger && numberOfPointers === 1) camera.drag(size, finger, { x, y });
+      finger = numberOfPointers === 1 ? { x, y } : null;
+    });
+  const pinch = Gesture.Pinch()
+    .withTestId('globe-pinch')
+    .runOnJS(true)
+    .onStart(() => (lastScale = 1))
+    .onUpdate(({ scale }) => {
+      camera.zoomBy(scale / lastScale);
+      lastScale = scale;
+    });
+  const tap = Gesture.Tap()
+    .withTestId('globe-tap')
+    .runOnJS(true)
+    .onEnd(({ x, y }, isSuccess) => isSuccess && onTap({ x, y }));
+  return Gesture.Race(Gesture.Simultaneous(pan, pinch), tap);
+}
+
+export const useGlobeGestures = (
+  camera: GlobeCamera,
+  size: Size,
+  onTap: (point: ScreenPoint) => void,
+): ComposedGesture => useMemo(() => gesturesFor(camera, size, onTap), [camera, size, onTap]);

@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { AppState, Keyboard } from 'react-native';
+import { useLatest } from './useLatest';
+
+/** While active, calls back on each way out of a field that gives no blur: another tab, Back, the background. */
+export function useOnLeave(isActive: boolean, onLeave: () => void): void {
+  const navigation = useNavigation();
+  const latest = useLatest(onLeave);
+  useEffect(() => {
+    if (!isActive) return;
+    const leave = (): void => latest.current();
+    const appState = AppState.addEventListener('change', leave);
+    // Android's Back hides the keyboard and leaves the field focused.
+    const keyboard = Keyboard.addListener('keyboardDidHide', leave);
+    const stopBlur = navigation.addListener('blur', leave);
+    return () => {
+      appState.remove();
+      keyboard.remove();
+      stopBlur();
+      leave();
+    };
+  }, [isActive, latest, navigation]);
+}

@@ -1,0 +1,40 @@
+import { useRef, useState } from 'react';
+import type { Typed } from '../utils/project/typedInput';
+
+export type TextDraft = {
+  readonly field: {
+    readonly value: string;
+    readonly onChangeText: (text: string) => void;
+    readonly error: string | undefined;
+  };
+  readonly submit: () => void;
+};
+
+/** Text with a Save button. It stays, with the reason, when it is invalid or the save fails. */
+export function useTextDraft(
+  initial: string,
+  read: (text: string) => Typed<string>,
+  save: (value: string) => Promise<boolean>,
+  onSaved: () => void,
+): TextDraft {
+  const [text, setText] = useState(initial);
+  const [error, setError] = useState<string>();
+  const isSaving = useRef(false);
+
+  async function submit(): Promise<void> {
+    const typed = read(text);
+    if (typed.error !== undefined) return setError(typed.error);
+    if (isSaving.current) return;
+    isSaving.current = true;
+    const isSaved = await save(typed.value);
+    isSaving.current = false;
+    if (isSaved) onSaved();
+    else setError('This could not be saved.');
+  }
+
+  const onChangeText = (typed: string): void => {
+    setText(typed);
+    setError(undefined);
+  };
+  return { field: { value: text, onChangeText, error }, submit };
+}

@@ -1,0 +1,69 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import type { KeyValueStore, Outcome, Services } from '../services';
+import { asyncStore } from './asyncStore';
+import { fontAsset } from './fontAssets';
+import { keepOffline } from './offline.web';
+
+const DOWNLOAD_LIFETIME_MS = 60_000;
+const PRINT_LOAD_TIMEOUT_MS = 10_000;
+
+const urlOf = (bytes: Uint8Array, type: string): string =>
+  URL.createObjectURL(new Blob([bytes as BlobPart], { type }));
+
+const watch: KeyValueStore['watch'] = (onChange) => {
+  const listener = (event: StorageEvent): void => onChange(event.key);
+  addEventListener('storage', listener);
+  return () => removeEventListener('storage', listener);
+};
+
+/** The frame has to outlive the dialog, so it stays until the next print. */
+let printFrame: HTMLIFrameElement | undefined;
+
+/** Prints the PDF itself, through the browser's viewer in a hidden frame. */
+const print: Services['print'] = (pdf) =>
+  new Promise<Outcome>((resolve) => {
+    if (navigator.pdfViewerEnabled === false) return resolve('unavailable');
+    if (printFrame) URL.revokeObjectURL(printFrame.src);
+    printFrame?.remove();
+    const frame = (printFrame = document.createElement('iframe'));
+    const timeout = setTimeout(() => resolve('unavailable'), PRINT_LOAD_TIMEOUT_MS);
+    frame.title = 'Marking strip to print';
+    frame.style.cssText = 'position:fixed;top:0;width:1px;height:1px;border:0;visibility:hidden';
+    frame.onload = () => {
+      clearTimeout(timeout);
+      try {
+        (frame.contentWindow as Window).print();
+        resolve('done');
+      } catch {
+        resolve('unavailable');
+      }
+    };
+    frame.src = urlOf(pdf, 'application/pdf');
+    document.body.append(frame);
+  });
+
+const share: Services['share'] = async ({ name, mimeType, bytes }) => {
+  const link = Object.assign(document.createElement('a'), { href: urlOf(bytes, mimeType), download: name });
+  link.click();
+  setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_LIFETIME_MS);
+  return 'done';
+};
+
+const pickFile: Services['pickFile'] = async () => {
+  const file = (await getDocumentAsync({ type: '*/*', base64: false })).assets?.[0]?.file;
+  return file ? { size: file.size, read: async () => new Uint8Array(await file.arrayBuffer()) } : null;
+};
+
+export function startDevice(): Services {
+  // Either may be refused, as in a private window. The app then works for as long as it is open.
+  keepOffline().catch(() => undefined);
+  navigator.storage?.persist?.().catch(() => undefined);
+  return {
+    store: { ...asyncStore, watch },
+    print,
+    share,
+    pickFile,
+    tick: () => void (navigator.userActivation?.hasBeenActive && navigator.vibrate?.(10)),
+    loadFont: async (font) => new Uint8Array(await (await fetch(fontAsset(font).uri)).arrayBuffer()),
+  };
+}

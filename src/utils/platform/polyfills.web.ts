@@ -1,0 +1,2 @@
+// A browser has both a full TextDecoder and crypto.getRandomValues.
+export {};
