@@ -11,7 +11,7 @@ type Props = {
   subtitle?: string;
   onBack?: () => void;
   actions?: ReactNode;
-  children: ReactNode;
+  children?: ReactNode;
 };
 
 export function Page({ title, subtitle, onBack, actions, children }: Props): ReactElement {

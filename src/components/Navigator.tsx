@@ -1,13 +1,14 @@
 import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { colors } from '../../components/theme';
+import { useShelfState } from '../context/ShelfContext';
 import type { Routes } from './routes';
 import { AboutScreen } from './screens/AboutScreen';
 import { BackupScreen } from './screens/BackupScreen';
 import { FormScreen } from './screens/FormScreen';
-import { HubScreen } from './screens/HubScreen';
+import { LazyHubScreen, preloadHub } from './screens/LazyHubScreen';
 import { ListScreen } from './screens/ListScreen';
 
 const Screens = createNativeStackNavigator<Routes>();
@@ -26,13 +27,17 @@ const linking: LinkingOptions<Routes> = {
 };
 
 export function Navigator(): ReactElement {
+  const hasProjects = useShelfState((state) => state.projects.length > 0);
+  useEffect(() => {
+    if (hasProjects) preloadHub();
+  }, [hasProjects]);
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
       <Screens.Navigator screenOptions={{ headerShown: false }}>
         {/* With Metro's inline requires, getComponent keeps a screen's code from running until it opens. */}
         <Screens.Screen name="List" component={ListScreen} />
-        <Screens.Screen name="Form" getComponent={() => FormScreen} />
-        <Screens.Screen name="Hub" getComponent={() => HubScreen} />
+        <Screens.Screen name="Form" getComponent={() => FormScreen} listeners={{ focus: preloadHub }} />
+        <Screens.Screen name="Hub" component={LazyHubScreen} />
         <Screens.Screen name="Backup" getComponent={() => BackupScreen} />
         <Screens.Screen name="About" getComponent={() => AboutScreen} />
       </Screens.Navigator>

@@ -1,8 +1,15 @@
 import { useEffect, useState } from 'react';
 
-/** A module that loads on first use. It is null until then, and stays so if loading fails. */
-export function useLazy<Module extends object>(load: () => Promise<Module>): Module | null {
-  const [module, setModule] = useState<Module | null>(null);
-  useEffect(() => void load().then(setModule, () => undefined), [load]);
-  return module;
+type Loaded<Module> = { readonly module?: Module; readonly error?: unknown };
+
+/** A module that loads on first use. React.lazy would hold its fallback on screen for 300 ms. */
+export function useLazy<Module>(load: () => Promise<Module>): Loaded<Module> {
+  const [loaded, setLoaded] = useState<Loaded<Module>>({});
+  useEffect(() => {
+    load().then(
+      (module) => setLoaded({ module }),
+      (error) => setLoaded({ error }),
+    );
+  }, [load]);
+  return loaded;
 }

@@ -16,8 +16,8 @@ export function WrapStepper({ division, stage, onChange }: Props): ReactElement 
   const count = addedWraps.length;
   const describe = (shown: MapStage): string =>
     typeof shown === 'number'
-      ? `Wrap ${shown + 1} of ${count}: ${routeName(addedWraps[shown])}`
-      : `Step through the ${count} added wraps`;
+      ? `Wrap ${shown + 1} of ${count}:\n${routeName(addedWraps[shown])}`
+      : `Step through the\n${count} added wraps`;
   const go = (to: MapStage): void => {
     if (typeof to === 'number') announce(describe(to));
     onChange(to);

@@ -100,7 +100,7 @@ export const BenchTable = memo(function BenchTable(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   position: {
-    minWidth: 78,
+    minWidth: 66,
     padding: space.sm,
     paddingVertical: space.xs,
     backgroundColor: colors.indigoWash,

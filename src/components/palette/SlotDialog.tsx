@@ -18,7 +18,7 @@ export function SlotDialog({ title, hex, save, onClose }: Props): ReactElement {
   const { field, submit } = useTextDraft(hex, readHex, save, onClose);
   // The picker follows typed colours only. Feeding its own back would make it jump.
   const [typedHex, setTypedHex] = useState(hex);
-  const picker = useLazy(loadPicker);
+  const picker = useLazy(loadPicker).module;
   const current = readHex(field.value);
   const onType = (text: string): void => {
     field.onChangeText(text);

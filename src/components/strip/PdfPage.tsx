@@ -8,8 +8,8 @@ import { useEffect, useRef, type ReactElement } from 'react';
 
 /** Tablets refuse a canvas much larger than this. */
 const MAX_CANVAS_WIDTH = 4096;
-/** A 0.1 mm tick is thinner than a pixel. Drawing large and scaling down keeps it fine. */
-const MIN_CANVAS_WIDTH = 2200;
+/** A 0.1 mm tick is thinner than a pixel. Drawing at twice the size keeps it fine on a coarse screen. */
+const MIN_PIXEL_RATIO = 2;
 
 type Props = { base64: string; width: number; onRendered: (base64: string) => Promise<void>; dom?: DOMProps };
 
@@ -37,7 +37,7 @@ export default function PdfPage({ base64, width, onRendered }: Props): ReactElem
   const report = useRef(onRendered);
   const pixelWidth = Math.min(
     MAX_CANVAS_WIDTH,
-    Math.max(MIN_CANVAS_WIDTH, Math.round(width * devicePixelRatio)),
+    Math.round(width * Math.max(MIN_PIXEL_RATIO, devicePixelRatio)),
   );
   useEffect(() => {
     let isCurrent = true;

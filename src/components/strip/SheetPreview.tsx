@@ -20,7 +20,7 @@ export function SheetPreview({ sheet, pdf }: { sheet: Sheet; pdf: Pdf | null }):
   const [pane, onLayout] = useSize();
   const [zoom, setZoom] = useState(1);
   const [rendered, setRendered] = useState<string | null>(null);
-  const viewer = useLazy(loadViewer);
+  const viewer = useLazy(loadViewer).module;
   const aspect = sheet.widthMm / sheet.heightMm;
   const fitted = Math.min(pane.width - 2 * space.md, Math.max(240, (pane.height - 2 * space.md) * aspect));
   const width = Math.floor(Math.max(0, Math.min(MAX_WIDTH, fitted * zoom)));
