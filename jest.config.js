@@ -3,12 +3,17 @@ const ES_MODULE_PACKAGES =
 
 module.exports = {
   projects: ['ios', 'android'].map((platform) => {
-    const [packages, ...rest] = require(`jest-expo/${platform}/jest-preset`).transformIgnorePatterns;
+    const {
+      transform,
+      transformIgnorePatterns: [packages, ...rest],
+    } = require(`jest-expo/${platform}/jest-preset`);
     return {
       preset: `jest-expo/${platform}`,
+      displayName: platform,
       roots: ['<rootDir>/src', '<rootDir>/components', '<rootDir>/testing'],
       testMatch: ['**/*.test.ts?(x)'],
       setupFilesAfterEnv: ['<rootDir>/testing/jest.setup.js'],
+      transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
       transformIgnorePatterns: [packages.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`), ...rest],
     };
   }),

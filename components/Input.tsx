@@ -10,6 +10,8 @@ export type InputProps = TextInputProps & {
   ref?: Ref<TextInput>;
 };
 
+const NO_SUGGESTIONS = { autoComplete: 'off', autoCorrect: false, spellCheck: false } as const;
+
 /** A bare text box that keeps itself clear of the keyboard. */
 export function Input({
   isInvalid,
@@ -37,6 +39,7 @@ export function Input({
         reveal(null);
         onBlur?.(event);
       }}
+      {...(rest.inputMode === 'decimal' && NO_SUGGESTIONS)}
       {...(keepsKeyboard && (Platform.OS === 'web' ? { blurOnSubmit: false } : { submitBehavior: 'submit' }))}
       {...rest}
     />

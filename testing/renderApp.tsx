@@ -11,7 +11,13 @@ export async function renderApp(projects: readonly Project[] = [], overrides: Pa
   const store = overrides.store ?? createMemoryStore();
   const repository = createRepository(store);
   for (const project of projects) await repository.save(project);
-  const device = { outcome: 'done' as Outcome, pickedText: '', printed: [] as Uint8Array[], shared: [] as OutgoingFile[], ticks: [] as string[] };
+  const device = {
+    outcome: 'done' as Outcome,
+    pickedText: '',
+    printed: [] as Uint8Array[],
+    shared: [] as OutgoingFile[],
+    ticks: [] as string[],
+  };
   const services: Services = {
     store,
     print: async (pdf) => (device.printed.push(pdf), device.outcome),

@@ -1,9 +1,9 @@
 import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { colors } from '../../components/theme';
 import { useShelfState } from '../context/ShelfContext';
+import { createStack } from './createStack';
 import type { Routes } from './routes';
 import { AboutScreen } from './screens/AboutScreen';
 import { BackupScreen } from './screens/BackupScreen';
@@ -11,7 +11,7 @@ import { FormScreen } from './screens/FormScreen';
 import { LazyHubScreen, preloadHub } from './screens/LazyHubScreen';
 import { ListScreen } from './screens/ListScreen';
 
-const Screens = createNativeStackNavigator<Routes>();
+const Screens = createStack<Routes>();
 
 const theme = {
   ...DefaultTheme,

@@ -2,7 +2,16 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Path } from 'react-native-svg';
-import { createProject, enterReading, openTab, press, renderApp, settle, tap, type } from '../../testing/renderApp';
+import {
+  createProject,
+  enterReading,
+  openTab,
+  press,
+  renderApp,
+  settle,
+  tap,
+  type,
+} from '../../testing/renderApp';
 import { sampleProject } from '../../testing/sampleProject';
 import { setPair, setReading } from '../utils/project/edits';
 
@@ -16,7 +25,11 @@ test('checks 1 to 3: an empty app, an S8 and a C10', async () => {
   expect(screen.getByText('No projects yet')).toBeVisible();
   await createProject('S8', '400');
   await tap('tab-measurements');
-  expect(['pole', 'obi', 'segment'].map((name) => shown(`bench-${name}`).props.children)).toEqual(['200 mm', '100 mm', '50 mm']);
+  expect(['pole', 'obi', 'segment'].map((name) => shown(`bench-${name}`).props.children)).toEqual([
+    '200 mm',
+    '100 mm',
+    '50 mm',
+  ]);
   await tap('project-edit');
   await tap('division-C10');
   await tap('project-save');
@@ -32,7 +45,10 @@ test('checks 4 and 5: a C8 from Incomplete to Complete', async () => {
   const count = (prefix) => screen.getAllByTestId(new RegExp(`^audit-${prefix}`)).length;
   expect(['row-pole', 'row-segment', 'row-edge', 'pair'].map(count)).toEqual([4, 4, 12, 3]);
   for (const { props } of screen.getAllByTestId(/^audit-input/)) {
-    await enterReading(props.testID.replace('audit-input-', ''), props.testID.includes('pole') ? '200' : '100');
+    await enterReading(
+      props.testID.replace('audit-input-', ''),
+      props.testID.includes('pole') ? '200' : '100',
+    );
   }
   await tap('audit-pair-0');
   await tap('audit-pair-1');
@@ -41,7 +57,8 @@ test('checks 4 and 5: a C8 from Incomplete to Complete', async () => {
   await tap('dialog-confirm');
   expect(shown('audit-status')).toHaveTextContent('Complete');
   expect([device.ticks, (await stored())[0].stage]).toEqual([['complete'], 'Audited']);
-  if (Platform.OS === 'ios') expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Audit Complete');
+  if (Platform.OS === 'ios')
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Audit Complete');
 });
 
 test('check 6: an edge 3 mm over fails at tolerance 2 and passes at 3', async () => {
@@ -60,7 +77,9 @@ test('check 6: an edge 3 mm over fails at tolerance 2 and passes at 3', async ()
 });
 
 test('a half-typed value raises nothing, and a valid one survives the background, a tab change and Back', async () => {
-  const { device, stored } = await renderApp([setPair(0, false)(setReading('pole', 0, null)(sampleProject('Kiku', 'C8', 400)))]);
+  const { device, stored } = await renderApp([
+    setPair(0, false)(setReading('pole', 0, null)(sampleProject('Kiku', 'C8', 400))),
+  ]);
   const saved = async () => (await stored())[0].measurements[0].valueMm;
   await openTab('Kiku', 'audit');
   await type('audit-input-pole-0', '2');
@@ -68,7 +87,9 @@ test('a half-typed value raises nothing, and a valid one survives the background
   expect([await saved(), device.ticks]).toEqual([null, []]);
 
   await type('audit-input-pole-0', '200.5');
-  await act(async () => AppState.addEventListener.mock.calls.at(-1)[1]('background'));
+  await act(async () =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')),
+  );
   expect(await saved()).toBe(200.5);
   await type('audit-input-pole-0', '201');
   await tap('tab-notes');
@@ -86,9 +107,15 @@ test('the globe turns under a drag, and the switch is kept with the project', as
   await openTab('Kiku', 'map');
   fireEvent(shown('globe'), 'layout', { nativeEvent: { layout: { width: 600, height: 600 } } });
   await settle();
-  const paths = () => shown('globe').findAllByType(Path).map((path) => path.props.d);
+  const paths = () =>
+    shown('globe')
+      .findAllByType(Path)
+      .map((path) => path.props.d);
   const before = paths();
-  fireGestureHandler(getByGestureTestId('globe-pan'), [300, 300, 340, 380].map((x) => ({ x, y: 300, numberOfPointers: 1 })));
+  fireGestureHandler(
+    getByGestureTestId('globe-pan'),
+    [300, 300, 340, 380].map((x) => ({ x, y: 300, numberOfPointers: 1 })),
+  );
   await settle(50);
   expect(paths()).not.toEqual(before);
   expect(paths().every((path) => path.startsWith('M'))).toBe(true);
@@ -101,8 +128,16 @@ test('check 7: two pieces with matching joins; the preview, Print and Share get 
   const { device } = await renderApp([sampleProject('Kiku', 'C10', 400)]);
   await openTab('Kiku', 'strip');
   await tap('paper-a4');
-  const labels = screen.getByTestId('strip-artwork', { includeHiddenElements: true }).findAll((node) => node.type === 'RNSVGTSpan').map((node) => node.props.content);
-  expect(labels.filter((text) => /^J\d|^50 mm|piece 2/.test(text))).toEqual(['50 mm', 'J1', 'Marking strip, piece 2 of 2', 'J1']);
+  const labels = screen
+    .getByTestId('strip-artwork', { includeHiddenElements: true })
+    .findAll((node) => node.type === 'RNSVGTSpan')
+    .map((node) => node.props.content);
+  expect(labels.filter((text) => /^J\d|^50 mm|piece 2/.test(text))).toEqual([
+    '50 mm',
+    'J1',
+    'Marking strip, piece 2 of 2',
+    'J1',
+  ]);
   await tap('strip-print');
   await tap('strip-print');
   await tap('strip-share');

@@ -20,7 +20,11 @@ test('check 9: a duplicate keeps notes and colorways, with an empty audit and st
   const { stored } = await renderApp([{ ...kiku, stage: 'Ready' }]);
   await press('Duplicate');
   expect(screen.getAllByTestId('project-card')[0]).toHaveTextContent(/Kiku copy.*Incomplete.*Wrapped/);
-  expect((await stored())[1]).toMatchObject({ measurements: [], notes: [{ text: kiku.notes[0].text }], colorways: [{ name: 'Indigo and gold' }] });
+  expect((await stored())[1]).toMatchObject({
+    measurements: [],
+    notes: [{ text: kiku.notes[0].text }],
+    colorways: [{ name: 'Indigo and gold' }],
+  });
 });
 
 test('check 10: export, delete both, and Replace restores identical fields', async () => {

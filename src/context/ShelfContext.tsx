@@ -23,7 +23,8 @@ export function ShelfProvider({ children }: { children: ReactNode }): ReactEleme
   const [shelf] = useState(() => createShelf(store));
   useEffect(() => {
     async function load(): Promise<void> {
-      const { status } = await shelf.reload();
+      await shelf.reload();
+      const { status } = shelf.getState();
       const action = { label: 'Retry', onPress: load };
       showToast(status === 'unreadable' ? { message: 'Storage could not be read.', action } : null);
     }

@@ -1,4 +1,4 @@
-import { useContext, useRef, useState } from 'react';
+import { useContext, useRef } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { TypingContext } from '../context/OpenProjectContext';
 import type { Typed } from '../utils/project/typedInput';
@@ -38,7 +38,6 @@ export function useLengthInput<T extends number | null>(options: Options<T>): Le
   });
   const { field, fieldState } = useController({ control, name: 'draft' });
   const tellHub = useContext(TypingContext);
-  const [isTyping, setTyping] = useState(false);
   const pause = useRef<{ timer?: ReturnType<typeof setTimeout>; isOpen: boolean }>({ isOpen: false });
 
   /** Resolves to whether the text is now the saved value. */
@@ -57,7 +56,6 @@ export function useLengthInput<T extends number | null>(options: Options<T>): Le
     if (!pause.current.isOpen) return;
     clearTimeout(pause.current.timer);
     pause.current.isOpen = false;
-    setTyping(false);
     tellHub(false);
     const text = getValues('draft') ?? '';
     void settle(text).then(
@@ -69,7 +67,6 @@ export function useLengthInput<T extends number | null>(options: Options<T>): Le
     field.onChange(text);
     if (fieldState.error) clearErrors('draft');
     if (!pause.current.isOpen) tellHub(true);
-    setTyping(true);
     clearTimeout(pause.current.timer);
     const typed = read(text);
     const isHalfTyped =
@@ -80,7 +77,7 @@ export function useLengthInput<T extends number | null>(options: Options<T>): Le
     };
   }
 
-  useOnLeave(isTyping, finish);
+  useOnLeave(finish);
 
   const draft = field.value === null ? null : read(field.value);
   return {

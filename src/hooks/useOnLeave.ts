@@ -3,12 +3,11 @@ import { useEffect } from 'react';
 import { AppState, Keyboard } from 'react-native';
 import { useLatest } from './useLatest';
 
-/** While active, calls back on each way out of a field that gives no blur: another tab, Back, the background. */
-export function useOnLeave(isActive: boolean, onLeave: () => void): void {
+/** Calls back on each way out of a field that gives no blur: another tab, Back, the background. */
+export function useOnLeave(onLeave: () => void): void {
   const navigation = useNavigation();
   const latest = useLatest(onLeave);
   useEffect(() => {
-    if (!isActive) return;
     const leave = (): void => latest.current();
     const appState = AppState.addEventListener('change', leave);
     // Android's Back hides the keyboard and leaves the field focused.
@@ -20,5 +19,5 @@ export function useOnLeave(isActive: boolean, onLeave: () => void): void {
       stopBlur();
       leave();
     };
-  }, [isActive, latest, navigation]);
+  }, [latest, navigation]);
 }

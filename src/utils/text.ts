@@ -10,5 +10,9 @@ export const utf8Bytes = (text: string): Uint8Array => new TextEncoder().encode(
 
 export const messageOf = (error: unknown): string => (error instanceof Error ? error.message : String(error));
 
-export const formatDateTime = (iso: string): string =>
-  new Date(iso).toLocaleString(undefined, { dateStyle: 'medium', timeStyle: 'short' });
+let dateTimeFormat: Intl.DateTimeFormat | undefined;
+
+export function formatDateTime(iso: string): string {
+  dateTimeFormat ??= new Intl.DateTimeFormat(undefined, { dateStyle: 'medium', timeStyle: 'short' });
+  return dateTimeFormat.format(new Date(iso));
+}

@@ -9,7 +9,7 @@ import type { Audit } from '../../utils/audit/evaluate';
 import { rowsOf, type Row } from '../../utils/audit/rows';
 import { clearAudit, setReading } from '../../utils/project/edits';
 import { PairSection } from './PairSection';
-import type { RowActions } from './ReadingRow';
+import type { RowActions } from './ReadingInput';
 import { ReadingSection } from './ReadingSection';
 
 /** Enough to fill the screen. The other rows follow without holding up the tab. */
@@ -55,7 +55,14 @@ export function AuditForm({ audit, focus, onFocus }: Props): ReactElement {
         />
       ))}
       {division.isCombination && (
-        <PairSection confirmed={audit.pairs} firstPair={firstPair} onFocus={onFocus} />
+        <PairSection
+          division={division}
+          circumferenceMm={project.circumferenceMm}
+          edit={edit}
+          confirmed={audit.pairs.map(Number).join('')}
+          firstPair={firstPair}
+          onFocus={onFocus}
+        />
       )}
       <ConfirmButton
         label="Clear audit"

@@ -1,23 +1,31 @@
-import type { ReactElement, Ref } from 'react';
+import { memo, type ReactElement, type Ref } from 'react';
 import { Keyboard, Platform, View } from 'react-native';
 import { CheckRow } from '../../../components/CheckRow';
 import { Stack } from '../../../components/Layout';
 import { Swatch } from '../../../components/Swatch';
 import { Text } from '../../../components/Text';
 import { colors } from '../../../components/theme';
-import { useProject } from '../../hooks/useProject';
+import type { ApplyEdit } from '../../hooks/useProject';
 import type { Focus } from '../../utils/audit/auditScene';
 import { benchLengths } from '../../utils/geometry/bench';
-import { pairName } from '../../utils/geometry/division';
+import { pairName, type Division } from '../../utils/geometry/division';
 import { formatBench } from '../../utils/length/decimal';
 import { setPair } from '../../utils/project/edits';
 import { PAIR_COLORS } from '../pairColors';
 
-type Props = { confirmed: readonly boolean[]; firstPair: Ref<View>; onFocus: (focus: Focus) => void };
+type Props = {
+  division: Division;
+  circumferenceMm: number;
+  /** One character for each pair, 1 if confirmed. Unlike an array, it is equal when nothing has changed. */
+  confirmed: string;
+  firstPair: Ref<View>;
+  edit: ApplyEdit;
+  onFocus: (focus: Focus) => void;
+};
 
-export function PairSection({ confirmed, firstPair, onFocus }: Props): ReactElement {
-  const { project, division, edit } = useProject();
-  const half = formatBench(benchLengths(division, project.circumferenceMm).pole);
+export const PairSection = memo(function PairSection(props: Props): ReactElement {
+  const { division, circumferenceMm, confirmed, firstPair, edit, onFocus } = props;
+  const half = formatBench(benchLengths(division, circumferenceMm).pole);
   return (
     <Stack gap="xs">
       <Text variant="heading">Opposite pairs</Text>
@@ -31,7 +39,7 @@ export function PairSection({ confirmed, firstPair, onFocus }: Props): ReactElem
             ref={pairIndex === 0 ? firstPair : undefined}
             testID={`audit-pair-${pairIndex}`}
             label={pairName(pair)}
-            isChecked={confirmed[pairIndex]}
+            isChecked={confirmed[pairIndex] === '1'}
             onFocus={() => onFocus({ pairIndex })}
             onChange={(isConfirmed) => {
               // On a tablet a tap leaves the last field focused and its reading unfinished.
@@ -47,4 +55,4 @@ export function PairSection({ confirmed, firstPair, onFocus }: Props): ReactElem
       </View>
     </Stack>
   );
-}
+});

@@ -8,7 +8,8 @@ import { rowsOf, type Row, type RowKind } from '../../utils/audit/rows';
 import type { Division } from '../../utils/geometry/division';
 import { toBench, toPlaces } from '../../utils/length/decimal';
 import { formatSpread } from './AuditSummary';
-import { ReadingRow, type RowActions } from './ReadingRow';
+import type { RowActions } from './ReadingInput';
+import { ReadingRow } from './ReadingRow';
 
 const TITLES = { pole: 'Pole routes', segment: 'Base segments', edge: 'Main-center edges' };
 

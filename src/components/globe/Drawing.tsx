@@ -51,7 +51,7 @@ export function Drawing({
             { transform: [{ translateX: x }, { translateY: y }] },
           ]}
         >
-          <PinHead marker={marker} radius={pinRadius} isBehind={isBehind} hasLabel={labelBox !== null} />
+          <PinHead {...marker} radius={pinRadius} isBehind={isBehind} hasLabel={labelBox !== null} />
         </View>
       ))}
     </View>

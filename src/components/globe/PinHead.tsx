@@ -5,7 +5,7 @@ import { CAPTION_CHARACTER_WIDTH, CAPTION_HEIGHT } from '../../utils/geometry/fr
 import type { Marker } from '../../utils/geometry/scene';
 import { PAIR_COLORS } from '../pairColors';
 
-type Props = { marker: Marker; radius: number; isBehind: boolean; hasLabel: boolean };
+type Props = Omit<Marker, 'label' | 'point'> & { radius: number; isBehind: boolean; hasLabel: boolean };
 
 const UNLABELLED_RADIUS = 4;
 const HALO = 4;
@@ -21,8 +21,8 @@ const disc = (radius: number) =>
   }) as const;
 
 /** Drawn about its parent's origin, so that a turn of the ball only moves the parent. */
-export const PinHead = memo(function PinHead({ marker, radius, isBehind, hasLabel }: Props): ReactElement {
-  const { look, text, caption, pairIndex, isEmphasised } = marker;
+export const PinHead = memo(function PinHead(props: Props): ReactElement {
+  const { look, text, caption, pairIndex, isEmphasised, radius, isBehind, hasLabel } = props;
   const color = look === 'line' ? colors.indigo : (PAIR_COLORS[pairIndex]?.hex ?? colors.indigo);
   const isSolid = look === 'pin' && !isBehind;
   const outline = {

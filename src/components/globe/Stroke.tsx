@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import { colors } from '../../../components/theme';
 import { PATH_UNITS_PER_PX } from '../../utils/geometry/paths';
@@ -11,7 +11,7 @@ const FAR_MAX_WIDTH = 2.5;
 type Props = { path: string; style: LineStyle; weight?: number; isFar?: boolean };
 
 /** Draws in path units. An empty path is left out, because Android crashes on one. */
-export function Stroke({ path, style, weight = 1, isFar }: Props): ReactElement | null {
+export const Stroke = memo(function Stroke({ path, style, weight = 1, isFar }: Props): ReactElement | null {
   if (path === '') return null;
   const { color, width, dash, core } = LINE_STYLES[style];
   const unit = PATH_UNITS_PER_PX * weight;
@@ -31,4 +31,4 @@ export function Stroke({ path, style, weight = 1, isFar }: Props): ReactElement 
       )}
     </>
   );
-}
+});

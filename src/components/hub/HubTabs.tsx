@@ -1,9 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
-import { memo, type ComponentType, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, Platform, View } from 'react-native';
+import { memo, type ComponentType, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import type { IconName } from '../../../components/Icon';
-import { layout } from '../../../components/Layout';
 import { TabBar } from '../../../components/TabBar';
 import { useWidthClass } from '../../../components/useWidthClass';
 import { AuditTab } from '../audit/AuditTab';
@@ -13,6 +11,7 @@ import { MeasurementsTab } from '../measurements/MeasurementsTab';
 import { NotesTab } from '../notes/NotesTab';
 import { PaletteTab } from '../palette/PaletteTab';
 import { StripTab } from '../strip/StripTab';
+import { TabScene } from './TabScene';
 
 const TABS: readonly { label: string; icon: IconName; getComponent: () => ComponentType }[] = [
   { label: 'Map', icon: 'globe-outline', getComponent: () => MapTab },
@@ -25,12 +24,6 @@ const TABS: readonly { label: string; icon: IconName; getComponent: () => Compon
 ];
 
 const Tabs = createBottomTabNavigator();
-
-/** A browser would let the keyboard reach the tabs that lie under the open one. */
-function HiddenWhenAway({ children }: { children: ReactNode }): ReactElement {
-  const isAway = !useIsFocused() && Platform.OS === 'web';
-  return <View style={[layout.fill, isAway && ({ visibility: 'hidden' } as object)]}>{children}</View>;
-}
 
 export const HubTabs = memo(function HubTabs(): ReactElement {
   const isRail = useWidthClass() !== 'compact';
@@ -49,7 +42,7 @@ export const HubTabs = memo(function HubTabs(): ReactElement {
     <Tabs.Navigator
       backBehavior="none"
       tabBar={tabBar}
-      screenLayout={({ children }) => <HiddenWhenAway>{children}</HiddenWhenAway>}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       screenOptions={{ headerShown: false, tabBarPosition: isRail ? 'left' : 'bottom' }}
     >
       {TABS.map(({ label, getComponent }) => (

@@ -3,19 +3,20 @@ import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
 import { Stack } from '../../../components/Layout';
 import { colors } from '../../../components/theme';
-import { useProject } from '../../hooks/useProject';
+import { useEdit } from '../../hooks/useProject';
 import { setFields } from '../../utils/project/edits';
 import { STAGES } from '../../utils/project/limits';
+import type { Stage } from '../../utils/project/schema';
 
-export function StageChip(): ReactElement {
-  const { project, edit } = useProject();
+export function StageChip({ projectId, current }: { projectId: string; current: Stage }): ReactElement {
+  const edit = useEdit(projectId);
   const [isOpen, setOpen] = useState(false);
   return (
     <>
       <Button
         testID="stage-chip"
-        label={project.stage}
-        aria-label={`Stage: ${project.stage}`}
+        label={current}
+        aria-label={`Stage: ${current}`}
         icon="flag-outline"
         kind="quiet"
         isFixed
@@ -29,8 +30,8 @@ export function StageChip(): ReactElement {
               <Button
                 key={stage}
                 label={stage}
-                aria-label={stage === project.stage ? `${stage}, current` : stage}
-                {...(stage === project.stage && { kind: 'primary', icon: 'checkmark' })}
+                aria-label={stage === current ? `${stage}, current` : stage}
+                {...(stage === current && { kind: 'primary', icon: 'checkmark' })}
                 onPress={() => {
                   setOpen(false);
                   void edit(setFields({ stage }));

@@ -1,6 +1,15 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import sharedBalls from '../../../testing/cases/faulty-balls.json';
-import { faultsOf, faultyBall, idealBall, measure, movePin, scatterPin, seededRandom, tangent } from '../../../testing/simulateBall';
+import {
+  faultsOf,
+  faultyBall,
+  idealBall,
+  measure,
+  movePin,
+  scatterPin,
+  seededRandom,
+  tangent,
+} from '../../../testing/simulateBall';
 import { range } from '../collections';
 import { DIVISION_CODES } from '../geometry/division';
 import { adviceFor } from './advice';
@@ -8,12 +17,21 @@ import { diagnose } from './diagnose';
 import { evaluateAudit } from './evaluate';
 
 const share = (items, isTrue) => items.filter(isTrue).length / items.length;
-const named = (findings) => findings.map(({ kind, pin, row, index }) => [kind, pin, row, index].join()).sort().join(' ');
+const named = (findings) =>
+  findings
+    .map(({ kind, pin, row, index }) => [kind, pin, row, index].join())
+    .sort()
+    .join(' ');
 const headlines = (readings) => diagnose(readings).map((finding) => adviceFor(finding, readings).headline);
-const mapRows = (readings, change) => ({ ...readings, ...Object.fromEntries(['pole', 'segment', 'edge'].map((kind) => [kind, readings[kind].map(change)])) });
+const mapRows = (readings, change) => ({
+  ...readings,
+  ...Object.fromEntries(['pole', 'segment', 'edge'].map((kind) => [kind, readings[kind].map(change)])),
+});
 
 const random = seededRandom(7);
-const freshBalls = DIVISION_CODES.flatMap((code) => faultsOf(code).flatMap((fault) => range(60).map(() => ({ fault, ...faultyBall(code, fault, random) }))));
+const freshBalls = DIVISION_CODES.flatMap((code) =>
+  faultsOf(code).flatMap((fault) => range(60).map(() => ({ fault, ...faultyBall(code, fault, random) }))),
+);
 
 describe.each([
   ['the 520 reference balls', sharedBalls],
@@ -25,16 +43,24 @@ describe.each([
 
   test('it names exactly the true fault on 98% of all and 95% of each group', () => {
     expect(share(results, isExact)).toBeGreaterThanOrEqual(0.98);
-    const weakGroups = [...new Set(results.map(groupOf))].filter((group) => share(results.filter((ball) => groupOf(ball) === group), isExact) < 0.95);
+    const weakGroups = [...new Set(results.map(groupOf))].filter(
+      (group) =>
+        share(
+          results.filter((ball) => groupOf(ball) === group),
+          isExact,
+        ) < 0.95,
+    );
     expect(weakGroups).toEqual([]);
   });
 
   test('95 moves in 100 are right to 1 mm', () => {
     const errors = results.flatMap(({ findings, found }) =>
-      findings.filter(({ kind }) => kind === 'pin').map(({ pin, moveMm }) => {
-        const advised = found.find((finding) => finding.pin === pin)?.moveMm ?? [0, 0, 0];
-        return Math.hypot(...moveMm.map((value, axis) => value - advised[axis]));
-      }),
+      findings
+        .filter(({ kind }) => kind === 'pin')
+        .map(({ pin, moveMm }) => {
+          const advised = found.find((finding) => finding.pin === pin)?.moveMm ?? [0, 0, 0];
+          return Math.hypot(...moveMm.map((value, axis) => value - advised[axis]));
+        }),
     );
     expect(share(errors, (error) => error <= 1)).toBeGreaterThanOrEqual(0.95);
   });
@@ -50,15 +76,22 @@ function follow(headline, ball) {
   return scatterPin(movePin(ball, pin, tangent(pins[pin], way, Number(distance))), pin, random);
 }
 
-test.each(['one-pin', 'two-pins', 'misread', 'circumference'])('after following the advice for %s, 95 balls in 100 are Complete', (fault) => {
-  const statuses = freshBalls.filter((made) => made.fault === fault).map(({ ball, readings }) => {
-    const advice = headlines(readings);
-    const circumferenceMm = Number(/fit a ([\d.]+) mm ball/.exec(advice.join())?.[1] ?? readings.circumferenceMm);
-    const mended = advice.reduce((so, headline) => follow(headline, so), ball);
-    return evaluateAudit({ ...measure(mended, random), circumferenceMm }, Array(6).fill(true)).status;
-  });
-  expect(share(statuses, (status) => status === 'Complete')).toBeGreaterThanOrEqual(0.95);
-});
+test.each(['one-pin', 'two-pins', 'misread', 'circumference'])(
+  'after following the advice for %s, 95 balls in 100 are Complete',
+  (fault) => {
+    const statuses = freshBalls
+      .filter((made) => made.fault === fault)
+      .map(({ ball, readings }) => {
+        const advice = headlines(readings);
+        const circumferenceMm = Number(
+          /fit a ([\d.]+) mm ball/.exec(advice.join())?.[1] ?? readings.circumferenceMm,
+        );
+        const mended = advice.reduce((so, headline) => follow(headline, so), ball);
+        return evaluateAudit({ ...measure(mended, random), circumferenceMm }, Array(6).fill(true)).status;
+      });
+    expect(share(statuses, (status) => status === 'Complete')).toBeGreaterThanOrEqual(0.95);
+  },
+);
 
 describe('faults that makers meet', () => {
   test.each(['S10', 'C10'])('%s: passing segments that add up', (code) => {
@@ -75,8 +108,14 @@ describe('faults that makers meet', () => {
   test('C10 centers pinned at C/6', () => {
     const ideal = idealBall('C10', 400);
     const ring = Object.keys(ideal.pins).filter((label) => /^[UL]/.test(label));
-    const ball = ring.reduce((so, label) => movePin(so, label, tangent(so.pins[label], [0, 0, label[0] === 'U' ? 1 : -1], 70.483 - 400 / 6)), ideal);
-    expect(headlines(measure(ball, seededRandom(1)))).toEqual(['Move all ten ring pins about 4 mm away from their pole.']);
+    const ball = ring.reduce(
+      (so, label) =>
+        movePin(so, label, tangent(so.pins[label], [0, 0, label[0] === 'U' ? 1 : -1], 70.483 - 400 / 6)),
+      ideal,
+    );
+    expect(headlines(measure(ball, seededRandom(1)))).toEqual([
+      'Move all ten ring pins about 4 mm away from their pole.',
+    ]);
   });
 
   test.each(DIVISION_CODES)('%s: every reading 3 mm over', (code) => {
@@ -90,14 +129,27 @@ describe('faults that makers meet', () => {
 describe('in bench words', () => {
   const ideal = idealBall('C10', 400);
   const [toN, toU5] = ['N', 'U5'].map((label) => tangent(ideal.pins.U3, ideal.pins[label], 1));
-  const offBy = (sizeMm) => measure(movePin(ideal, 'U3', tangent(ideal.pins.U3, toN.map((value, axis) => value + toU5[axis]), -sizeMm)));
+  const offBy = (sizeMm) =>
+    measure(
+      movePin(
+        ideal,
+        'U3',
+        tangent(
+          ideal.pins.U3,
+          toN.map((value, axis) => value + toU5[axis]),
+          -sizeMm,
+        ),
+      ),
+    );
 
   test('a pin, a reading and a size', () => {
     expect(headlines(offBy(4))).toEqual(['Move U3 about 4 mm, toward the gap between N and U5.']);
     const misread = measure(ideal);
     misread.edge[20] += 7;
     expect(headlines(misread)).toEqual(['Measure L2–L4 again; the edges around it agree.']);
-    expect(headlines({ ...measure(idealBall('C10', 335)), circumferenceMm: 327 })).toEqual(['These readings fit a 335 mm ball.']);
+    expect(headlines({ ...measure(idealBall('C10', 335)), circumferenceMm: 327 })).toEqual([
+      'These readings fit a 335 mm ball.',
+    ]);
   });
 
   test('a pin far off is still one finding', () => {
@@ -115,16 +167,32 @@ describe('in bench words', () => {
     const readings = { ...measure(idealBall('S4', 400)), segment: [100, 95, 100, 105] };
     const [finding, ...others] = diagnose(readings);
     expect([finding.kind, others]).toEqual(['ambiguous', []]);
-    expect(finding.options.map((option) => option.map(({ pin }) => pin).sort().join())).toEqual(expect.arrayContaining(['E1,E2', 'E3,E4']));
+    expect(
+      finding.options.map((option) =>
+        option
+          .map(({ pin }) => pin)
+          .sort()
+          .join(),
+      ),
+    ).toEqual(expect.arrayContaining(['E1,E2', 'E3,E4']));
   });
 
   test('scattered readings get no guess', () => {
-    expect(headlines(mapRows(measure(ideal), (value, at) => value + [4, -5, 3, -4, 2][at % 5]))).toEqual(['No simple cause fits these readings.']);
+    expect(headlines(mapRows(measure(ideal), (value, at) => value + [4, -5, 3, -4, 2][at % 5]))).toEqual([
+      'No simple cause fits these readings.',
+    ]);
   });
 });
 
 test('any readings at all give finite, readable findings, and an outlier is never passed over', () => {
-  const values = (count) => fc.array(fc.option(fc.integer({ min: 1, max: 10000 }).map((tenths) => tenths / 10), { freq: 2 }), { maxLength: count });
+  const values = (count) =>
+    fc.array(
+      fc.option(
+        fc.integer({ min: 1, max: 10000 }).map((tenths) => tenths / 10),
+        { freq: 2 },
+      ),
+      { maxLength: count },
+    );
   const anyReadings = fc.record({
     division: fc.constantFrom(...DIVISION_CODES),
     circumferenceMm: fc.integer({ min: 100, max: 1000 }),

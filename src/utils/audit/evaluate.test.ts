@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { idealBall, measure } from '../../../testing/simulateBall';
 import { DIVISION_CODES, divisionOf } from '../geometry/division';
 import { formatDeviation } from '../length/decimal';
@@ -15,21 +15,37 @@ test.each([
   ['C8', 401, 'edge', 98.2, 2, '−2.1', true],
   ['C10', 400, 'edge', 70.5, 1, '0.0', false],
   ['C10', 400, 'edge', 70.45, 1, '0.0', false],
-])('%s, C = %d: a %s of %d at tolerance %d shows %s', (division, circumferenceMm, kind, value, toleranceMm, shown, isOutlier) => {
-  const { verdicts } = evaluateAudit({ ...blank, division, circumferenceMm, toleranceMm, [kind]: [value] }, []);
-  const verdict = verdicts.find(({ valueMm }) => valueMm !== null);
-  expect([formatDeviation(verdict.deviationMm), verdict.isOutlier]).toEqual([shown, isOutlier]);
-});
+])(
+  '%s, C = %d: a %s of %d at tolerance %d shows %s',
+  (division, circumferenceMm, kind, value, toleranceMm, shown, isOutlier) => {
+    const { verdicts } = evaluateAudit(
+      { ...blank, division, circumferenceMm, toleranceMm, [kind]: [value] },
+      [],
+    );
+    const verdict = verdicts.find(({ valueMm }) => valueMm !== null);
+    expect([formatDeviation(verdict.deviationMm), verdict.isOutlier]).toEqual([shown, isOutlier]);
+  },
+);
 
 test('spread is the range of the shown deviations, and missing counts pairs too', () => {
-  const readings = { division: 'C8', circumferenceMm: 400, toleranceMm: 2, pole: [200.1, 199.8], segment: [103, null, 99.94], edge: [] };
+  const readings = {
+    division: 'C8',
+    circumferenceMm: 400,
+    toleranceMm: 2,
+    pole: [200.1, 199.8],
+    segment: [103, null, 99.94],
+    edge: [],
+  };
   const audit = evaluateAudit(readings, [true]);
   expect(audit.sections.map((section) => section.spreadMm)).toEqual([0.3, 3.1, null]);
   expect(audit).toMatchObject({ status: 'Incomplete', missing: 18, outliers: 1, largestSpreadMm: 3.1 });
 });
 
 test('a pole route names where it crosses the obi', () => {
-  const names = (code) => rowsOf(divisionOf(code)).slice(0, 4).map((row) => row.name.replace('N–S over ', ''));
+  const names = (code) =>
+    rowsOf(divisionOf(code))
+      .slice(0, 4)
+      .map((row) => row.name.replace('N–S over ', ''));
   expect(names('S8')).toEqual(['E1', 'E3', 'E5', 'E7']);
   expect(names('C10')).toEqual(['E1', 'mid E3–E4', 'E6', 'mid E8–E9']);
 });
@@ -47,8 +63,13 @@ const audits = fc
     const readings = measure(idealBall(code, tenths / 10));
     const rows = rowsOf(division);
     const byRow = new Map(changes.map(([at, change]) => [rows[at % rows.length], change]));
-    for (const [{ kind, index }, change] of byRow) readings[kind][index] = change === null ? null : readings[kind][index] + change / 10;
-    return { readings, pairs: division.oppositePairs.map((_, at) => at !== unconfirmed), changes: [...byRow.values()] };
+    for (const [{ kind, index }, change] of byRow)
+      readings[kind][index] = change === null ? null : readings[kind][index] + change / 10;
+    return {
+      readings,
+      pairs: division.oppositePairs.map((_, at) => at !== unconfirmed),
+      changes: [...byRow.values()],
+    };
   });
 const TOLERANCES = [1, 1.5, 2, 2.5, 3];
 
@@ -57,7 +78,9 @@ test('an audit is Complete exactly when everything is present, confirmed and in 
     fc.property(audits, fc.constantFrom(...TOLERANCES), ({ readings, pairs, changes }, toleranceMm) => {
       const isFilled = !changes.includes(null) && !pairs.includes(false);
       const isWithin = changes.every((tenths) => Math.abs(tenths) <= toleranceMm * 10);
-      expect(evaluateAudit({ ...readings, toleranceMm }, pairs).status).toBe(isFilled ? (isWithin ? 'Complete' : 'Failing') : 'Incomplete');
+      expect(evaluateAudit({ ...readings, toleranceMm }, pairs).status).toBe(
+        isFilled ? (isWithin ? 'Complete' : 'Failing') : 'Incomplete',
+      );
     }),
     { numRuns: 300 },
   );
@@ -69,7 +92,9 @@ test('raising the tolerance never makes an audit worse', () => {
       const results = TOLERANCES.map((toleranceMm) => evaluateAudit({ ...readings, toleranceMm }, pairs));
       results.slice(1).forEach((looser, at) => {
         expect(looser.outliers).toBeLessThanOrEqual(results[at].outliers);
-        expect(results[at].status === 'Failing' ? ['Failing', 'Complete'] : [results[at].status]).toContain(looser.status);
+        expect(results[at].status === 'Failing' ? ['Failing', 'Complete'] : [results[at].status]).toContain(
+          looser.status,
+        );
       });
     }),
   );

@@ -1,5 +1,12 @@
 import cases from '../../../testing/cases/divisions.json';
-import { benchLengths, distanceBetween, markingThread, nearestCrossing, obiPositions, traditionalEdges } from './bench';
+import {
+  benchLengths,
+  distanceBetween,
+  markingThread,
+  nearestCrossing,
+  obiPositions,
+  traditionalEdges,
+} from './bench';
 import { toBench } from '../length/decimal';
 import { DIVISION_CODES, divisionOf, pinNamed } from './division';
 import { frameworkOf, routeName } from './framework';
@@ -49,7 +56,10 @@ test.each([
   const { edgeOverC, nearestCrossingsOverC } = cases[code];
   expect(benchLengths(divisionOf(code), 1).edge.toNumber()).toBeCloseTo(edgeOverC, 11);
   for (const other of [4, 6]) {
-    expect(nearestCrossing(other, divisionOf(code), 1).toNumber()).toBeCloseTo(nearestCrossingsOverC[`${spokes}-${other}`], 11);
+    expect(nearestCrossing(other, divisionOf(code), 1).toNumber()).toBeCloseTo(
+      nearestCrossingsOverC[`${spokes}-${other}`],
+      11,
+    );
   }
 });
 
@@ -58,7 +68,8 @@ test('the wraps come in the order of the marking steps, each along its own pins'
   expect(c8.map((wrap) => wrap.route[0].label).join(' ')).toBe('N N E1 E1 E2 E2');
   expect(c10.map((wrap) => wrap.route[0].label).join(' ')).toBe('U1 U1 U1 U1 U3 U3 U3 U5 U5 U7');
   expect(routeName(c10[2])).toBe('U1 → L2 → L6 → U7');
-  for (const { normal, route } of [...c8, ...c10]) route.forEach((pin) => expect(dot(normal, pin.point)).toBeCloseTo(0, 12));
+  for (const { normal, route } of [...c8, ...c10])
+    route.forEach((pin) => expect(dot(normal, pin.point)).toBeCloseTo(0, 12));
 });
 
 describe('bench values', () => {

@@ -1,4 +1,5 @@
 import { clamp } from '../collections';
+import { observable } from '../observable';
 import { dragged, MAX_ZOOM, MIN_ZOOM, type GlobeView, type ScreenPoint, type Size } from './camera';
 import { blend, facing, HOME, turned } from './orientation';
 import type { Vector } from './vector';
@@ -22,8 +23,7 @@ const GLIDE_MS = 320;
 const NUDGE_ANGLE = Math.PI / 9;
 
 export function createGlobeCamera(): GlobeCamera {
-  const listeners = new Set<() => void>();
-  let shown = HOME_VIEW;
+  const shown = observable(HOME_VIEW);
   let target = HOME_VIEW;
   let glide: { from: GlobeView; startedAt: number } | null = null;
   let frame: number | null = null;
@@ -34,32 +34,29 @@ export function createGlobeCamera(): GlobeCamera {
     if (glide && share < 1) {
       const eased = 1 - (1 - share) ** 3;
       const { orientation, zoom } = glide.from;
-      shown = {
+      frame = requestAnimationFrame(onFrame);
+      shown.set({
         orientation: blend(orientation, target.orientation, eased),
         zoom: zoom + (target.zoom - zoom) * eased,
-      };
-      frame = requestAnimationFrame(onFrame);
+      });
     } else {
-      [shown, glide, frame] = [target, null, null];
+      [glide, frame] = [null, null];
+      shown.set(target);
     }
-    listeners.forEach((listener) => listener());
   }
 
   function moveTo(view: GlobeView, isGlide: boolean): void {
     target = view;
-    glide = isGlide && !isMotionReduced ? { from: shown, startedAt: performance.now() } : null;
+    glide = isGlide && !isMotionReduced ? { from: shown.get(), startedAt: performance.now() } : null;
     frame ??= requestAnimationFrame(onFrame);
   }
 
   /** A touch catches the ball in mid-glide. */
-  const held = (): GlobeView => (glide ? shown : target);
+  const held = (): GlobeView => (glide ? shown.get() : target);
 
   return {
-    getView: () => shown,
-    subscribe: (listener) => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    getView: shown.get,
+    subscribe: shown.subscribe,
     drag: (size, from, to) => moveTo(dragged(held(), size, from, to), false),
     zoomBy: (factor) =>
       moveTo({ ...held(), zoom: clamp(held().zoom * (factor || 1), MIN_ZOOM, MAX_ZOOM) }, false),

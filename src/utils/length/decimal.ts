@@ -1,4 +1,4 @@
-import BigNumber from 'bignumber.js';
+import { BigNumber } from 'bignumber.js';
 
 /** A length in millimetres. Binary floats would misjudge a reading that sits exactly on the tolerance. */
 export type Millimetres = BigNumber;

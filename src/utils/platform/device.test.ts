@@ -44,7 +44,11 @@ test('sharing passes the type and the iPad anchor, or reports that it is unavail
   const anchor = { x: 5, y: 6, width: 1, height: 1 };
   isAvailableAsync.mockResolvedValueOnce(false).mockResolvedValue(true);
   shareAsync.mockResolvedValueOnce(null).mockRejectedValue(coded('ERR_SHARING_FAILED'));
-  expect([await share(file), await share(file, anchor), await share(file)]).toEqual(['unavailable', 'done', 'unavailable']);
+  expect([await share(file), await share(file, anchor), await share(file)]).toEqual([
+    'unavailable',
+    'done',
+    'unavailable',
+  ]);
   const [[uri, options]] = shareAsync.mock.calls;
   expect(options).toEqual({ mimeType: 'application/pdf', anchor });
   expect(await contentOf(uri)).toEqual([...bytes]);
@@ -53,7 +57,9 @@ test('sharing passes the type and the iPad anchor, or reports that it is unavail
 test('the picker takes any type, survives a missing size, and gives null on cancel', async () => {
   const picked = new File(Paths.cache, 'picked.json');
   picked.write(bytes);
-  getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null }).mockResolvedValue({ canceled: false, assets: [{ uri: picked.uri, size: null }] });
+  getDocumentAsync
+    .mockResolvedValueOnce({ canceled: true, assets: null })
+    .mockResolvedValue({ canceled: false, assets: [{ uri: picked.uri, size: null }] });
   const { pickFile } = startDevice();
   expect(await pickFile()).toBeNull();
   const { size, read } = await pickFile();
@@ -67,7 +73,10 @@ test('only Android saves to a folder, and a cancel writes nothing', async () => 
   if (!saveToFolder) return;
   const write = jest.fn();
   const createFile = jest.fn(() => ({ write }));
-  jest.spyOn(Directory, 'pickDirectoryAsync').mockRejectedValueOnce(coded('ERR_PICKER_CANCELLED')).mockResolvedValue({ createFile });
+  jest
+    .spyOn(Directory, 'pickDirectoryAsync')
+    .mockRejectedValueOnce(coded('ERR_PICKER_CANCELLED'))
+    .mockResolvedValue({ createFile });
   expect([await saveToFolder(file), await saveToFolder(file)]).toEqual(['cancelled', 'done']);
   expect([createFile.mock.calls, write.mock.calls]).toEqual([[[file.name, file.mimeType]], [[bytes]]]);
 });

@@ -5,9 +5,16 @@ import { layOutSheet } from '../strip/sheet';
 import { writePdf } from '../strip/writePdf';
 
 async function fontsIn(name, loadFont) {
-  const bytes = await writePdf(layOutSheet({ name, division: 'C10', circumferenceMm: 400, paper: 'a4', scale: 1 }), loadFont);
+  const bytes = await writePdf(
+    layOutSheet({ name, division: 'C10', circumferenceMm: 400, paper: 'a4', scale: 1 }),
+    loadFont,
+  );
   expect((await PDFDocument.load(bytes)).getPageCount()).toBe(1);
-  return Buffer.from(bytes).toString('latin1').match(/(?<=\/FontName \/\S*)(Zen|IBM)/g) ?? [];
+  return (
+    Buffer.from(bytes)
+      .toString('latin1')
+      .match(/(?<=\/FontName \/\S*)(Zen|IBM)/g) ?? []
+  );
 }
 
 test('a font that cannot be loaded does not stop the strip', async () => {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import backupV1 from '../../../testing/cases/backup-v1.json';
 import { sampleProject } from '../../../testing/sampleProject';
 import { range } from '../collections';
@@ -23,7 +23,9 @@ test('the version 1 fixture imports, and exports again with identical fields', a
 });
 
 test('any text in a name or note survives the round trip', async () => {
-  const text = fc.string({ unit: 'binary', minLength: 1, maxLength: 60 }).filter((typed) => typed.trim() === typed);
+  const text = fc
+    .string({ unit: 'binary', minLength: 1, maxLength: 60 })
+    .filter((typed) => typed.trim() === typed);
   await fc.assert(
     fc.asyncProperty(text, text, async (name, note) => {
       const projects = [saveNote(note)(sampleProject(name, 'S4'))];
@@ -33,7 +35,8 @@ test('any text in a name or note survives the round trip', async () => {
   );
 });
 
-const reversedKeys = (_, value) => (value?.constructor === Object ? Object.fromEntries(Object.entries(value).reverse()) : value);
+const reversedKeys = (_, value) =>
+  value?.constructor === Object ? Object.fromEntries(Object.entries(value).reverse()) : value;
 
 test.each([
   ['a byte-order mark', `\uFEFF${clean}`],
@@ -45,7 +48,10 @@ test.each([
   ['a division in lower case', edited('projects.0.division', 'c10')],
   ['a slot key in upper case', edited('projects.0.colorways.0.slots.0.key', 'BASEWRAP')],
   ['a colour in lower case', edited('projects.0.colorways.0.slots.0.hex', '#1f2f54')],
-  ['every number in quotes', JSON.stringify(backupV1, (_, value) => (typeof value === 'number' ? String(value) : value))],
+  [
+    'every number in quotes',
+    JSON.stringify(backupV1, (_, value) => (typeof value === 'number' ? String(value) : value)),
+  ],
   ['a date with an offset', edited('projects.0.createdAt', '2027-01-03T18:30:00+09:00')],
   ['a date with a short offset', edited('projects.0.createdAt', '2027-01-03T04:30-0500')],
 ])('%s gives the same result as the clean file', async (_, content) => {
@@ -56,7 +62,11 @@ const [first] = backupV1.projects;
 test.each([
   ['format', 'other', /^format must be "temari-plan", but it is "other"/],
   ['version', 2, /^version must be 1, but it is 2/],
-  ['projects.1.division', 'C12', /^Project 2 \(“Practice ball”\): division must be one of S4, S6, S8, S10, C8, C10, but it is "C12"/],
+  [
+    'projects.1.division',
+    'C12',
+    /^Project 2 \(“Practice ball”\): division must be one of S4, S6, S8, S10, C8, C10, but it is "C12"/,
+  ],
   ['projects.0.circumferenceMm', 99, /菊の手まり.*circumferenceMm must be 100 to 1000/],
   ['projects.0.toleranceMm', 1.2, /toleranceMm must be one of 1, 1.5/],
   ['projects.0.archived', 'no', /archived must be true or false/],
@@ -70,7 +80,11 @@ test.each([
   ['projects.1.measurements.0.kind', 'edge', /measurements\[0\].index .* S8 has no edge rows/],
   ['projects.0.measurements.3.index', 2, /measurements\[3\].index must be used only once/],
   ['projects.0.pairs.5.pairIndex', 6, /pairs\[5\].pairIndex must be 0 to 5/],
-  ['projects.0.colorways.1', { ...first.colorways[0], id: 'other' }, /colorways\[1\].chosen must be true for one colorway at most/],
+  [
+    'projects.0.colorways.1',
+    { ...first.colorways[0], id: 'other' },
+    /colorways\[1\].chosen must be true for one colorway at most/,
+  ],
   ['projects.1', first, /^Project 2 .*: id must be used only once/],
   ['projects.1.notes.0.id', first.notes[0].id, /notes\[0\].id must be used only once/],
   ['projects.1.notes.0.projectId', first.id, /notes\[0\].projectId must be this project’s id/],
@@ -99,10 +113,18 @@ test('a file over 20 MB is refused unread, and a project over 1 MB by name', asy
 });
 
 test('any value in any field is either read or refused with the project’s position', async () => {
-  const paths = Object.keys(first).flatMap((key) => [key, ...Object.keys(first[key][0] ?? {}).filter(() => Array.isArray(first[key])).map((field) => `${key}.0.${field}`)]);
+  const paths = Object.keys(first).flatMap((key) => [
+    key,
+    ...Object.keys(first[key][0] ?? {})
+      .filter(() => Array.isArray(first[key]))
+      .map((field) => `${key}.0.${field}`),
+  ]);
   await fc.assert(
     fc.asyncProperty(fc.constantFrom(...paths), fc.jsonValue(), async (path, value) => {
-      const outcome = await read(edited(`projects.0.${path}`, value)).then((projects) => `read ${projects.length}`, (error) => error.message);
+      const outcome = await read(edited(`projects.0.${path}`, value)).then(
+        (projects) => `read ${projects.length}`,
+        (error) => error.message,
+      );
       expect(outcome).toMatch(/^read 2$|^Project 1\b.* must be /s);
     }),
   );

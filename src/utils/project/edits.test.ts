@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { sampleProject } from '../../../testing/sampleProject';
 import { fileNameFor } from '../fileName';
 import { DIVISION_CODES, divisionOf } from '../geometry/division';
@@ -10,24 +10,40 @@ const project = sampleProject('Kiku');
 
 test('a copy keeps notes, colorways and ticks under new ids, and starts with no audit', () => {
   const copy = duplicateProject({ ...project, stage: 'Ready' });
-  expect(copy).toMatchObject({ name: 'Kiku copy', stage: 'Wrapped', measurements: [], pairs: [], checklist: project.checklist });
+  expect(copy).toMatchObject({
+    name: 'Kiku copy',
+    stage: 'Wrapped',
+    measurements: [],
+    pairs: [],
+    checklist: project.checklist,
+  });
   for (const list of ['notes', 'colorways']) {
-    expect(copy[list]).toEqual([{ ...project[list][0], id: expect.not.stringContaining(project[list][0].id) }]);
+    expect(copy[list]).toEqual([
+      { ...project[list][0], id: expect.not.stringContaining(project[list][0].id) },
+    ]);
   }
 });
 
 test('a copy’s name always fits, and never splits a character', () => {
   fc.assert(
-    fc.property(fc.string({ unit: fc.constantFrom('a', '菊', '🌸'), minLength: 1, maxLength: 60, size: 'max' }), (name) => {
-      const copy = duplicateProject({ ...project, name });
-      expect(copy.name).toBe(`${[...name].slice(0, 55).join('')} copy`);
-      expect(checkProject(copy)).toHaveProperty('project');
-    }),
+    fc.property(
+      fc.string({ unit: fc.constantFrom('a', '菊', '🌸'), minLength: 1, maxLength: 60, size: 'max' }),
+      (name) => {
+        const copy = duplicateProject({ ...project, name });
+        expect(copy.name).toBe(`${[...name].slice(0, 55).join('')} copy`);
+        expect(checkProject(copy)).toHaveProperty('project');
+      },
+    ),
   );
 });
 
 test('a new division clears readings, pairs and ticks; Clear audit the first two; other settings nothing', () => {
-  expect(setFields({ division: 'C8' })(project)).toMatchObject({ measurements: [], pairs: [], checklist: [], notes: project.notes });
+  expect(setFields({ division: 'C8' })(project)).toMatchObject({
+    measurements: [],
+    pairs: [],
+    checklist: [],
+    notes: project.notes,
+  });
   expect(clearAudit(project)).toMatchObject({ measurements: [], pairs: [], checklist: project.checklist });
   expect(setFields({ division: 'C10', toleranceMm: 3 })(project)).toEqual({ ...project, toleranceMm: 3 });
 });
@@ -52,13 +68,17 @@ test('checklist keys never change, because ticks are stored by them', () => {
   };
   for (const code of DIVISION_CODES) {
     const keys = checklistOf(divisionOf(code), 327).map((step) => step.key);
-    expect(keys.join(' ')).toBe(`${base} ${own[code] ?? 'wrap-obi measure-again tack-crossings remove-pins'}`);
+    expect(keys.join(' ')).toBe(
+      `${base} ${own[code] ?? 'wrap-obi measure-again tack-crossings remove-pins'}`,
+    );
   }
 });
 
 test('steps carry this ball’s millimetres', () => {
   const text = (code, key) => checklistOf(divisionOf(code), 400).find((step) => step.key === key).text;
-  expect(text('S4', 'obi-spacing')).toContain('Set E3 opposite it first, at 200 mm, then E2 at 100, E4 at 300 mm');
+  expect(text('S4', 'obi-spacing')).toContain(
+    'Set E3 opposite it first, at 200 mm, then E2 at 100, E4 at 300 mm',
+  );
   expect(text('C8', 'pin-middles')).toContain('50 mm');
   expect(text('C10', 'move-upper')).toContain('70.5 mm from N');
 });

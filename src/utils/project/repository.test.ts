@@ -23,7 +23,9 @@ test('stored data of version 1 opens whole', async () => {
   const disk = new Map(Object.entries(storageV1));
   const { projects, damaged } = await open(disk).list();
   expect(damaged).toEqual([]);
-  expect(JSON.parse(Buffer.from(writeBackup(projects, backupV1.exportedAt).bytes).toString())).toEqual(backupV1);
+  expect(JSON.parse(Buffer.from(writeBackup(projects, backupV1.exportedAt).bytes).toString())).toEqual(
+    backupV1,
+  );
   expect(await loadCorrection(createMemoryStore(disk), 'a4')).toBe(1.04);
 });
 
@@ -40,8 +42,16 @@ test('quick edits keep their order on a slow store, and a second window adds to 
   const disk = await diskWith(kiku);
   const store = createMemoryStore(disk);
   let delay = 12;
-  const slow = createRepository({ ...store, set: (key, value) => new Promise((done) => setTimeout(done, (delay -= 3))).then(() => store.set(key, value)) });
-  await Promise.all([setFields({ name: 'First' }), saveNote('Quick'), setFields({ name: 'Last' })].map((edit) => slow.update(kiku.id, edit)));
+  const slow = createRepository({
+    ...store,
+    set: (key, value) =>
+      new Promise((done) => setTimeout(done, (delay -= 3))).then(() => store.set(key, value)),
+  });
+  await Promise.all(
+    [setFields({ name: 'First' }), saveNote('Quick'), setFields({ name: 'Last' })].map((edit) =>
+      slow.update(kiku.id, edit),
+    ),
+  );
   const result = await open(disk).update(kiku.id, setStep('south', true));
   expect([result.name, result.notes.length, result.checklist.length]).toEqual(['Last', 2, 2]);
 });
@@ -49,7 +59,11 @@ test('quick edits keep their order on a slow store, and a second window adds to 
 test('a failed write keeps the previous value in memory and in the iOS cache', async () => {
   const disk = await diskWith(kiku);
   const store = createMemoryStore(disk);
-  const shelf = createShelf({ ...store, set: (key, value) => store.set(key, value).then(() => Promise.reject(new Error('database or disk is full'))) });
+  const shelf = createShelf({
+    ...store,
+    set: (key, value) =>
+      store.set(key, value).then(() => Promise.reject(new Error('database or disk is full'))),
+  });
   await shelf.reload();
   await expect(shelf.edit(kiku.id, setFields({ name: 'Lost' }))).rejects.toThrow('Storage is full');
   expect(shelf.getState().projects).toEqual([kiku]);
@@ -68,9 +82,11 @@ test('a merge gives new ids only on conflict', async () => {
   await open(disk).merge([kiku, hana]);
   const [kept, copy, added] = (await open(disk).list()).projects;
   expect([kept, added]).toEqual([kiku, hana]);
-  const withoutIds = (project) => JSON.stringify(project, (key, value) => (key === 'id' ? undefined : value));
-  expect(withoutIds(copy)).toBe(withoutIds(kiku));
-  for (const { id } of [kiku, ...kiku.measurements, ...kiku.notes, ...kiku.colorways]) expect(JSON.stringify(copy)).not.toContain(id);
+  const withoutIds = (project) =>
+    JSON.parse(JSON.stringify(project, (key, value) => (key === 'id' ? undefined : value)));
+  expect(withoutIds(copy)).toEqual(withoutIds(kiku));
+  for (const { id } of [kiku, ...kiku.measurements, ...kiku.notes, ...kiku.colorways])
+    expect(JSON.stringify(copy)).not.toContain(id);
 });
 
 /** Counts every write, each key of a removal too, and goes wrong at the one numbered `failAt`. */
@@ -78,7 +94,12 @@ function faultyStore(disk, failAt, fault) {
   let writes = 0;
   function write(apply) {
     const turn = writes++;
-    const isApplied = { fails: turn !== failAt, 'fails but caches': true, dies: turn < failAt, 'dies just after': turn <= failAt }[fault];
+    const isApplied = {
+      fails: turn !== failAt,
+      'fails but caches': true,
+      dies: turn < failAt,
+      'dies just after': turn <= failAt,
+    }[fault];
     if (isApplied) apply();
     if (fault.startsWith('dies') ? turn >= failAt : turn === failAt) throw new Error('Simulated');
   }
@@ -90,47 +111,63 @@ function faultyStore(disk, failAt, fault) {
   };
 }
 
-describe.each(['fails', 'fails but caches', 'dies', 'dies just after'])('with a store that %s at each write in turn', (fault) => {
-  test.each([
-    ['replaceAll', [kiku, hana], ['Hana', 'Tsuru']],
-    ['merge', [kiku, hana], ['Hana', 'Hana', 'Kiku', 'Tsuru']],
-    ['merge', [], ['Hana', 'Tsuru']],
-  ])('%s leaves wholly the old data or wholly the new (case %#)', async (action, old, newNames) => {
-    const oldNames = old.map((project) => project.name).sort();
-    const outcomes = new Set();
-    for (let failAt = 0, hasFaulted = true; hasFaulted; failAt++) {
-      const disk = await diskWith(...old);
-      const store = faultyStore(disk, failAt, fault);
-      const isReported = await createRepository(store)[action]([hana, tsuru]).then(() => true, () => false);
-      hasFaulted = store.hasFaulted();
-      const names = await namesOn(disk);
-      const allowed = fault === 'dies just after' && !isReported ? [oldNames, newNames] : [isReported ? newNames : oldNames];
-      expect(allowed).toContainEqual(names);
-      outcomes.add(names.join());
-      await open(disk).replaceAll([tsuru]);
-      expect([await namesOn(disk), disk.size]).toEqual([['Tsuru'], 2]);
-    }
-    expect(outcomes.size).toBe(2);
-  });
-});
+describe.each(['fails', 'fails but caches', 'dies', 'dies just after'])(
+  'with a store that %s at each write in turn',
+  (fault) => {
+    test.each([
+      ['replaceAll', [kiku, hana], ['Hana', 'Tsuru']],
+      ['merge', [kiku, hana], ['Hana', 'Hana', 'Kiku', 'Tsuru']],
+      ['merge', [], ['Hana', 'Tsuru']],
+    ])('%s leaves wholly the old data or wholly the new (case %#)', async (action, old, newNames) => {
+      const oldNames = old.map((project) => project.name).sort();
+      const outcomes = new Set();
+      for (let failAt = 0, hasFaulted = true; hasFaulted; failAt++) {
+        const disk = await diskWith(...old);
+        const store = faultyStore(disk, failAt, fault);
+        const isReported = await createRepository(store)
+          [action]([hana, tsuru])
+          .then(
+            () => true,
+            () => false,
+          );
+        hasFaulted = store.hasFaulted();
+        const names = await namesOn(disk);
+        const allowed =
+          fault === 'dies just after' && !isReported
+            ? [oldNames, newNames]
+            : [isReported ? newNames : oldNames];
+        expect(allowed).toContainEqual(names);
+        outcomes.add(names.join());
+        await open(disk).replaceAll([tsuru]);
+        expect([await namesOn(disk), disk.size]).toEqual([['Tsuru'], 2]);
+      }
+      expect(outcomes.size).toBe(2);
+    });
+  },
+);
 
 describe('damaged data', () => {
-  test.each(['{"version":1,"proj', 'null', JSON.stringify({ version: 2, project: kiku }), JSON.stringify({ version: 1, project: { ...kiku, division: 'C12' } })])(
-    'hides no other project and is never overwritten or dropped (case %#)',
-    async (text) => {
-      const disk = await diskWith(kiku, hana);
-      disk.set(`temari:0:${kiku.id}`, text);
-      await expect(open(disk).update(kiku.id, clearAudit)).rejects.toThrow();
-      await expect(open(disk).save(kiku)).rejects.toThrow('damaged');
-      await open(disk).merge([kiku]);
-      expect(await namesOn(disk)).toEqual(['Hana', 'Kiku']);
-      expect((await open(disk).list()).damaged).toEqual([{ id: kiku.id, text }]);
-    },
-  );
+  test.each([
+    '{"version":1,"proj',
+    'null',
+    JSON.stringify({ version: 2, project: kiku }),
+    JSON.stringify({ version: 1, project: { ...kiku, division: 'C12' } }),
+  ])('hides no other project and is never overwritten or dropped (case %#)', async (text) => {
+    const disk = await diskWith(kiku, hana);
+    disk.set(`temari:0:${kiku.id}`, text);
+    await expect(open(disk).update(kiku.id, clearAudit)).rejects.toThrow();
+    await expect(open(disk).save(kiku)).rejects.toThrow('damaged');
+    await open(disk).merge([kiku]);
+    expect(await namesOn(disk)).toEqual(['Hana', 'Kiku']);
+    expect((await open(disk).list()).damaged).toEqual([{ id: kiku.id, text }]);
+  });
 
   test('a row that cannot be read at all is listed as damaged, and stops a merge', async () => {
     const store = createMemoryStore(await diskWith(kiku, hana));
-    const repository = createRepository({ ...store, get: (key) => (key.endsWith(kiku.id) ? Promise.reject(new Error('Row too big')) : store.get(key)) });
+    const repository = createRepository({
+      ...store,
+      get: (key) => (key.endsWith(kiku.id) ? Promise.reject(new Error('Row too big')) : store.get(key)),
+    });
     expect(await repository.list()).toEqual({ projects: [hana], damaged: [{ id: kiku.id, text: null }] });
     await expect(repository.merge([tsuru])).rejects.toThrow('damaged');
   });

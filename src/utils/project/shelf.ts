@@ -1,3 +1,4 @@
+import { observable } from '../observable';
 import type { KeyValueStore } from '../services';
 import { messageOf } from '../text';
 import type { Edit } from './edits';
@@ -12,14 +13,14 @@ export type ShelfState = Listing &
 export type Shelf = {
   readonly getState: () => ShelfState;
   readonly subscribe: (listener: () => void) => () => void;
-  readonly reload: () => Promise<ShelfState>;
+  readonly reload: () => Promise<void>;
   /** Follows what other windows write. Returns the way to stop. */
   readonly watch: () => () => void;
   readonly add: (project: Project) => Promise<void>;
   readonly edit: (id: string, edit: Edit) => Promise<void>;
   readonly remove: (id: string) => Promise<void>;
-  readonly replaceAll: (projects: readonly Project[]) => Promise<unknown>;
-  readonly merge: (projects: readonly Project[]) => Promise<unknown>;
+  readonly replaceAll: (projects: readonly Project[]) => Promise<void>;
+  readonly merge: (projects: readonly Project[]) => Promise<void>;
 };
 
 /** Another window's import writes many keys at once, and one reload serves them all. */
@@ -30,36 +31,30 @@ const without = <T extends { id: string }>(items: readonly T[], id: string): T[]
 
 export function createShelf(store: KeyValueStore): Shelf {
   const repository = createRepository(store);
-  const listeners = new Set<() => void>();
-  let state: ShelfState = { status: 'loading', projects: [], damaged: [] };
-
-  function publish(next: ShelfState): ShelfState {
-    state = next;
-    listeners.forEach((listener) => listener());
-    return next;
-  }
+  const {
+    get: getState,
+    set: publish,
+    subscribe,
+  } = observable<ShelfState>({ status: 'loading', projects: [], damaged: [] });
 
   const put = (project: Project): void =>
-    void publish({ ...state, projects: [project, ...without(state.projects, project.id)] });
+    publish({ ...getState(), projects: [project, ...without(getState().projects, project.id)] });
 
-  const reload = (): Promise<ShelfState> =>
+  const reload = (): Promise<void> =>
     repository.list().then(
       (listing) => publish({ status: 'ready', ...listing }),
       (error) => publish({ status: 'unreadable', reason: messageOf(error), projects: [], damaged: [] }),
     );
 
   return {
-    getState: () => state,
-    subscribe: (listener) => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    getState,
+    subscribe,
     reload,
     watch: () => {
       let timer: ReturnType<typeof setTimeout>;
       const stop = store.watch?.(async (key) => {
         const id = slotOf(key ?? '')?.id;
-        const isKnown = state.projects.some((project) => project.id === id);
+        const isKnown = getState().projects.some((project) => project.id === id);
         const changed = id && isKnown ? await repository.get(id).catch(() => null) : null;
         if (changed) return put(changed);
         clearTimeout(timer);
@@ -74,7 +69,11 @@ export function createShelf(store: KeyValueStore): Shelf {
     edit: (id, edit) => repository.update(id, edit).then(put),
     remove: async (id) => {
       await repository.delete(id);
-      publish({ ...state, projects: without(state.projects, id), damaged: without(state.damaged, id) });
+      publish({
+        ...getState(),
+        projects: without(getState().projects, id),
+        damaged: without(getState().damaged, id),
+      });
     },
     replaceAll: (projects) => repository.replaceAll(projects).then(reload),
     merge: (projects) => repository.merge(projects).then(reload),

@@ -1,25 +1,49 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { parseLength } from '../length/parseLength';
 import { readCircumference, readHex, readName, readNote, readReading } from './typedInput';
 
-test.each(['70.5', '70,5', ' 70.5 ', '70.5 mm', '70.5MM', '7.05 cm', '７０．５', '７０。５', '7,05㎝', '070.50', '70.5\u00A0mm'])(
-  '“%s” is 70.5 mm',
-  (text) => expect(readReading(text)).toEqual({ value: 70.5 }),
-);
+test.each([
+  '70.5',
+  '70,5',
+  ' 70.5 ',
+  '70.5 mm',
+  '70.5MM',
+  '7.05 cm',
+  '７０．５',
+  '７０。５',
+  '7,05㎝',
+  '070.50',
+  '70.5\u00A0mm',
+])('“%s” is 70.5 mm', (text) => expect(readReading(text)).toEqual({ value: 70.5 }));
 
-test.each(['70.5.1', '7e1', '-3', 'abc', '7 0', '7²', '70½', '3 in', '.', '0', '1000.1', '1,000', '9'.repeat(100000)])(
-  'bad reading %# gets an error',
-  (text) => expect(readReading(text)).toEqual({ error: expect.stringMatching(/\.$/) }),
+test.each([
+  '70.5.1',
+  '7e1',
+  '-3',
+  'abc',
+  '7 0',
+  '7²',
+  '70½',
+  '3 in',
+  '.',
+  '0',
+  '1000.1',
+  '1,000',
+  '9'.repeat(100000),
+])('bad reading %# gets an error', (text) =>
+  expect(readReading(text)).toEqual({ error: expect.stringMatching(/\.$/) }),
 );
 
 test('an emptied reading is missing, not zero', () => expect(readReading('  ')).toEqual({ value: null }));
 
 test('every way to write a length gives exactly the same number', () => {
-  const fullWidth = (text) => text.replace(/[!-~]/g, (character) => String.fromCharCode(character.charCodeAt(0) + 0xfee0));
+  const fullWidth = (text) =>
+    text.replace(/[!-~]/g, (character) => String.fromCharCode(character.charCodeAt(0) + 0xfee0));
   fc.assert(
     fc.property(fc.integer({ min: 1, max: 10000 }), (tenths) => {
       const [inMm, inCm] = [(tenths / 10).toFixed(1), `${(tenths / 100).toFixed(2)} cm`];
-      for (const text of [inMm, inMm.replace('.', ','), inCm, fullWidth(inCm)]) expect(readReading(text)).toEqual({ value: Number(inMm) });
+      for (const text of [inMm, inMm.replace('.', ','), inCm, fullWidth(inCm)])
+        expect(readReading(text)).toEqual({ value: Number(inMm) });
     }),
   );
 });
@@ -34,9 +58,14 @@ test('no text makes the parser throw or give a negative or endless length', () =
 });
 
 test('a circumference runs from 100 to 1000 with one decimal, and 23 is probably centimetres', () => {
-  expect(['100', '1000', '32.75 cm'].map(readCircumference)).toEqual([{ value: 100 }, { value: 1000 }, { value: 327.5 }]);
+  expect(['100', '1000', '32.75 cm'].map(readCircumference)).toEqual([
+    { value: 100 },
+    { value: 1000 },
+    { value: 327.5 },
+  ]);
   expect(readCircumference('23')).toEqual({ error: 'Did you mean 23 cm (230 mm)?' });
-  for (const text of ['23 mm', '5', '1000.1', '327.25']) expect(readCircumference(text).error).toContain('100 to 1000 mm');
+  for (const text of ['23 mm', '5', '1000.1', '327.25'])
+    expect(readCircumference(text).error).toContain('100 to 1000 mm');
 });
 
 test('names and notes are counted in characters', () => {
@@ -47,6 +76,10 @@ test('names and notes are counted in characters', () => {
 });
 
 test('a colour is read in either case, with or without #', () => {
-  expect(['1f2f54', ' #1F2F54', '#fa0'].map((text) => readHex(text).value)).toEqual(['#1F2F54', '#1F2F54', '#FFAA00']);
+  expect(['1f2f54', ' #1F2F54', '#fa0'].map((text) => readHex(text).value)).toEqual([
+    '#1F2F54',
+    '#1F2F54',
+    '#FFAA00',
+  ]);
   expect(readHex('#12345').error).toContain('#1F2F54');
 });

@@ -33,7 +33,7 @@ export function markingStrip(division: Division, circumferenceMm: number): Band 
   }));
   const setup = (text: string, atMm: number): Feature => ({
     atMm,
-    draw: ([x, y]) => [...setupMark([x, y]), label(text, [x + 1.7, y + 3.1], 2.4)],
+    draw: ([x, y]) => [...setupMark([x, y]), label(text, [x + 1.7, y + 3.4], 2.3)],
   });
   return {
     name: 'Marking strip',

@@ -1,10 +1,13 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { checkPrint } from './printCheck';
 
 const sheet = { circumferenceMm: 400, toleranceMm: 2, paper: 'a4', scale: 1 };
 
 test('a ruler within 0.5 mm is good, and the result says how fine the check is', () => {
-  expect(checkPrint(199.5, sheet)).toMatchObject({ isGood: true, detail: expect.stringContaining('to about 1 mm') });
+  expect(checkPrint(199.5, sheet)).toMatchObject({
+    isGood: true,
+    detail: expect.stringContaining('to about 1 mm'),
+  });
   expect(checkPrint(199.4, sheet).isGood).toBe(false);
 });
 
@@ -27,7 +30,9 @@ test.each([
 });
 
 test('errors up to 10% can be corrected, and the 50 mm line is not taken for the ruler', () => {
-  expect([179.5, 180, 220, 220.5].map((measured) => checkPrint(measured, sheet).correction !== null)).toEqual([false, true, true, false]);
+  expect([179.5, 180, 220, 220.5].map((measured) => checkPrint(measured, sheet).correction !== null)).toEqual(
+    [false, true, true, false],
+  );
   expect(checkPrint(50, sheet)).toBeNull();
 });
 

@@ -1,0 +1,82 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, StyleSheet, View, type TextInput, type ViewStyle } from 'react-native';
+import { FieldError } from '../../../components/Field';
+import { Input } from '../../../components/Input';
+import { textWidth, TOUCH_TARGET } from '../../../components/theme';
+import { useLengthInput } from '../../hooks/useLengthInput';
+import type { Row } from '../../utils/audit/rows';
+import { readReading } from '../../utils/project/typedInput';
+
+/** The same object on every render, so that an edit renders one row and not forty-four. */
+export type RowActions = {
+  readonly register: (row: Row, input: TextInput | null) => void;
+  readonly focus: (row: Row) => void;
+  readonly next: (row: Row) => void;
+  readonly save: (row: Row, valueMm: number | null) => Promise<boolean>;
+};
+
+type Props = {
+  row: Row;
+  valueMm: number | null;
+  benchMm: number;
+  isLast: boolean;
+  actions: RowActions;
+  /** The verdict on the saved value. It is hidden while the text says something else. */
+  children: ReactNode;
+};
+
+const KIND_NAMES = { pole: 'Pole route', segment: 'Segment', edge: 'Edge' };
+
+/** The part of a row that renders on a keystroke. */
+export function ReadingInput({ row, valueMm, benchMm, isLast, actions, children }: Props): ReactElement {
+  const input = useLengthInput({
+    saved: valueMm,
+    read: readReading,
+    save: (value) => actions.save(row, value),
+    looksFinished: (value) => value === null || value > benchMm / 2,
+  });
+  return (
+    <>
+      <View style={[styles.box, LAYOUT_BOUNDARY]}>
+        <Input
+          ref={(element) => actions.register(row, element)}
+          testID={`audit-input-${row.kind}-${row.index}`}
+          aria-label={`${KIND_NAMES[row.kind]} ${row.index + 1}, ${row.name}, expected ${benchMm} mm`}
+          isInvalid={input.error !== undefined}
+          selectTextOnFocus
+          returnKeyType={isLast ? 'done' : 'next'}
+          keepsKeyboard
+          onFocus={() => actions.focus(row)}
+          onSubmitEditing={() => {
+            input.finish();
+            actions.next(row);
+          }}
+          style={styles.input}
+          {...input.props}
+        />
+      </View>
+      <View aria-hidden={input.isUnsaved} style={[styles.verdict, input.isUnsaved && styles.hidden]}>
+        {input.error === undefined && children}
+      </View>
+      {input.error !== undefined && (
+        <View style={styles.error}>
+          <FieldError
+            message={`${input.error}${valueMm === null ? '' : ` The saved reading is still ${valueMm}.`}`}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+/** Keeps a browser from laying out the whole list again for each digit. */
+const LAYOUT_BOUNDARY =
+  Platform.OS === 'web' && ({ display: 'block', contain: 'size layout' } as unknown as ViewStyle);
+
+const styles = StyleSheet.create({
+  box: { width: textWidth(88), height: textWidth(TOUCH_TARGET), minHeight: TOUCH_TARGET },
+  input: { width: '100%', height: '100%', textAlign: 'right' },
+  verdict: { minWidth: textWidth(118) },
+  hidden: { opacity: 0 },
+  error: { width: '100%' },
+});
