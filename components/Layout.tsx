@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { colors, CORNER, space } from './theme';
+import { colors, CORNER, READING_WIDTH, space } from './theme';
 
 type Props = ViewProps & { gap?: keyof typeof space };
 
@@ -18,6 +18,7 @@ export const Card = ({ style, ...rest }: Props): ReactElement => (
 );
 
 export const layout = StyleSheet.create({
+  column: { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center', paddingHorizontal: space.lg },
   fill: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
   wraps: { flexWrap: 'wrap' },

@@ -7,7 +7,8 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { READING_WIDTH, space } from './theme';
+import { layout } from './Layout';
+import { space } from './theme';
 
 /** Scrolls a view into sight, and again when the keyboard shrinks the pane. Null lets go of it. */
 type Reveal = (target: HostInstance | null) => void;
@@ -55,7 +56,11 @@ export function ScrollPane({ children, style, label, isTight }: Props): ReactEle
       }}
       {...(label && { role: 'group', 'aria-label': label, tabIndex: 0 })}
     >
-      <View ref={content} collapsable={false} style={isTight ? styles.tight : styles.content}>
+      <View
+        ref={content}
+        collapsable={false}
+        style={isTight ? styles.tight : [layout.column, styles.content]}
+      >
         <RevealContext value={reveal}>{children}</RevealContext>
       </View>
     </ScrollView>
@@ -63,6 +68,6 @@ export function ScrollPane({ children, style, label, isTight }: Props): ReactEle
 }
 
 const styles = StyleSheet.create({
-  content: { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center', padding: space.lg, gap: space.lg },
+  content: { paddingVertical: space.lg, gap: space.lg },
   tight: { gap: space.sm },
 });

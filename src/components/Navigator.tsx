@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { colors } from '../../components/theme';
 import { useShelfState } from '../context/ShelfContext';
+import { useStorageWarning } from '../hooks/useStorageWarning';
 import { createStack } from './createStack';
 import type { Routes } from './routes';
 import { AboutScreen } from './screens/AboutScreen';
@@ -27,6 +28,7 @@ const linking: LinkingOptions<Routes> = {
 };
 
 export function Navigator(): ReactElement {
+  useStorageWarning();
   const hasProjects = useShelfState((state) => state.projects.length > 0);
   useEffect(() => {
     if (hasProjects) preloadHub();

@@ -12,20 +12,20 @@ import { CrashScreen } from './screens/CrashScreen';
 
 export function Root({ services }: { services: Services }): ReactElement {
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <StatusBar barStyle="dark-content" />
-      {/* Android 15 draws edge to edge and no longer resizes the window for the keyboard. */}
-      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
-        <ServicesContext value={services}>
-          <ToastProvider>
-            <ShelfProvider>
+    <ServicesContext value={services}>
+      <ShelfProvider>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <StatusBar barStyle="dark-content" />
+          {/* Android 15 draws edge to edge and no longer resizes the window for the keyboard. */}
+          <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+            <ToastProvider>
               <ErrorBoundary FallbackComponent={CrashScreen}>
                 <Navigator />
               </ErrorBoundary>
-            </ShelfProvider>
-          </ToastProvider>
-        </ServicesContext>
-      </KeyboardAvoidingView>
-    </SafeAreaProvider>
+            </ToastProvider>
+          </KeyboardAvoidingView>
+        </SafeAreaProvider>
+      </ShelfProvider>
+    </ServicesContext>
   );
 }

@@ -3,7 +3,6 @@ import type { Project } from '../utils/project/schema';
 import { createShelf, type Shelf, type ShelfState } from '../utils/project/shelf';
 import { requiredContext } from './requiredContext';
 import { useServices } from './ServicesContext';
-import { useToast } from './ToastContext';
 
 const [ShelfContext, useShelf] = requiredContext<Shelf>('shelf');
 export { useShelf };
@@ -19,17 +18,10 @@ export const useStoredProject = (id: string | undefined): Project | undefined =>
 
 export function ShelfProvider({ children }: { children: ReactNode }): ReactElement {
   const { store } = useServices();
-  const showToast = useToast();
   const [shelf] = useState(() => createShelf(store));
   useEffect(() => {
-    async function load(): Promise<void> {
-      await shelf.reload();
-      const { status } = shelf.getState();
-      const action = { label: 'Retry', onPress: load };
-      showToast(status === 'unreadable' ? { message: 'Storage could not be read.', action } : null);
-    }
-    void load();
+    void shelf.reload();
     return shelf.watch();
-  }, [shelf, showToast]);
+  }, [shelf]);
   return <ShelfContext value={shelf}>{children}</ShelfContext>;
 }

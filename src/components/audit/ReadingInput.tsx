@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type TextInput, type ViewStyle } from 'react-native';
 import { FieldError } from '../../../components/Field';
 import { Input } from '../../../components/Input';
 import { textWidth, TOUCH_TARGET } from '../../../components/theme';
 import { useLengthInput } from '../../hooks/useLengthInput';
+import { useLingering } from '../../hooks/useLingering';
 import type { Row } from '../../utils/audit/rows';
 import { readReading } from '../../utils/project/typedInput';
 
@@ -35,6 +36,11 @@ export function ReadingInput({ row, valueMm, benchMm, isLast, actions, children 
     save: (value) => actions.save(row, value),
     looksFinished: (value) => value === null || value > benchMm / 2,
   });
+  const hidesVerdict = useLingering(input.isUnsaved) || input.error !== undefined;
+  const verdict = useMemo(
+    () => <View style={styles.verdict}>{!hidesVerdict && children}</View>,
+    [hidesVerdict, children],
+  );
   return (
     <>
       <View style={[styles.box, LAYOUT_BOUNDARY]}>
@@ -51,13 +57,11 @@ export function ReadingInput({ row, valueMm, benchMm, isLast, actions, children 
             input.finish();
             actions.next(row);
           }}
-          style={styles.input}
+          style={[styles.input, LAYOUT_BOUNDARY]}
           {...input.props}
         />
       </View>
-      <View aria-hidden={input.isUnsaved} style={[styles.verdict, input.isUnsaved && styles.hidden]}>
-        {input.error === undefined && children}
-      </View>
+      {verdict}
       {input.error !== undefined && (
         <View style={styles.error}>
           <FieldError
@@ -69,7 +73,7 @@ export function ReadingInput({ row, valueMm, benchMm, isLast, actions, children 
   );
 }
 
-/** Keeps a browser from laying out the whole list again for each digit. */
+/** Keeps a browser from laying out the whole list again for each digit. It needs both the box and the input. */
 const LAYOUT_BOUNDARY =
   Platform.OS === 'web' && ({ display: 'block', contain: 'size layout' } as unknown as ViewStyle);
 
@@ -77,6 +81,5 @@ const styles = StyleSheet.create({
   box: { width: textWidth(88), height: textWidth(TOUCH_TARGET), minHeight: TOUCH_TARGET },
   input: { width: '100%', height: '100%', textAlign: 'right' },
   verdict: { minWidth: textWidth(118) },
-  hidden: { opacity: 0 },
   error: { width: '100%' },
 });

@@ -1,16 +1,16 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
-import { layout, Row, Stack } from '../../../components/Layout';
+import { layout, Row } from '../../../components/Layout';
 import { ScrollPane } from '../../../components/ScrollPane';
 import { Text } from '../../../components/Text';
-import { colors, READING_WIDTH, space } from '../../../components/theme';
+import { colors, space } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
 import { useShelf, useShelfState } from '../../context/ShelfContext';
 import type { Project } from '../../utils/project/schema';
+import { CardList } from './CardList';
 import { EmptyList } from './EmptyList';
-import { ProjectCard } from './ProjectCard';
 import { StorageNotices } from './StorageNotices';
 
 type Props = { isLive: boolean; onOpen: (projectId: string) => void; onNew: () => void };
@@ -33,7 +33,7 @@ export function ProjectList({ isLive, onOpen, onNew }: Props): ReactElement | nu
   const isTrulyEmpty = status === 'ready' && (damaged.length === 0 || showsArchived);
   return (
     <>
-      <Row wraps style={[styles.column, styles.toolbar]}>
+      <Row wraps style={[layout.column, styles.toolbar]}>
         <Touchable
           testID="archived-toggle"
           role="checkbox"
@@ -54,30 +54,13 @@ export function ProjectList({ isLive, onOpen, onNew }: Props): ReactElement | nu
           {isTrulyEmpty && <EmptyList showsArchived={showsArchived} hasOthers={projects.length > 0} />}
         </ScrollPane>
       ) : (
-        <FlatList
-          data={shown}
-          keyExtractor={(project) => project.id}
-          renderItem={({ item }) => <ProjectCard project={item} onOpen={onOpen} />}
-          initialNumToRender={5}
-          maxToRenderPerBatch={4}
-          windowSize={5}
-          contentContainerStyle={[styles.column, styles.cards]}
-          ListHeaderComponent={
-            damaged.length > 0 ? (
-              <Stack>
-                <StorageNotices />
-              </Stack>
-            ) : null
-          }
-        />
+        <CardList projects={shown} hasNotices={damaged.length > 0} onOpen={onOpen} />
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center', paddingHorizontal: space.lg },
   toolbar: { justifyContent: 'space-between', paddingVertical: space.md },
   toggle: { gap: space.sm },
-  cards: { gap: space.md, paddingBottom: space.lg },
 });
