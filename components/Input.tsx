@@ -10,12 +10,14 @@ export type InputProps = TextInputProps & {
   ref?: Ref<TextInput>;
 };
 
+const isWeb = Platform.OS === 'web';
 const NO_SUGGESTIONS = { autoComplete: 'off', autoCorrect: false, spellCheck: false } as const;
 
 /** A bare text box that keeps itself clear of the keyboard. */
 export function Input({
   isInvalid,
   keepsKeyboard,
+  selectTextOnFocus,
   style,
   ref,
   onFocus,
@@ -28,10 +30,13 @@ export function Input({
   return (
     <TextInput
       ref={input}
+      selectTextOnFocus={selectTextOnFocus && !isWeb}
       aria-invalid={isInvalid}
       placeholderTextColor={colors.muted}
       style={[styles.input, rest.multiline && styles.multiline, isInvalid && styles.invalid, style]}
       onFocus={(event) => {
+        // react-native-web selects on a timer, which would swallow a first digit typed right after Next.
+        if (selectTextOnFocus && isWeb) (event.target as unknown as HTMLInputElement).select();
         reveal(input.current);
         onFocus?.(event);
       }}
@@ -40,7 +45,7 @@ export function Input({
         onBlur?.(event);
       }}
       {...(rest.inputMode === 'decimal' && NO_SUGGESTIONS)}
-      {...(keepsKeyboard && (Platform.OS === 'web' ? { blurOnSubmit: false } : { submitBehavior: 'submit' }))}
+      {...(keepsKeyboard && (isWeb ? { blurOnSubmit: false } : { submitBehavior: 'submit' }))}
       {...rest}
     />
   );

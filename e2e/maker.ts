@@ -80,7 +80,7 @@ export async function addColorway(page: Page, name: string): Promise<void> {
   await button(page, 'Add colorway').click();
   await page.getByRole('textbox', { name: 'Colorway name' }).fill(name);
   await tap(page, 'dialog-confirm');
-  await page.getByRole('heading', { name }).waitFor();
+  await page.getByRole('heading', { name, exact: true }).waitFor();
 }
 
 export async function waitForPdfPreview(page: Page): Promise<void> {

@@ -6,26 +6,26 @@ import type { GlobeCamera } from '../utils/geometry/globeCamera';
 const DRAG_THRESHOLD = 4;
 
 function gesturesFor(camera: GlobeCamera, size: Size, onTap: (point: ScreenPoint) => void): ComposedGesture {
-  let finger: ScreenPoint | null = null;
-  let lastScale = 1;
+  // One object, because the worklets Babel plugin gives each gesture callback its own copy of a plain variable.
+  const last = { point: null as ScreenPoint | null, scale: 1 };
   const pan = Gesture.Pan()
     .withTestId('globe-pan')
     .runOnJS(true)
     .minDistance(DRAG_THRESHOLD)
     .maxPointers(1)
-    .onBegin(({ x, y }) => (finger = { x, y }))
+    .onBegin(({ x, y }) => (last.point = { x, y }))
     .onUpdate(({ x, y, numberOfPointers }) => {
       // A second finger moves the reported point, which would jerk the ball.
-      if (finger && numberOfPointers === 1) camera.drag(size, finger, { x, y });
-      finger = numberOfPointers === 1 ? { x, y } : null;
+      if (last.point && numberOfPointers === 1) camera.drag(size, last.point, { x, y });
+      last.point = numberOfPointers === 1 ? { x, y } : null;
     });
   const pinch = Gesture.Pinch()
     .withTestId('globe-pinch')
     .runOnJS(true)
-    .onStart(() => (lastScale = 1))
+    .onStart(() => (last.scale = 1))
     .onUpdate(({ scale }) => {
-      camera.zoomBy(scale / lastScale);
-      lastScale = scale;
+      camera.zoomBy(scale / last.scale);
+      last.scale = scale;
     });
   const tap = Gesture.Tap()
     .withTestId('globe-tap')

@@ -16,6 +16,8 @@ async function shippedFont(name: FontName, loadFont: FontLoader): Promise<{ byte
   if (known) return known;
   const [bytes, fontkit] = await Promise.all([loadFont(name), import('@cantoo/fontkit')]);
   const parsed = { bytes, font: fontkit.create(bytes) as Font };
+  // Fontkit remembers a glyph as it first meets it. Met as a part of ō, an o would never be copied out as text.
+  for (const codePoint of parsed.font.characterSet) parsed.font.glyphForCodePoint(codePoint);
   parsedFonts.set(name, parsed);
   return parsed;
 }

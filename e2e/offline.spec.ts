@@ -1,0 +1,93 @@
+import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { expect } from '@playwright/test';
+import { writeServiceWorker } from '../scripts/serviceWorker';
+import { idealBall, measure } from '../testing/simulateBall';
+import { test } from './fixtures';
+import {
+  addColorway,
+  addNote,
+  button,
+  createProject,
+  download,
+  enterReadings,
+  openFromMenu,
+  pickBackup,
+  tap,
+  waitForPdfPreview,
+} from './maker';
+import { readPdf, textOf } from './readPdf';
+
+test.use({ serviceWorkers: 'allow' });
+
+const untilControlled = (page) =>
+  page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+
+test('8: after one visit every feature works with the network off', async ({ page, context }) => {
+  await untilControlled(page);
+  await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
+  await context.setOffline(true);
+  await page.reload();
+  await createProject(page, 'C8', 400, '菊の手まり');
+  await enterReadings(page, measure(idealBall('C8', 400)));
+  await expect(page.getByTestId('audit-summary')).toContainText('3 missing');
+  await tap(page, 'tab-strip');
+  await waitForPdfPreview(page);
+  expect(textOf(await readPdf(await download(page, page.getByTestId('strip-share'))))).toContain(
+    '菊の手まり',
+  );
+  await addNote(page, 'Offline');
+  await addColorway(page, 'Indigo');
+  await page.getByText('Base wrap').click();
+  await page.getByTestId('color-picker').locator('img').first().waitFor({ state: 'attached' });
+  await page.getByTestId('color-picker').click({ position: { x: 300, y: 30 }, delay: 100 });
+  await expect(page.getByRole('textbox', { name: 'Hex colour' })).not.toHaveValue('#27406B');
+  await tap(page, 'dialog-confirm');
+  await button(page, 'Back').click();
+  await openFromMenu(page, 'backup');
+  await pickBackup(page, await download(page, page.getByTestId('backup-export')));
+  await tap(page, 'import-merge');
+  await page.reload();
+  await expect(page.getByTestId('project-card')).toHaveCount(2);
+});
+
+test('it can be added to a home screen, and asks for persistent storage', async ({ page, context }) => {
+  await page.addInitScript(() => (navigator.storage.persist = async () => (window.hasAsked = true)));
+  await page.reload();
+  await page.waitForFunction(() => window.hasAsked);
+  const { errors, data } = await (await context.newCDPSession(page)).send('Page.getAppManifest');
+  const { display, icons } = JSON.parse(data);
+  expect([errors, display, icons.map((icon) => icon.sizes)]).toEqual([
+    [],
+    'standalone',
+    ['192x192', '512x512'],
+  ]);
+  for (const { src } of icons)
+    expect((await page.request.get(src)).headers()['content-type']).toBe('image/png');
+});
+
+test.describe('a new release', () => {
+  const site = '.build/release';
+  test.use({ site });
+  test.beforeAll(() => {
+    rmSync(site, { recursive: true, force: true });
+    cpSync('dist', site, { recursive: true });
+  });
+
+  test('waits for the next launch, then takes over with the data intact', async ({ page }) => {
+    await untilControlled(page);
+    await createProject(page, 'S4', 400);
+    writeFileSync(
+      `${site}/index.html`,
+      readFileSync(`${site}/index.html`, 'utf8').replace('<title>', '<title>Next '),
+    );
+    await writeServiceWorker(site);
+    await page.evaluate(async () => void (await navigator.serviceWorker.ready).update());
+    await expect
+      .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state))
+      .toBe('installed');
+    await expect(page.getByTestId('globe')).toBeVisible();
+    await page.goto('./');
+    await expect(page).toHaveTitle('Next Temari Planning');
+    await expect(page.getByTestId('project-card')).toContainText('Kiku');
+  });
+});
