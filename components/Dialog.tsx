@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.paper,
     borderRadius: CORNER * 2,
   },
-  actions: { justifyContent: 'flex-end', padding: space.lg, paddingTop: 0 },
+  actions: { justifyContent: 'flex-end', padding: space.lg, paddingTop: space.sm },
 });

@@ -37,6 +37,24 @@ test('two windows edit one project, and neither loses anything', async ({ page, 
   await expect(other.getByTestId('note')).toContainText('From the first window');
 });
 
+test('two windows that save at the same instant both keep their edits', async ({ page, context }) => {
+  await createProject(page, 'C10', 400);
+  const windows = [page, await context.newPage()];
+  await windows[1].goto('./');
+  await tap(windows[1], 'project-card');
+  for (const opened of windows) await tap(opened, 'tab-checklist');
+  const tickEveryOther = async ([first, start]) => {
+    const steps = [...document.querySelectorAll('[role=checkbox]:not([data-testid])')];
+    for (let step = first; step < steps.length; step += 2) {
+      await new Promise((due) => setTimeout(due, start + 150 * (step - first) - Date.now()));
+      steps[step].click();
+    }
+  };
+  const start = Date.now() + 500;
+  await Promise.all(windows.map((opened, first) => opened.evaluate(tickEveryOther, [first, start])));
+  for (const opened of windows) await expect(opened.getByText('18 of 18 steps done')).toBeVisible();
+});
+
 test('a damaged project hides no other, and its text can be exported or deleted', async ({ page }) => {
   const [key, text] = Object.entries(storageV1).find(([, value]) => value.includes('Practice ball'));
   await startWith(page, { ...storageV1, [key]: text.slice(0, 200) });

@@ -1,12 +1,19 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { Dialog } from '../../components/Dialog';
 
-/** Asks before Back throws typed text away. */
+/** Asks before Back, or closing the browser's tab, throws typed text away. */
 export function DiscardGuard({ isActive, what }: { isActive: boolean; what: string }): ReactElement | null {
   const navigation = useNavigation();
   const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
   usePreventRemove(isActive, ({ data }) => setHeldAction(data.action));
+  useEffect(() => {
+    if (!isActive || Platform.OS !== 'web') return;
+    const ask = (event: BeforeUnloadEvent): void => event.preventDefault();
+    addEventListener('beforeunload', ask);
+    return () => removeEventListener('beforeunload', ask);
+  }, [isActive]);
   if (!heldAction) return null;
   return (
     <Dialog

@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import { allPins, type Pin } from '../utils/geometry/division';
 import { frameworkOf } from '../utils/geometry/framework';
 import type { GlobeCamera } from '../utils/geometry/globeCamera';
-import { viewpointOfWrap, type MapStage } from '../utils/geometry/mapScene';
+import { viewpointOfPin, viewpointOfWrap, type MapStage } from '../utils/geometry/mapScene';
 import { setFields } from '../utils/project/edits';
 import { useGlobeCamera } from './useGlobeCamera';
 import { useProject } from './useProject';
@@ -37,7 +37,7 @@ export function useMap(): MapState {
   const turnTo = useCallback(
     (pin: Pin) => {
       select(pin.label);
-      camera.face(pin.point);
+      camera.face(viewpointOfPin(pin));
     },
     [camera],
   );

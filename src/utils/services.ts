@@ -16,6 +16,8 @@ export type KeyValueStore = {
   readonly get: (key: string) => Promise<string | null>;
   readonly set: (key: string, value: string) => Promise<void>;
   readonly remove: (keys: readonly string[]) => Promise<void>;
+  /** Waits until no other window is writing. */
+  readonly takeTurn?: () => Promise<void>;
   /** Reports writes made by another window. Returns the way to stop. */
   readonly watch?: (onChange: (key: string | null) => void) => () => void;
 };

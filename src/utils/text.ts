@@ -13,6 +13,12 @@ export const messageOf = (error: unknown): string => (error instanceof Error ? e
 let dateTimeFormat: Intl.DateTimeFormat | undefined;
 
 export function formatDateTime(iso: string): string {
-  dateTimeFormat ??= new Intl.DateTimeFormat(undefined, { dateStyle: 'medium', timeStyle: 'short' });
+  dateTimeFormat ??= new Intl.DateTimeFormat(undefined, {
+    year: 'numeric',
+    month: 'short',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: '2-digit',
+  });
   return dateTimeFormat.format(new Date(iso));
 }

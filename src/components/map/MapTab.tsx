@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { layout } from '../../../components/Layout';
 import { ScrollPane } from '../../../components/ScrollPane';
 import { Segmented } from '../../../components/Segmented';
@@ -25,7 +25,9 @@ export function MapTab(): ReactElement {
   const { circumferenceMm } = project;
   const { camera, stage, showStage, selected, select, turnTo } = useMap();
   const widthClass = useWidthClass();
-  const isWide = widthClass === 'wide';
+  const { width, height } = useWindowDimensions();
+  // A phone on its side has no height to spare for a panel below the ball.
+  const isWide = widthClass === 'wide' || width > height;
   const scene = useMemo(
     () => mapScene(division, stage, circumferenceMm, selected),
     [division, stage, circumferenceMm, selected],
@@ -77,6 +79,6 @@ const styles = StyleSheet.create({
   ball: { flex: 1 },
   switch: { alignSelf: 'center', width: 340, maxWidth: '92%', marginTop: space.sm },
   panel: { backgroundColor: colors.panel, borderColor: colors.hairline },
-  side: { width: 340, borderLeftWidth: 1 },
+  side: { width: 340, maxWidth: '45%', borderLeftWidth: 1 },
   below: { height: '34%', borderTopWidth: 1 },
 });

@@ -14,9 +14,10 @@ type Props = { division: Division; stage: MapStage; onChange: (stage: MapStage) 
 export function WrapStepper({ division, stage, onChange }: Props): ReactElement {
   const { addedWraps } = frameworkOf(division);
   const count = addedWraps.length;
+  const hasLongNames = division.code === 'C8';
   const describe = (shown: MapStage): string =>
     typeof shown === 'number'
-      ? `Wrap ${shown + 1} of ${count}:\n${routeName(addedWraps[shown])}`
+      ? `Wrap ${shown + 1} of ${count}:${hasLongNames ? ' ' : '\n'}${routeName(addedWraps[shown])}`
       : `Step through the\n${count} added wraps`;
   const go = (to: MapStage): void => {
     if (typeof to === 'number') announce(describe(to));
@@ -37,7 +38,7 @@ export function WrapStepper({ division, stage, onChange }: Props): ReactElement 
       <Text
         testID="wrap-step"
         aria-live="polite"
-        variant={division.code === 'C8' && typeof stage === 'number' ? 'label' : 'strong'}
+        variant={hasLongNames && typeof stage === 'number' ? 'label' : 'strong'}
         isFixed
         style={styles.text}
       >

@@ -3,7 +3,18 @@ import { nextPinDistance } from './bench';
 import { allPins, oppositeOf, type Division, type Pin } from './division';
 import { crossingsWith, frameworkOf, type Wrap } from './framework';
 import { pinMarker, type Arc, type Layer, type Marker, type Scene } from './scene';
-import { fromSpherical, isPerpendicular, midpoint, mix, normalize, scale, TURN, type Vector } from './vector';
+import {
+  anyPerpendicular,
+  cross,
+  fromSpherical,
+  isPerpendicular,
+  midpoint,
+  mix,
+  normalize,
+  scale,
+  TURN,
+  type Vector,
+} from './vector';
 
 /** The base, the finished ball, or the ball as a wrap (counted from 0) goes on. */
 export type MapStage = 'base' | 'final' | number;
@@ -98,4 +109,10 @@ export function mapScene(
 export function viewpointOfWrap({ route, normal }: Wrap): Vector {
   const above = scale(normal, normal[2] < -1e-9 ? -1 : 1);
   return normalize(mix(midpoint(route[0].point, route[1].point), 1, above, 0.75));
+}
+
+/** A little to one side of a pin, so that its opposite shows through the ball beside it. */
+export function viewpointOfPin({ point }: Pin): Vector {
+  const east = anyPerpendicular(point);
+  return normalize(mix(point, 1, mix(east, 1, cross(point, east), 1), 0.22));
 }

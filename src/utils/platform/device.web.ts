@@ -3,6 +3,7 @@ import type { KeyValueStore, Outcome, Services } from '../services';
 import { asyncStore } from './asyncStore';
 import { fontAsset } from './fontAssets';
 import { keepOffline } from './offline.web';
+import { takeWriteLease } from './writeLease.web';
 
 const DOWNLOAD_LIFETIME_MS = 60_000;
 const PRINT_LOAD_TIMEOUT_MS = 10_000;
@@ -59,7 +60,7 @@ export function startDevice(): Services {
   keepOffline().catch(() => undefined);
   navigator.storage?.persist?.().catch(() => undefined);
   return {
-    store: { ...asyncStore, watch },
+    store: { ...asyncStore, watch, takeTurn: takeWriteLease },
     print,
     share,
     pickFile,

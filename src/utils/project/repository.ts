@@ -49,6 +49,12 @@ export function createRepository(store: KeyValueStore): Repository {
       return result;
     };
 
+  const writing = <Args extends unknown[], Result>(task: (...args: Args) => Promise<Result>) =>
+    inTurn(async (...args: Args) => {
+      await store.takeTurn?.();
+      return task(...args);
+    });
+
   /** One key at a time, because on Android one unreadable row fails a whole multiGet. */
   async function readEntry(generation: number, id: string): Promise<Entry> {
     const text = await store.get(keyOf(generation, id)).catch(() => null);
@@ -74,7 +80,7 @@ export function createRepository(store: KeyValueStore): Repository {
 
     get: inTurn(async (id) => (await readEntry(await currentGeneration(store), id)).project),
 
-    save: inTurn(async (project) => {
+    save: writing(async (project) => {
       const document = storableDocument(project);
       const key = keyOf(await writableGeneration(store), project.id);
       const old = await store.get(key);
@@ -82,7 +88,7 @@ export function createRepository(store: KeyValueStore): Repository {
       await writeOrRestore(store, key, document, old);
     }),
 
-    update: inTurn(async (id, edit) => {
+    update: writing(async (id, edit) => {
       const generation = await writableGeneration(store);
       const { project, text } = await readEntry(generation, id);
       if (!project) throw new Error('This project was deleted or can no longer be read.');
@@ -91,11 +97,11 @@ export function createRepository(store: KeyValueStore): Repository {
       return edited;
     }),
 
-    delete: inTurn(async (id) => store.remove([keyOf(await currentGeneration(store), id)])),
+    delete: writing(async (id) => store.remove([keyOf(await currentGeneration(store), id)])),
 
-    replaceAll: inTurn((projects) => commitGeneration(store, new Map(documentsOf(projects)))),
+    replaceAll: writing((projects) => commitGeneration(store, new Map(documentsOf(projects)))),
 
-    merge: inTurn(async (projects) => {
+    merge: writing(async (projects) => {
       const entries = await readEntries(await currentGeneration(store));
       const kept = entries.map(({ id, text }): [string, string] => {
         if (text === null) throw new Error('A damaged project cannot be carried over. Delete it first.');
