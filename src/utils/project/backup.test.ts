@@ -53,6 +53,7 @@ test.each([
     JSON.stringify(backupV1, (_, value) => (typeof value === 'number' ? String(value) : value)),
   ],
   ['a date with an offset', edited('projects.0.createdAt', '2027-01-03T18:30:00+09:00')],
+  ['a date with a space', edited('projects.0.createdAt', '2027-01-03 09:30:00.000Z')],
   ['a date with a short offset', edited('projects.0.createdAt', '2027-01-03T04:30-0500')],
 ])('%s gives the same result as the clean file', async (_, content) => {
   expect(await read(content)).toEqual(await read(clean));
@@ -110,6 +111,7 @@ test('a file over 20 MB is refused unread, and a project over 1 MB by name', asy
   await expect(read(Buffer.alloc(21e6))).rejects.toThrow('20 MB');
   const notes = range(75).map((at) => ({ ...first.notes[0], id: `note-${at}`, text: '糸'.repeat(5000) }));
   await expect(read(edited('projects.0.notes', notes))).rejects.toThrow(/菊の手まり.*1 MB/);
+  await expect(read(edited('projects.0.notes', Array(50000).fill({})))).rejects.toThrow(/菊の手まり.*1 MB/);
 });
 
 test('any value in any field is either read or refused with the project’s position', async () => {

@@ -77,13 +77,15 @@ export const hex = text('a colour such as #1F2F54', (input) => {
 });
 
 const ISO_DATE = new RegExp(
-  `${z.regexes.date.source.slice(0, -1)}T\\d\\d:\\d\\d(:\\d\\d(\\.\\d+)?)?(Z|[+-]\\d\\d:?\\d\\d)$`,
+  `${z.regexes.date.source.slice(0, -1)}[T ]\\d\\d:\\d\\d(:\\d\\d(\\.\\d+)?)?(Z|[+-]\\d\\d:?\\d\\d)$`,
 );
-const STORED_DATE_LENGTH = '2027-01-03T09:30:00.000Z'.length;
+const STORED_DATE = /T[\d:]{8}\.\d{3}Z$/;
 
 /** Kept in UTC with milliseconds, so that dates sort as text. Without a zone a time is ambiguous. */
 export const date = text('an ISO date and time with a zone, such as 2027-01-03T09:30:00Z', (input) => {
-  const time = ISO_DATE.test(input) ? Date.parse(input.replace(/([+-]\d\d)(\d\d)$/, '$1:$2')) : NaN;
+  const time = ISO_DATE.test(input)
+    ? Date.parse(input.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+    : NaN;
   if (Number.isNaN(time)) return undefined;
-  return input.length === STORED_DATE_LENGTH && input.endsWith('Z') ? input : new Date(time).toISOString();
+  return STORED_DATE.test(input) ? input : new Date(time).toISOString();
 });

@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { sum } from '../collections';
 import type { PickedFile } from '../services';
 import { firstCharacters } from '../text';
 import { BACKUP_FORMAT, BACKUP_VERSION, CHILD_LISTS } from './backupFormat';
@@ -18,11 +19,22 @@ const envelope = z.object(
   'a Temari Planning backup',
 );
 
-/** The projectId on every child makes a project in a backup up to this much larger than when stored. */
-const BACKUP_GROWTH = 5;
-
 const valueAt = (source: unknown, path: FieldPath): unknown =>
   path.reduce((value, part) => (value as Record<PropertyKey, unknown> | null)?.[part], source);
+
+/** No entry of a list is stored in fewer bytes than this. */
+const MIN_ENTRY_BYTES = 30;
+
+/** Cheap, so that a huge project is refused before each of its fields is checked. */
+function isPlainlyOversized(source: unknown): boolean {
+  const listAt = (owner: unknown, list: string): unknown[] =>
+    [valueAt(owner, [list])].find(Array.isArray) ?? [];
+  const lists = [
+    ...CHILD_LISTS.map((list) => listAt(source, list)),
+    ...listAt(source, 'colorways').map((colorway) => listAt(colorway, 'slots')),
+  ];
+  return sum(lists.map((list) => list.length)) * MIN_ENTRY_BYTES > MAX_PROJECT_BYTES;
+}
 
 function describe({ path, allowed }: Problem, source: unknown, whole: string): string {
   const value = valueAt(source, path);
@@ -54,7 +66,7 @@ function readProject(source: unknown, position: number, seenIds: Set<string>): P
   const refuse = (reason: string): Error => new Error(`Project ${position + 1}${title}: ${reason}`);
   const tooLarge = (): Error => refuse('a project can hold 1 MB at most.');
 
-  if (JSON.stringify(source).length > BACKUP_GROWTH * MAX_PROJECT_BYTES) throw tooLarge();
+  if (isPlainlyOversized(source)) throw tooLarge();
   const checked = checkProject(source);
   if ('problem' in checked) throw refuse(describe(checked.problem, source, 'it'));
   if (isOversized(toDocument(checked.project))) throw tooLarge();
