@@ -9,7 +9,7 @@ const STEPS = [
   'npx tsx scripts/build.ts',
   'npx playwright test',
   // Hermes ships no compiler for Arm Linux.
-  `npx expo export --platform ios --platform android --output-dir .build/tablets${process.platform === 'linux' && process.arch === 'arm64' ? ' --no-bytecode' : ''}`,
+  `npx expo export --platform ios --platform android --no-minify --output-dir .build/tablets${process.platform === 'linux' && process.arch === 'arm64' ? ' --no-bytecode' : ''}`,
 ];
 
 installBrowser();
