@@ -18,5 +18,6 @@ module.exports = {
       transformIgnorePatterns: [packages.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`), ...rest],
     };
   }),
+  maxWorkers: '100%',
   testTimeout: 120000,
 };

@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
@@ -20,6 +21,9 @@ config.resolver.resolveRequest = (context, name, platform) => {
 
 // Metro's cache is shared by every checkout, and the PDF preview's web view is cached with its absolute path.
 config.cacheVersion = __dirname;
+
+// The default leaves one of two cores idle.
+config.maxWorkers = Math.min(8, availableParallelism());
 
 // A module runs when it is first used, not at start-up.
 config.transformer.getTransformOptions = async () => ({
