@@ -1,4 +1,4 @@
-import type { Camera } from './camera';
+import { toScreen, type Camera } from './camera';
 import { angleBetween, mix, normalize, tangentToward, type Vector } from './vector';
 
 // SVG path data for lines on the ball. An orthographic projection is linear, so a Bézier that follows
@@ -6,13 +6,18 @@ import { angleBetween, mix, normalize, tangentToward, type Vector } from './vect
 
 /** 4/3·tan(θ/4) is the handle length for an arc of θ. A quarter circle is then off by 0.03% of its radius. */
 const handleFor = (angle: number): number => (4 / 3) * Math.tan(angle / 4);
-const QUARTER = handleFor(Math.PI / 2);
+export const QUARTER = handleFor(Math.PI / 2);
 
 /** Paths are in whole tenths of a pixel, because integers print several times faster than fractions. */
 export const PATH_UNITS_PER_PX = 10;
 
-export const pathPoint = (x: number, y: number): string =>
+const pathPoint = (x: number, y: number): string =>
   `${Math.round(x * PATH_UNITS_PER_PX)} ${Math.round(y * PATH_UNITS_PER_PX)}`;
+
+function projected(camera: Camera, inView: Vector): string {
+  const { x, y } = toScreen(camera, inView);
+  return pathPoint(x, y);
+}
 
 /** The near and the far half of the great circle with this normal. */
 export function circlePaths(camera: Camera, normal: Vector): readonly [near: string, far: string] {
@@ -39,8 +44,7 @@ export function arcPath(camera: Camera, from: Vector, to: Vector): string {
   const end = b[2] < -1e-9 ? onRim() : b;
   const angle = angleBetween(start, end);
   if (angle < 1e-6) return '';
-  const at = (point: Vector): string =>
-    pathPoint(camera.centerX + camera.radius * point[0], camera.centerY - camera.radius * point[1]);
+  const at = (point: Vector): string => projected(camera, point);
   const handle = (own: Vector, other: Vector): string =>
     at(mix(own, 1, tangentToward(own, other), handleFor(angle)));
   return `M${at(start)}C${handle(start, end)} ${handle(end, start)} ${at(end)}`;
@@ -52,21 +56,22 @@ export function dotsPath(camera: Camera, points: readonly Vector[]): string {
   for (const point of points) {
     const inView = camera.toView(point);
     if (inView[2] <= 0) continue;
-    path += `M${pathPoint(camera.centerX + camera.radius * inView[0], camera.centerY - camera.radius * inView[1])}h1`;
+    path += `M${projected(camera, inView)}h1`;
   }
   return path;
 }
 
 /** A flat arrow that leaves a pin head in the direction of a move along the ball. */
 export function arrowPath(camera: Camera, point: Vector, move: Vector, pinRadius: number): string {
-  const [x, y, z] = camera.toView(point);
+  const inView = camera.toView(point);
+  const { x, y } = toScreen(camera, inView);
   const [right, up] = camera.toView(move);
   const length = Math.hypot(right, up);
-  if (z <= 0 || length < 1e-9) return '';
+  if (inView[2] <= 0 || length < 1e-9) return '';
   const at = (ahead: number, aside: number): string =>
     pathPoint(
-      camera.centerX + camera.radius * x + ((ahead * right + aside * up) / length) * pinRadius,
-      camera.centerY - camera.radius * y - ((ahead * up - aside * right) / length) * pinRadius,
+      x + ((ahead * right + aside * up) / length) * pinRadius,
+      y - ((ahead * up - aside * right) / length) * pinRadius,
     );
   return `M${at(1.3, 0)}L${at(3, 0)}M${at(2.4, 0.5)}L${at(3, 0)}L${at(2.4, -0.5)}`;
 }

@@ -49,8 +49,8 @@ function parseHead(text: string | null): { version?: unknown; generation?: unkno
 }
 
 /** Without a readable head, the projects can be trusted only if they are all of one generation. */
-export async function currentGeneration(store: KeyValueStore): Promise<number> {
-  const { version, generation } = parseHead(await store.get(HEAD_KEY));
+async function generationNamedBy(head: string | null, store: KeyValueStore): Promise<number> {
+  const { version, generation } = parseHead(head);
   if (typeof version === 'number' && version > STORAGE_VERSION)
     throw new Error('A newer release saved this data.');
   if (Number.isInteger(generation)) return generation as number;
@@ -59,10 +59,13 @@ export async function currentGeneration(store: KeyValueStore): Promise<number> {
   return [...found][0] ?? 0;
 }
 
+export const currentGeneration = async (store: KeyValueStore): Promise<number> =>
+  generationNamedBy(await store.get(HEAD_KEY), store);
+
 /** The current generation, with a head written for it if there was none, so that later saves need not list keys. */
 export async function writableGeneration(store: KeyValueStore): Promise<number> {
-  const generation = await currentGeneration(store);
   const head = await store.get(HEAD_KEY);
+  const generation = await generationNamedBy(head, store);
   if (head !== headFor(generation)) await writeOrRestore(store, HEAD_KEY, headFor(generation), head);
   return generation;
 }

@@ -7,6 +7,7 @@ import {
   type PDFPage,
 } from '@cantoo/pdf-lib';
 import { memoize, sum } from '../collections';
+import { QUARTER } from '../geometry/paths';
 import type { FontLoader } from '../services';
 import { runsOf, type Run } from './pdfFonts';
 import type { Point, Shape, TextShape } from './shapes';
@@ -15,8 +16,6 @@ import type { Sheet } from './sheet';
 export { encodeToBase64 } from '@cantoo/pdf-lib';
 
 const POINTS_PER_MM = 72 / 25.4;
-/** The Bézier handle of a quarter circle. */
-const QUARTER = 0.5522847498;
 
 /** To a thousandth of a point, which is 0.0004 mm. */
 const points = (lengthMm: number): number => Math.round(lengthMm * POINTS_PER_MM * 1000) / 1000;
