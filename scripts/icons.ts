@@ -1,21 +1,21 @@
 import { chromium } from '@playwright/test';
-import { cameraOf } from '../src/utils/geometry/camera';
-import { divisionOf } from '../src/utils/geometry/division';
-import { frameworkOf } from '../src/utils/geometry/framework';
-import { HOME } from '../src/utils/geometry/orientation';
-import { circlePaths, dotsPath } from '../src/utils/geometry/paths';
+import { projectionOf } from '../src/utils/globe/projection';
+import { divisionOf } from '../src/utils/divisions/division';
+import { frameworkOf } from '../src/utils/divisions/wraps';
+import { HOME } from '../src/utils/globe/orientation';
+import { circlePaths, dotsPath } from '../src/utils/globe/paths';
 import { launchOptions } from './browser';
 
 /** A C10 in gold on indigo, drawn by the app's own geometry. `share` is the ball's part of the picture's width. */
 function iconSvg(share: number, background: string): string {
-  const camera = {
-    ...cameraOf({ orientation: HOME, zoom: 1 }, { width: 100, height: 100 }),
+  const projection = {
+    ...projectionOf({ orientation: HOME, zoom: 1 }, { width: 100, height: 100 }),
     radius: 50 * share,
   };
   const division = divisionOf('C10');
-  const lines = frameworkOf(division).finalCircles.map((normal) => circlePaths(camera, normal)[0]);
+  const lines = frameworkOf(division).finalCircles.map((normal) => circlePaths(projection, normal)[0]);
   const pins = dotsPath(
-    camera,
+    projection,
     division.centers.map((pin) => pin.point),
   );
   const ball = `<circle cx="500" cy="500" r="${500 * share}"`;

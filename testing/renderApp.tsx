@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Root } from '../src/components/Root';
-import { createMemoryStore } from '../src/utils/project/memoryStore';
-import { createRepository } from '../src/utils/project/repository';
+import { createMemoryStore } from '../src/utils/storage/memoryStore';
+import { createRepository } from '../src/utils/storage/repository';
 import type { Project } from '../src/utils/project/schema';
 import type { Outcome, OutgoingFile, Services } from '../src/utils/services';
 import { loadFontFromDisk } from './fonts';

@@ -1,5 +1,5 @@
-import { rowsOf } from '../src/utils/audit/rows';
-import { divisionOf } from '../src/utils/geometry/division';
+import { rowsOf } from '../src/utils/divisions/rows';
+import { divisionOf } from '../src/utils/divisions/division';
 import {
   addColorway,
   createProject,

@@ -2,7 +2,7 @@ import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-n
 import { useEffect, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { colors } from '../../components/theme';
-import { useShelfState } from '../context/ShelfContext';
+import { useProjectsState } from '../context/ProjectsContext';
 import { useStorageWarning } from '../hooks/useStorageWarning';
 import { createStack } from './createStack';
 import type { Routes } from './routes';
@@ -29,7 +29,7 @@ const linking: LinkingOptions<Routes> = {
 
 export function Navigator(): ReactElement {
   useStorageWarning();
-  const hasProjects = useShelfState((state) => state.projects.length > 0);
+  const hasProjects = useProjectsState((state) => state.projects.length > 0);
   useEffect(() => {
     if (hasProjects) preloadHub();
   }, [hasProjects]);

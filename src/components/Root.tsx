@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, StatusBar } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { layout } from '../../components/Layout';
 import { ServicesContext } from '../context/ServicesContext';
-import { ShelfProvider } from '../context/ShelfContext';
+import { ProjectsProvider } from '../context/ProjectsContext';
 import { ToastProvider } from '../context/ToastContext';
 import type { Services } from '../utils/services';
 import { Navigator } from './Navigator';
@@ -13,7 +13,7 @@ import { CrashScreen } from './screens/CrashScreen';
 export function Root({ services }: { services: Services }): ReactElement {
   return (
     <ServicesContext value={services}>
-      <ShelfProvider>
+      <ProjectsProvider>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <StatusBar barStyle="dark-content" />
           {/* Android 15 draws edge to edge and no longer resizes the window for the keyboard. */}
@@ -25,7 +25,7 @@ export function Root({ services }: { services: Services }): ReactElement {
             </ToastProvider>
           </KeyboardAvoidingView>
         </SafeAreaProvider>
-      </ShelfProvider>
+      </ProjectsProvider>
     </ServicesContext>
   );
 }

@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import backupV1 from '../../testing/cases/backup-v1.json';
 import { openTab, press, renderApp, settle, tap } from '../../testing/renderApp';
 import { sampleProject } from '../../testing/sampleProject';
-import { createMemoryStore } from '../utils/project/memoryStore';
-import * as checklist from '../utils/project/checklist';
+import { createMemoryStore } from '../utils/storage/memoryStore';
+import * as checklist from '../utils/divisions/steps';
 
 jest.useFakeTimers();
 

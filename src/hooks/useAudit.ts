@@ -3,7 +3,7 @@ import { useOpenProject } from '../context/OpenProjectContext';
 import { diagnose } from '../utils/audit/diagnose';
 import type { Audit } from '../utils/audit/evaluate';
 import type { Finding } from '../utils/audit/findings';
-import type { Readings } from '../utils/audit/rows';
+import type { Readings } from '../utils/divisions/rows';
 import { auditOf, readingsOf } from '../utils/project/projectAudit';
 
 export type AuditView = {

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../context/ServicesContext';
-import { STAGES } from '../utils/project/limits';
+import { STAGES } from '../utils/project/enums';
 import { auditOf } from '../utils/project/projectAudit';
 import type { Project } from '../utils/project/schema';
 

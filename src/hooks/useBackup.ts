@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useServices } from '../context/ServicesContext';
-import { useShelf } from '../context/ShelfContext';
+import { useProjectStore } from '../context/ProjectsContext';
 import { useToast } from '../context/ToastContext';
 import { now } from '../utils/project/edits';
 import type { Project } from '../utils/project/schema';
-import { writeBackup } from '../utils/project/writeBackup';
+import { writeBackup } from '../utils/backup/writeBackup';
 import type { Anchor, OutgoingFile } from '../utils/services';
 import { messageOf, plural } from '../utils/text';
 import { SHARING_UNAVAILABLE, useHandOff } from './useHandOff';
@@ -25,14 +25,14 @@ export type Backup = {
 
 export function useBackup(): Backup {
   const { share, saveToFolder, pickFile } = useServices();
-  const shelf = useShelf();
+  const projectStore = useProjectStore();
   const showToast = useToast();
   const handOff = useHandOff();
   const [importState, setImportState] = useState<ImportState>({ step: 'idle' });
   const fail = (error: unknown): void => setImportState({ step: 'failed', message: messageOf(error) });
 
   function backupFile(): OutgoingFile {
-    const { projects, status } = shelf.getState();
+    const { projects, status } = projectStore.getState();
     if (status !== 'ready') throw new Error('Storage could not be read.');
     return writeBackup(projects, now());
   }
@@ -41,14 +41,14 @@ export function useBackup(): Backup {
     const file = await pickFile();
     if (!file) return;
     setImportState({ step: 'working' });
-    const { readBackup } = await import('../utils/project/readBackup');
+    const { readBackup } = await import('../utils/backup/readBackup');
     setImportState({ step: 'preview', projects: await readBackup(file) });
   }
 
   async function importPicked(how: 'merge' | 'replaceAll'): Promise<void> {
     if (importState.step !== 'preview') return;
     setImportState({ step: 'working' });
-    await shelf[how](importState.projects);
+    await projectStore[how](importState.projects);
     setImportState({ step: 'done', message: `Imported ${plural(importState.projects.length, 'project')}.` });
   }
 

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { createGlobeCamera, type GlobeCamera } from '../utils/geometry/globeCamera';
+import { createGlobeCamera, type GlobeCamera } from '../utils/globe/camera';
 
 /** The view lives outside React state, so that a drag renders the globe and nothing else. */
 export function useGlobeCamera(): GlobeCamera {

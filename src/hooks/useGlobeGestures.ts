@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
-import type { ScreenPoint, Size } from '../utils/geometry/camera';
-import type { GlobeCamera } from '../utils/geometry/globeCamera';
+import type { ScreenPoint, Size } from '../utils/globe/projection';
+import type { GlobeCamera } from '../utils/globe/camera';
 
 const DRAG_THRESHOLD = 4;
 

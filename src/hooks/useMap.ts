@@ -1,8 +1,8 @@
 import { useCallback, useState } from 'react';
-import { allPins, type Pin } from '../utils/geometry/division';
-import { frameworkOf } from '../utils/geometry/framework';
-import type { GlobeCamera } from '../utils/geometry/globeCamera';
-import { viewpointOfPin, viewpointOfWrap, type MapStage } from '../utils/geometry/mapScene';
+import { allPins, type Pin } from '../utils/divisions/division';
+import { frameworkOf } from '../utils/divisions/wraps';
+import type { GlobeCamera } from '../utils/globe/camera';
+import { viewpointOfPin, viewpointOfWrap, type MapStage } from '../utils/globe/mapScene';
 import { setFields } from '../utils/project/edits';
 import { useGlobeCamera } from './useGlobeCamera';
 import { useProject } from './useProject';

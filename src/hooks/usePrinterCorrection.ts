@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useServices } from '../context/ServicesContext';
-import { loadCorrection, saveCorrection } from '../utils/strip/correctionStore';
+import { loadCorrection, saveCorrection } from '../utils/storage/printerCorrection';
 import type { Paper } from '../utils/strip/paper';
 import { useAttempt } from './useAttempt';
 

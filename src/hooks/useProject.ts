@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useOpenProject } from '../context/OpenProjectContext';
-import { useShelf } from '../context/ShelfContext';
-import { divisionOf, type Division } from '../utils/geometry/division';
+import { useProjectStore } from '../context/ProjectsContext';
+import { divisionOf, type Division } from '../utils/divisions/division';
 import type { Edit } from '../utils/project/edits';
 import type { Project } from '../utils/project/schema';
 import { useAttempt } from './useAttempt';
@@ -10,9 +10,12 @@ import { useAttempt } from './useAttempt';
 export type ApplyEdit = (edit: Edit) => Promise<boolean>;
 
 export function useEdit(projectId: string): ApplyEdit {
-  const shelf = useShelf();
+  const projectStore = useProjectStore();
   const attempt = useAttempt();
-  return useCallback((edit) => attempt(shelf.edit(projectId, edit)), [attempt, shelf, projectId]);
+  return useCallback(
+    (edit) => attempt(projectStore.edit(projectId, edit)),
+    [attempt, projectStore, projectId],
+  );
 }
 
 /** The project that the hub has open. */

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { useShelf } from '../context/ShelfContext';
-import type { DivisionCode } from '../utils/geometry/division';
+import { useProjectStore } from '../context/ProjectsContext';
+import type { DivisionCode } from '../utils/divisions/division';
 import { createProject, setFields } from '../utils/project/edits';
 import { DEFAULT_TOLERANCE_MM } from '../utils/project/limits';
 import type { Project, ProjectSettings } from '../utils/project/schema';
@@ -25,7 +25,7 @@ export type ProjectForm = {
 };
 
 export function useProjectForm(project: Project | undefined): ProjectForm {
-  const shelf = useShelf();
+  const projectStore = useProjectStore();
   const attempt = useAttempt();
   const [initial] = useState(project);
   const [savedId, setSavedId] = useState<string | null>(null);
@@ -62,14 +62,15 @@ export function useProjectForm(project: Project | undefined): ProjectForm {
     setPending(null);
     if (!initial) {
       const created = createProject(settings);
-      if (await attempt(shelf.add(created))) setSavedId(created.id);
+      if (await attempt(projectStore.add(created))) setSavedId(created.id);
       return;
     }
     // Only what was changed here is written, so another window's edit to the rest survives.
     const changed = Object.entries(settings).filter(
       ([field, value]) => initial[field as keyof ProjectSettings] !== value,
     );
-    if (await attempt(shelf.edit(initial.id, setFields(Object.fromEntries(changed))))) setSavedId(initial.id);
+    if (await attempt(projectStore.edit(initial.id, setFields(Object.fromEntries(changed)))))
+      setSavedId(initial.id);
   }
 
   return {

@@ -1,15 +1,18 @@
 import { useEffect } from 'react';
-import { useShelf, useShelfState } from '../context/ShelfContext';
+import { useProjectStore, useProjectsState } from '../context/ProjectsContext';
 import { useToast } from '../context/ToastContext';
 
 /** Offers Retry each time that storage cannot be listed. */
 export function useStorageWarning(): void {
-  const shelf = useShelf();
+  const projectStore = useProjectStore();
   const showToast = useToast();
-  const failure = useShelfState((state) => state.status === 'unreadable' && state);
+  const failure = useProjectsState((state) => state.status === 'unreadable' && state);
   useEffect(() => {
     if (!failure) return;
-    showToast({ message: 'Storage could not be read.', action: { label: 'Retry', onPress: shelf.reload } });
+    showToast({
+      message: 'Storage could not be read.',
+      action: { label: 'Retry', onPress: projectStore.reload },
+    });
     return () => showToast(null);
-  }, [failure, shelf, showToast]);
+  }, [failure, projectStore, showToast]);
 }

@@ -1,6 +1,6 @@
 import { useEffect, type RefObject } from 'react';
 import { Platform, type View } from 'react-native';
-import type { GlobeCamera } from '../utils/geometry/globeCamera';
+import type { GlobeCamera } from '../utils/globe/camera';
 
 export const ZOOM_STEP = 1.25;
 const ZOOM_PER_WHEEL_PIXEL = 0.0015;

@@ -7,7 +7,7 @@ import { useWidthClass } from '../../../components/useWidthClass';
 import { useAudit } from '../../hooks/useAudit';
 import { useGlobeCamera } from '../../hooks/useGlobeCamera';
 import { useProject } from '../../hooks/useProject';
-import { auditScene, viewpointOf, type Focus } from '../../utils/audit/auditScene';
+import { auditScene, viewpointOf, type Focus } from '../../utils/globe/auditScene';
 import { Globe } from '../globe/Globe';
 import { Legend, type LegendEntry } from '../globe/Legend';
 import { AuditForm } from './AuditForm';

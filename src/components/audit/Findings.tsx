@@ -6,9 +6,9 @@ import { Text } from '../../../components/Text';
 import { colors } from '../../../components/theme';
 import type { AuditView } from '../../hooks/useAudit';
 import { useProject } from '../../hooks/useProject';
-import { adviceFor } from '../../utils/audit/advice';
-import { focusOf, type Focus } from '../../utils/audit/auditScene';
-import { toBench } from '../../utils/length/decimal';
+import { adviceFor } from '../../utils/words/advice';
+import { focusOf, type Focus } from '../../utils/globe/auditScene';
+import { toHalfMm } from '../../utils/length/decimal';
 import { setFields } from '../../utils/project/edits';
 import { isCircumference } from '../../utils/project/typedInput';
 
@@ -28,7 +28,7 @@ export function Findings({ audit, readings, findings, onShow }: Props): ReactEle
       {findings.map((finding, at) => {
         const { headline, detail } = adviceFor(finding, readings);
         const focus = focusOf(finding, division);
-        const circumferenceMm = finding.kind === 'circumference' ? toBench(finding.impliedMm) : 0;
+        const circumferenceMm = finding.kind === 'circumference' ? toHalfMm(finding.impliedMm) : 0;
         return (
           <Notice key={at} tone="caution" title={headline} message={detail}>
             {focus && (

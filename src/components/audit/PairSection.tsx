@@ -6,9 +6,9 @@ import { Swatch } from '../../../components/Swatch';
 import { Text } from '../../../components/Text';
 import { colors } from '../../../components/theme';
 import type { ApplyEdit } from '../../hooks/useProject';
-import type { Focus } from '../../utils/audit/auditScene';
-import { benchLengths } from '../../utils/geometry/bench';
-import { pairName, type Division } from '../../utils/geometry/division';
+import type { Focus } from '../../utils/globe/auditScene';
+import { markingLengths } from '../../utils/divisions/lengths';
+import { pairName, type Division } from '../../utils/divisions/division';
 import { formatBench } from '../../utils/length/decimal';
 import { setPair } from '../../utils/project/edits';
 import { PAIR_COLORS } from '../pairColors';
@@ -25,7 +25,7 @@ type Props = {
 
 export const PairSection = memo(function PairSection(props: Props): ReactElement {
   const { division, circumferenceMm, confirmed, firstPair, edit, onFocus } = props;
-  const half = formatBench(benchLengths(division, circumferenceMm).pole);
+  const half = formatBench(markingLengths(division, circumferenceMm).pole);
   return (
     <Stack gap="xs">
       <Text variant="heading">Opposite pairs</Text>

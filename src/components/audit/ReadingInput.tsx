@@ -5,7 +5,7 @@ import { Input } from '../../../components/Input';
 import { textWidth, TOUCH_TARGET } from '../../../components/theme';
 import { useLengthInput } from '../../hooks/useLengthInput';
 import { useLingering } from '../../hooks/useLingering';
-import type { Row } from '../../utils/audit/rows';
+import type { Row } from '../../utils/divisions/rows';
 import { readReading } from '../../utils/project/typedInput';
 
 /** The same object on every render, so that an edit renders one row and not forty-four. */

@@ -4,9 +4,9 @@ import { layout, Row as Line, Stack } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { colors } from '../../../components/theme';
 import type { Section } from '../../utils/audit/evaluate';
-import { rowsOf, type Row, type RowKind } from '../../utils/audit/rows';
-import type { Division } from '../../utils/geometry/division';
-import { toBench, toPlaces } from '../../utils/length/decimal';
+import { rowsOf, type Row, type RowKind } from '../../utils/divisions/rows';
+import type { Division } from '../../utils/divisions/division';
+import { toHalfMm, toPlaces } from '../../utils/length/decimal';
 import { formatSpread } from './AuditSummary';
 import type { RowActions } from './ReadingInput';
 import { ReadingRow } from './ReadingRow';
@@ -38,7 +38,7 @@ export function ReadingSection({
 }: Props): ReactElement {
   const { kind, expected, verdicts, spreadMm } = section;
   const rows = rowsOf(division);
-  const shared = { benchMm: toBench(expected), exactMm: toPlaces(expected, 3), toleranceMm, actions };
+  const shared = { benchMm: toHalfMm(expected), exactMm: toPlaces(expected, 3), toleranceMm, actions };
   return (
     <Stack gap="xs">
       <Line wraps style={layout.spread}>

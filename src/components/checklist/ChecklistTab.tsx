@@ -4,7 +4,7 @@ import { CheckRow } from '../../../components/CheckRow';
 import { ScrollPane } from '../../../components/ScrollPane';
 import { Text } from '../../../components/Text';
 import { useProject } from '../../hooks/useProject';
-import { checklistOf } from '../../utils/project/checklist';
+import { checklistOf } from '../../utils/divisions/steps';
 import { setStep } from '../../utils/project/edits';
 
 export function ChecklistTab(): ReactElement {

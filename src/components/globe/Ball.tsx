@@ -1,7 +1,7 @@
 import { memo, useId, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
-import type { Size } from '../../utils/geometry/camera';
+import type { Size } from '../../utils/globe/projection';
 
 /** The shading does not turn with the ball, so it has an SVG of its own that a drag never redraws. */
 export const Ball = memo(function Ball({ width, height, radius }: Size & { radius: number }): ReactElement {

@@ -2,11 +2,11 @@ import { useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { clamp } from '../../utils/collections';
-import { ballRadiusOf, type Size } from '../../utils/geometry/camera';
-import { drawFrame } from '../../utils/geometry/frame';
-import type { GlobeCamera } from '../../utils/geometry/globeCamera';
-import { PATH_UNITS_PER_PX } from '../../utils/geometry/paths';
-import type { Scene } from '../../utils/geometry/scene';
+import { ballRadiusOf, type Size } from '../../utils/globe/projection';
+import { drawScene } from '../../utils/globe/drawScene';
+import type { GlobeCamera } from '../../utils/globe/camera';
+import { PATH_UNITS_PER_PX } from '../../utils/globe/paths';
+import type { Scene } from '../../utils/globe/scene';
 import { Ball } from './Ball';
 import { PinHead } from './PinHead';
 import { Stroke } from './Stroke';
@@ -25,7 +25,7 @@ export function Drawing({
   size: Size;
 }): ReactElement {
   const view = useSyncExternalStore(camera.subscribe, camera.getView);
-  const { layers, markers } = drawFrame(scene, view, size);
+  const { layers, markers } = drawScene(scene, view, size);
   const radius = ballRadiusOf(size, view.zoom);
   const weight = clamp(radius / FULL_RADIUS, 0.6, 1);
   return (

@@ -5,10 +5,10 @@ import { layout } from '../../../components/Layout';
 import { useSize } from '../../../components/useSize';
 import { useGlobeGestures } from '../../hooks/useGlobeGestures';
 import { useWheelAndKeys } from '../../hooks/useWheelAndKeys';
-import type { ScreenPoint } from '../../utils/geometry/camera';
-import { drawFrame, pinAt } from '../../utils/geometry/frame';
-import type { GlobeCamera } from '../../utils/geometry/globeCamera';
-import type { Scene } from '../../utils/geometry/scene';
+import type { ScreenPoint } from '../../utils/globe/projection';
+import { drawScene, pinAt } from '../../utils/globe/drawScene';
+import type { GlobeCamera } from '../../utils/globe/camera';
+import type { Scene } from '../../utils/globe/scene';
 import { Drawing } from './Drawing';
 
 type Props = {
@@ -24,7 +24,7 @@ export function Globe({ scene, camera, description, testID, onTapPin }: Props): 
   const [size, onLayout] = useSize();
   const surface = useRef<View>(null);
   const onTap = useCallback(
-    (point: ScreenPoint) => onTapPin?.(pinAt(drawFrame(scene, camera.getView(), size), point)),
+    (point: ScreenPoint) => onTapPin?.(pinAt(drawScene(scene, camera.getView(), size), point)),
     [onTapPin, scene, camera, size],
   );
   const gesture = useGlobeGestures(camera, size, onTap);

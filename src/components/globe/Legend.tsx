@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import Svg from 'react-native-svg';
 import { Row, Stack } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
-import type { LineStyle } from '../../utils/geometry/scene';
+import type { LineStyle } from '../../utils/globe/scene';
 import { Stroke } from './Stroke';
 
 export type LegendEntry = readonly [style: LineStyle, text: string];

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, fonts } from '../../../components/theme';
-import { CAPTION_CHARACTER_WIDTH, CAPTION_HEIGHT } from '../../utils/geometry/frame';
-import type { Marker } from '../../utils/geometry/scene';
+import { CAPTION_CHARACTER_WIDTH, CAPTION_HEIGHT } from '../../utils/globe/drawScene';
+import type { Marker } from '../../utils/globe/scene';
 import { PAIR_COLORS } from '../pairColors';
 
 type Props = Omit<Marker, 'label' | 'point'> & { radius: number; isBehind: boolean; hasLabel: boolean };

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import { colors } from '../../../components/theme';
-import { PATH_UNITS_PER_PX } from '../../utils/geometry/paths';
-import type { LineStyle } from '../../utils/geometry/scene';
+import { PATH_UNITS_PER_PX } from '../../utils/globe/paths';
+import type { LineStyle } from '../../utils/globe/scene';
 import { LINE_STYLES } from './lineStyles';
 
 const FAR_OPACITY = 0.16;

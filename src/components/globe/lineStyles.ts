@@ -1,5 +1,5 @@
 import { colors } from '../../../components/theme';
-import type { LineStyle } from '../../utils/geometry/scene';
+import type { LineStyle } from '../../utils/globe/scene';
 
 type Stroke = {
   readonly color: string;

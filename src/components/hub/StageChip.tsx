@@ -5,7 +5,7 @@ import { Stack } from '../../../components/Layout';
 import { colors } from '../../../components/theme';
 import { useEdit } from '../../hooks/useProject';
 import { setFields } from '../../utils/project/edits';
-import { STAGES } from '../../utils/project/limits';
+import { STAGES } from '../../utils/project/enums';
 import type { Stage } from '../../utils/project/schema';
 
 export function StageChip({ projectId, current }: { projectId: string; current: Stage }): ReactElement {

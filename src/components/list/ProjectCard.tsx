@@ -6,7 +6,7 @@ import { Card, layout, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { colors, space } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
-import { useShelf } from '../../context/ShelfContext';
+import { useProjectStore } from '../../context/ProjectsContext';
 import { useAttempt } from '../../hooks/useAttempt';
 import { duplicateProject, setFields } from '../../utils/project/edits';
 import { auditOf } from '../../utils/project/projectAudit';
@@ -18,7 +18,7 @@ type Props = { project: Project; onOpen: (projectId: string) => void };
 
 export const ProjectCard = memo(function ProjectCard({ project, onOpen }: Props): ReactElement {
   const { id, name, division, circumferenceMm, stage, archived, updatedAt } = project;
-  const shelf = useShelf();
+  const projectStore = useProjectStore();
   const attempt = useAttempt();
   return (
     <Card testID="project-card" style={styles.card}>
@@ -37,20 +37,20 @@ export const ProjectCard = memo(function ProjectCard({ project, onOpen }: Props)
           label="Duplicate"
           icon="copy-outline"
           kind="quiet"
-          onPress={() => attempt(shelf.add(duplicateProject(project)))}
+          onPress={() => attempt(projectStore.add(duplicateProject(project)))}
         />
         <Button
           label={archived ? 'Unarchive' : 'Archive'}
           icon="archive-outline"
           kind="quiet"
-          onPress={() => attempt(shelf.edit(id, setFields({ archived: !archived })))}
+          onPress={() => attempt(projectStore.edit(id, setFields({ archived: !archived })))}
         />
         <ConfirmButton
           label="Delete"
           style={layout.pushedRight}
           question={`Delete “${name}”?`}
           consequence="Its audit, checklist, colorways and notes go with it. This cannot be undone."
-          onConfirm={() => attempt(shelf.remove(id))}
+          onConfirm={() => attempt(projectStore.remove(id))}
         />
       </Row>
     </Card>

@@ -7,7 +7,7 @@ import { ScrollPane } from '../../../components/ScrollPane';
 import { Text } from '../../../components/Text';
 import { colors, space } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
-import { useShelf, useShelfState } from '../../context/ShelfContext';
+import { useProjectStore, useProjectsState } from '../../context/ProjectsContext';
 import type { Project } from '../../utils/project/schema';
 import { CardList } from './CardList';
 import { EmptyList } from './EmptyList';
@@ -19,10 +19,10 @@ const newestFirst = (a: Project, b: Project): number =>
   Number(a.updatedAt < b.updatedAt) - Number(a.updatedAt > b.updatedAt);
 
 export function ProjectList({ isLive, onOpen, onNew }: Props): ReactElement | null {
-  const shelf = useShelf();
+  const projectStore = useProjectStore();
   // Hidden behind a project, the list ignores edits, so that saving costs the same however long it is.
-  useShelfState((state) => isLive && state);
-  const { status, projects, damaged } = shelf.getState();
+  useProjectsState((state) => isLive && state);
+  const { status, projects, damaged } = projectStore.getState();
   const [showsArchived, setShowsArchived] = useState(false);
   const shown = useMemo(
     () => projects.filter((project) => project.archived === showsArchived).sort(newestFirst),

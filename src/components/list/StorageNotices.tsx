@@ -4,16 +4,16 @@ import { ConfirmButton } from '../../../components/ConfirmButton';
 import { layout, Row } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { useServices } from '../../context/ServicesContext';
-import { useShelf, useShelfState } from '../../context/ShelfContext';
+import { useProjectStore, useProjectsState } from '../../context/ProjectsContext';
 import { useAttempt } from '../../hooks/useAttempt';
 import { SHARING_UNAVAILABLE, useHandOff } from '../../hooks/useHandOff';
 import { fileNameFor } from '../../utils/fileName';
-import type { DamagedProject } from '../../utils/project/repository';
+import type { DamagedProject } from '../../utils/storage/repository';
 import { firstCharacters, utf8Bytes } from '../../utils/text';
 import { ShareButton } from '../ShareButton';
 
 function DamagedNotice({ id, text }: DamagedProject): ReactElement {
-  const shelf = useShelf();
+  const projectStore = useProjectStore();
   const { share } = useServices();
   const attempt = useAttempt();
   const handOff = useHandOff();
@@ -38,7 +38,7 @@ function DamagedNotice({ id, text }: DamagedProject): ReactElement {
           label="Delete"
           question="Delete the damaged project?"
           consequence="Whatever could still be recovered from it is lost."
-          onConfirm={() => attempt(shelf.remove(id))}
+          onConfirm={() => attempt(projectStore.remove(id))}
         />
       </Row>
     </Notice>
@@ -47,9 +47,9 @@ function DamagedNotice({ id, text }: DamagedProject): ReactElement {
 
 /** These stay for as long as their cause does, so that unreadable data never looks like an empty app. */
 export function StorageNotices(): ReactElement {
-  const shelf = useShelf();
-  const damaged = useShelfState((state) => state.damaged);
-  const reason = useShelfState((state) => (state.status === 'unreadable' ? state.reason : null));
+  const projectStore = useProjectStore();
+  const damaged = useProjectsState((state) => state.damaged);
+  const reason = useProjectsState((state) => (state.status === 'unreadable' ? state.reason : null));
   return (
     <>
       {reason !== null && (
@@ -58,7 +58,7 @@ export function StorageNotices(): ReactElement {
           title="Your projects cannot be listed"
           message={`Nothing was changed. Export and Import wait until they can. ${reason}`}
         >
-          <Button label="Try again" style={layout.start} onPress={() => shelf.reload()} />
+          <Button label="Try again" style={layout.start} onPress={() => projectStore.reload()} />
         </Notice>
       )}
       {damaged.map((project) => (

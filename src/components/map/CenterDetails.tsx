@@ -5,7 +5,7 @@ import { layout, Row, Stack } from '../../../components/Layout';
 import { useReveal } from '../../../components/ScrollPane';
 import { Swatch } from '../../../components/Swatch';
 import { Text } from '../../../components/Text';
-import { distanceBetween } from '../../utils/geometry/bench';
+import { distanceBetween } from '../../utils/divisions/lengths';
 import {
   allPins,
   neighboursOf,
@@ -13,7 +13,7 @@ import {
   pairIndexOf,
   type Division,
   type Pin,
-} from '../../utils/geometry/division';
+} from '../../utils/divisions/division';
 import { formatBench } from '../../utils/length/decimal';
 import { PAIR_COLORS } from '../pairColors';
 

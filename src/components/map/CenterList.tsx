@@ -5,7 +5,7 @@ import { Swatch } from '../../../components/Swatch';
 import { Text } from '../../../components/Text';
 import { colors, CORNER, space } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
-import { oppositeOf, pairIndexOf, type Division, type Pin } from '../../utils/geometry/division';
+import { oppositeOf, pairIndexOf, type Division, type Pin } from '../../utils/divisions/division';
 import { PAIR_COLORS } from '../pairColors';
 
 type Props = { division: Division; selected: Pin | null; onSelect: (pin: Pin) => void };

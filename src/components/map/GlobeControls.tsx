@@ -4,7 +4,7 @@ import { Button } from '../../../components/Button';
 import { Stack } from '../../../components/Layout';
 import { space } from '../../../components/theme';
 import { ZOOM_STEP } from '../../hooks/useWheelAndKeys';
-import type { GlobeCamera } from '../../utils/geometry/globeCamera';
+import type { GlobeCamera } from '../../utils/globe/camera';
 
 export function GlobeControls({ camera, hasZoom }: { camera: GlobeCamera; hasZoom: boolean }): ReactElement {
   return (

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Stack } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
-import { nextPinDistance } from '../../utils/geometry/bench';
-import type { Division } from '../../utils/geometry/division';
-import { crossingsWith, frameworkOf } from '../../utils/geometry/framework';
-import type { MapStage } from '../../utils/geometry/mapScene';
+import { nextPinDistance } from '../../utils/divisions/lengths';
+import type { Division } from '../../utils/divisions/division';
+import { crossingsWith, frameworkOf } from '../../utils/divisions/wraps';
+import type { MapStage } from '../../utils/globe/mapScene';
 import { formatBench } from '../../utils/length/decimal';
 import { plural } from '../../utils/text';
 import { Legend, type LegendEntry } from '../globe/Legend';

@@ -7,7 +7,7 @@ import { colors, space } from '../../../components/theme';
 import { useWidthClass } from '../../../components/useWidthClass';
 import { useMap } from '../../hooks/useMap';
 import { useProject } from '../../hooks/useProject';
-import { mapScene } from '../../utils/geometry/mapScene';
+import { mapScene } from '../../utils/globe/mapScene';
 import { Globe } from '../globe/Globe';
 import { CenterDetails } from './CenterDetails';
 import { CenterList } from './CenterList';

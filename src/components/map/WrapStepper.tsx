@@ -5,9 +5,9 @@ import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { colors, space } from '../../../components/theme';
-import type { Division } from '../../utils/geometry/division';
-import { frameworkOf, routeName } from '../../utils/geometry/framework';
-import type { MapStage } from '../../utils/geometry/mapScene';
+import type { Division } from '../../utils/divisions/division';
+import { frameworkOf, routeName } from '../../utils/divisions/wraps';
+import type { MapStage } from '../../utils/globe/mapScene';
 
 type Props = { division: Division; stage: MapStage; onChange: (stage: MapStage) => void };
 

@@ -7,7 +7,7 @@ import { useLengthInput } from '../../hooks/useLengthInput';
 import { useProject } from '../../hooks/useProject';
 import { setFields } from '../../utils/project/edits';
 import { readCircumference } from '../../utils/project/typedInput';
-import { BenchTable } from './BenchTable';
+import { LengthTable } from './LengthTable';
 
 export function MeasurementsTab(): ReactElement {
   const { project, division, edit } = useProject();
@@ -30,7 +30,7 @@ export function MeasurementsTab(): ReactElement {
       <Text variant="small" color={colors.muted}>
         {`Planning references for a ${circumferenceMm} mm ball, to 0.5 mm. Always measure the real one.`}
       </Text>
-      <BenchTable division={division} circumferenceMm={circumferenceMm} />
+      <LengthTable division={division} circumferenceMm={circumferenceMm} />
     </ScrollPane>
   );
 }

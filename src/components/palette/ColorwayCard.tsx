@@ -9,7 +9,7 @@ import { colors, textWidth } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
 import type { ApplyEdit } from '../../hooks/useProject';
 import { chooseColorway, deleteChild, renameColorway, setSlot } from '../../utils/project/edits';
-import { SLOT_KEYS } from '../../utils/project/limits';
+import { SLOT_KEYS } from '../../utils/project/enums';
 import type { Colorway, SlotKey } from '../../utils/project/schema';
 import { NameDialog } from './NameDialog';
 import { SlotDialog } from './SlotDialog';

@@ -6,7 +6,7 @@ import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
 import { ScrollPane } from '../../../components/ScrollPane';
 import { Text } from '../../../components/Text';
-import { useShelfState } from '../../context/ShelfContext';
+import { useProjectsState } from '../../context/ProjectsContext';
 import { useBackup } from '../../hooks/useBackup';
 import { plural } from '../../utils/text';
 import { StorageNotices } from '../list/StorageNotices';
@@ -14,7 +14,7 @@ import type { ScreenProps } from '../routes';
 import { ShareButton } from '../ShareButton';
 
 export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElement {
-  const { status, projects, damaged } = useShelfState((state) => state);
+  const { status, projects, damaged } = useProjectsState((state) => state);
   const { exportAll, saveToFolder, importState, pickFile, importPicked, cancelImport } = useBackup();
   const canExport = status === 'ready' && projects.length > 0;
   const here = plural(projects.length, 'project');

@@ -4,7 +4,7 @@ import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
 import { ScrollPane } from '../../../components/ScrollPane';
 import { OpenProjectContext } from '../../context/OpenProjectContext';
-import { useStoredProject } from '../../context/ShelfContext';
+import { useStoredProject } from '../../context/ProjectsContext';
 import { HubTabs } from '../hub/HubTabs';
 import { StageChip } from '../hub/StageChip';
 import { StagePrompt } from '../hub/StagePrompt';

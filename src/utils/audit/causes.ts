@@ -1,10 +1,11 @@
+import { EPSILON } from '../geometry/precision';
 import { memoize } from '../collections';
-import { benchLengths } from '../geometry/bench';
-import { allPins, type Division, type Pin } from '../geometry/division';
+import { markingLengths } from '../divisions/lengths';
+import { allPins, type Division, type Pin } from '../divisions/division';
 import { anyPerpendicular, cross, dot, mix, poleOf, tangentToward, type Vector } from '../geometry/vector';
 import { toPlaces } from '../length/decimal';
 import type { Finding } from './findings';
-import { rowsOf, type Row } from './rows';
+import { rowsOf, type Row } from '../divisions/rows';
 
 /** How much each audit row grows for one millimetre of a cause. */
 export type Effect = readonly number[];
@@ -25,7 +26,7 @@ export type CauseModel = {
 };
 
 export const rowsTouchedBy = (effect: Effect): number[] =>
-  effect.flatMap((value, row) => (Math.abs(value) > 1e-9 ? [row] : []));
+  effect.flatMap((value, row) => (Math.abs(value) > EPSILON ? [row] : []));
 
 /** To first order, a pin that moves along a row toward its other end shortens it by as much. */
 function effectOfMoving(pin: Pin, direction: Vector, rows: readonly Row[]): Effect {
@@ -85,7 +86,7 @@ function steppingCause({ obiPins, segments }: Division, rows: readonly Row[]): C
 
 export const causeModelOf = memoize((division: Division): CauseModel => {
   const rows = rowsOf(division);
-  const shares = benchLengths(division, 1);
+  const shares = markingLengths(division, 1);
   const pins = allPins(division).map((pin) => pinCause(pin, division));
   const misreadings = rows.map((row) =>
     causeOf('reading', [rows.map((other) => Number(other === row))], () => ({

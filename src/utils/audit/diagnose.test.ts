@@ -11,8 +11,8 @@ import {
   tangent,
 } from '../../../testing/simulateBall';
 import { range } from '../collections';
-import { DIVISION_CODES } from '../geometry/division';
-import { adviceFor } from './advice';
+import { DIVISION_CODES } from '../divisions/division';
+import { adviceFor } from '../words/advice';
 import { diagnose } from './diagnose';
 import { evaluateAudit } from './evaluate';
 

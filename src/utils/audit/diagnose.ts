@@ -1,10 +1,10 @@
-import { benchLengths } from '../geometry/bench';
-import { divisionOf } from '../geometry/division';
+import { markingLengths } from '../divisions/lengths';
+import { divisionOf } from '../divisions/division';
 import { findDrift } from './drift';
 import { judgeRows, type Verdict } from './evaluate';
 import { effectOn, explain, type Evidence, type Fault } from './explain';
 import type { Finding } from './findings';
-import type { Readings } from './rows';
+import type { Readings } from '../divisions/rows';
 
 /** Segments left rougher than this (root mean square) are not explained. Scatter alone leaves 0.5 mm. */
 const EXPLAINED_SEGMENTS_MM = 0.9;
@@ -33,7 +33,7 @@ function evidenceOf(
   verdicts: readonly Verdict[],
 ): Evidence {
   const division = divisionOf(code);
-  const { pole, segment, edge } = benchLengths(division, circumferenceMm);
+  const { pole, segment, edge } = markingLengths(division, circumferenceMm);
   const expectedMm = { pole: pole.toNumber(), segment: segment.toNumber(), edge: edge.toNumber() };
   const deviations = verdicts.map(({ row, valueMm }) =>
     valueMm === null ? null : valueMm - expectedMm[row.kind],

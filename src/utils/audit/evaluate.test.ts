@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 import { idealBall, measure } from '../../../testing/simulateBall';
-import { DIVISION_CODES, divisionOf } from '../geometry/division';
+import { DIVISION_CODES, divisionOf } from '../divisions/division';
 import { formatDeviation } from '../length/decimal';
 import { evaluateAudit } from './evaluate';
-import { rowsOf } from './rows';
+import { rowsOf } from '../divisions/rows';
 
 const blank = { pole: [], segment: [], edge: [] };
 

@@ -1,8 +1,8 @@
 import { range } from '../collections';
-import { benchLengths } from '../geometry/bench';
-import { divisionOf } from '../geometry/division';
+import { markingLengths } from '../divisions/lengths';
+import { divisionOf } from '../divisions/division';
 import { mm, toPlaces, type Millimetres } from '../length/decimal';
-import { readingOf, ROW_KINDS, rowsOf, type Readings, type Row, type RowKind } from './rows';
+import { readingOf, ROW_KINDS, rowsOf, type Readings, type Row, type RowKind } from '../divisions/rows';
 
 export type AuditStatus = 'Incomplete' | 'Failing' | 'Complete';
 
@@ -36,7 +36,7 @@ const isNumber = (value: number | null): value is number => value !== null;
 
 export function judgeRows(readings: Readings): Verdict[] {
   const division = divisionOf(readings.division);
-  const expected = benchLengths(division, readings.circumferenceMm);
+  const expected = markingLengths(division, readings.circumferenceMm);
   return rowsOf(division).map((row) => {
     const valueMm = readingOf(row, readings);
     if (valueMm === null) return { row, valueMm, deviationMm: null, isOutlier: false };
@@ -60,7 +60,7 @@ function statusOf(missing: number, outliers: number): AuditStatus {
 
 export function evaluateAudit(readings: Readings, confirmedPairs: readonly boolean[]): Audit {
   const division = divisionOf(readings.division);
-  const expected = benchLengths(division, readings.circumferenceMm);
+  const expected = markingLengths(division, readings.circumferenceMm);
   const verdicts = judgeRows(readings);
   const sections = ROW_KINDS.map((kind): Section => {
     const own = verdicts.filter((verdict) => verdict.row.kind === kind);

@@ -1,10 +1,11 @@
+import { EPSILON } from '../geometry/precision';
 import { maxBy } from '../collections';
-import { neighboursOf, type Division, type Pin } from '../geometry/division';
+import { neighboursOf, type Division, type Pin } from '../divisions/division';
 import { cross, dot, NORTH, tangentToward, TURN, type Vector } from '../geometry/vector';
 
 /** Names a direction on the ball by the pins around it, to within an eighth of the gap between two of them. */
 export function headingOf(pin: Pin, move: Vector, division: Division): string {
-  const isAlongObi = division.obiPins.includes(pin) && Math.abs(dot(move, NORTH)) < 1e-9;
+  const isAlongObi = division.obiPins.includes(pin) && Math.abs(dot(move, NORTH)) < EPSILON;
   const bearings = neighboursOf(pin, division).map((neighbour) => {
     const toward = tangentToward(pin.point, neighbour.point);
     const angle = Math.atan2(dot(cross(move, toward), pin.point), dot(move, toward));

@@ -1,8 +1,8 @@
 import { memoize, sum } from '../collections';
-import type { Division } from '../geometry/division';
+import type { Division } from '../divisions/division';
 import { causeModelOf, rowsTouchedBy, type Effect } from './causes';
 import { invert, sweep, type Matrix } from './matrix';
-import { rowsOf } from './rows';
+import { rowsOf } from '../divisions/rows';
 
 /** In mm²: 0.3 mm of scatter in each pin; as much in each reading, plus its rounding to 0.5 mm. */
 const PIN_VARIANCE = 0.3 ** 2;

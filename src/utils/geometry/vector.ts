@@ -1,3 +1,5 @@
+import { EPSILON } from './precision';
+
 export type Vector = readonly [x: number, y: number, z: number];
 
 export const NORTH: Vector = [0, 0, 1];
@@ -35,11 +37,11 @@ export const angleBetween = (a: Vector, b: Vector): number => Math.atan2(magnitu
 export const tangentToward = (from: Vector, to: Vector): Vector =>
   normalize(mix(to, 1, from, -dot(from, to)));
 
-export const isPerpendicular = (a: Vector, b: Vector): boolean => Math.abs(dot(a, b)) < 1e-9;
+export const isPerpendicular = (a: Vector, b: Vector): boolean => Math.abs(dot(a, b)) < EPSILON;
 
-export const isSamePoint = (a: Vector, b: Vector): boolean => dot(a, b) > 1 - 1e-9;
+export const isSamePoint = (a: Vector, b: Vector): boolean => dot(a, b) > 1 - EPSILON;
 
-export const isSameAxis = (a: Vector, b: Vector): boolean => Math.abs(dot(a, b)) > 1 - 1e-9;
+export const isSameAxis = (a: Vector, b: Vector): boolean => Math.abs(dot(a, b)) > 1 - EPSILON;
 
 /** A unit vector from its angle below the north pole and its angle east of line 1. */
 export const fromSpherical = (polar: number, azimuth: number): Vector => [
@@ -53,4 +55,4 @@ export const anyPerpendicular = (a: Vector): Vector =>
   normalize(cross(Math.abs(a[2]) > 0.9 ? [1, 0, 0] : NORTH, a));
 
 /** The pole that a point is measured from. A point on the obi is measured from N. */
-export const poleOf = (point: Vector): Vector => (point[2] < -1e-9 ? antipode(NORTH) : NORTH);
+export const poleOf = (point: Vector): Vector => (point[2] < -EPSILON ? antipode(NORTH) : NORTH);

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import { sampleProject } from '../../../testing/sampleProject';
 import { fileNameFor } from '../fileName';
-import { DIVISION_CODES, divisionOf } from '../geometry/division';
-import { checklistOf } from './checklist';
+import { DIVISION_CODES, divisionOf } from '../divisions/division';
+import { checklistOf } from '../divisions/steps';
 import { addColorway, chooseColorway, clearAudit, duplicateProject, setFields, setReading } from './edits';
 import { checkProject } from './schema';
 

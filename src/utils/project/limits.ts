@@ -10,14 +10,3 @@ export const MAX_BACKUP_BYTES = 20 * MEGABYTE;
 
 export const TOLERANCES_MM = [1, 1.5, 2, 2.5, 3] as const;
 export const DEFAULT_TOLERANCE_MM = 2;
-export const STAGES = ['Wrapped', 'Measured', 'Marked', 'Audited', 'Ready'] as const;
-export const MAP_MODES = ['base', 'final'] as const;
-export const SLOT_KEYS = [
-  'baseWrap',
-  'markingThread',
-  'obi',
-  'accent1',
-  'accent2',
-  'accent3',
-  'accent4',
-] as const;

@@ -1,6 +1,6 @@
 import { evaluateAudit, type Audit } from '../audit/evaluate';
-import { rowCount, type Readings, type RowKind } from '../audit/rows';
-import { divisionOf } from '../geometry/division';
+import { rowCount, type Readings, type RowKind } from '../divisions/rows';
+import { divisionOf } from '../divisions/division';
 import type { Project } from './schema';
 
 export function readingsOf({ division, circumferenceMm, toleranceMm, measurements }: Project): Readings {

@@ -1,9 +1,9 @@
 import * as z from 'zod/mini';
-import { ROW_KINDS, rowCount } from '../audit/rows';
-import { DIVISION_CODES, divisionOf } from '../geometry/division';
+import { ROW_KINDS, rowCount } from '../divisions/rows';
+import { DIVISION_CODES, divisionOf } from '../divisions/division';
 import { PAPERS } from '../strip/paper';
 import * as fields from './fields';
-import { MAP_MODES, SLOT_KEYS, STAGES } from './limits';
+import { MAP_MODES, SLOT_KEYS, STAGES } from './enums';
 
 const listOf = <Shape extends z.core.$ZodLooseShape>(shape: Shape): z.ZodMiniArray<z.ZodMiniObject<Shape>> =>
   z.array(z.object(shape, 'an object in { }'), 'a list in [ ]');

@@ -1,6 +1,6 @@
 import { range } from '../collections';
-import { benchLengths, nextPinDistance, obiPositions } from '../geometry/bench';
-import type { Division } from '../geometry/division';
+import { markingLengths, nextPinDistance, obiPositions } from '../divisions/lengths';
+import type { Division } from '../divisions/division';
 import { formatBench } from '../length/decimal';
 import { FINE, label, upright, type Point, type Shape } from './shapes';
 import { pinTarget, setupMark } from './symbols';
@@ -23,7 +23,7 @@ export type Band = {
 };
 
 export function markingStrip(division: Division, circumferenceMm: number): Band {
-  const { obi, pole } = benchLengths(division, circumferenceMm);
+  const { obi, pole } = markingLengths(division, circumferenceMm);
   const targets = obiPositions(division, circumferenceMm).map((position, at): Feature => ({
     atMm: position.toNumber(),
     draw: ([x, y]) => [
@@ -56,7 +56,7 @@ export const tickLength = (millimetre: number): number =>
   millimetre % 10 === 0 ? 1.8 : millimetre % 5 === 0 ? 1.4 : 0.9;
 
 export function poleGauge(division: Division, circumferenceMm: number, maxPieceMm: number): Band {
-  const obiMm = benchLengths(division, circumferenceMm).obi.toNumber();
+  const obiMm = markingLengths(division, circumferenceMm).obi.toNumber();
   const named = (text: string, atMm: number, symbol: Feature['draw']): Feature => ({
     atMm,
     draw: ([x, y]) => [...symbol([x, y]), label(text, [x, y - 2.9], 2.4, { anchor: 'middle', isBold: true })],

@@ -1,3 +1,4 @@
+import { EPSILON } from '../geometry/precision';
 import { mm, toPlaces } from '../length/decimal';
 import { PAPER_SIZES, type Paper } from './paper';
 
@@ -16,7 +17,8 @@ export type PrintCheck = {
 
 export type PrintedSheet = { circumferenceMm: number; toleranceMm: number; paper: Paper; scale: number };
 
-export const isCorrectable = (scale: number): boolean => Math.abs(1 / scale - 1) <= MAX_PRINTER_ERROR + 1e-9;
+export const isCorrectable = (scale: number): boolean =>
+  Math.abs(1 / scale - 1) <= MAX_PRINTER_ERROR + EPSILON;
 
 function likelyCause(printerScale: number, paper: Paper): string {
   const own = PAPER_SIZES[paper];

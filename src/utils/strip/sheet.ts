@@ -1,8 +1,15 @@
 import { sum } from '../collections';
-import { divisionOf, type DivisionCode } from '../geometry/division';
+import { divisionOf, type DivisionCode } from '../divisions/division';
 import { markingStrip, poleGauge, type Band } from './bands';
 import { drawPiece } from './drawPiece';
-import { calibration, CALIBRATION_HEIGHT, footer, FOOTER_HEIGHT, header, HEADER_HEIGHT } from './furniture';
+import {
+  calibration,
+  CALIBRATION_HEIGHT,
+  footer,
+  FOOTER_HEIGHT,
+  header,
+  HEADER_HEIGHT,
+} from './headerAndFooter';
 import { MARGIN_MM, PAPER_SIZES, type Paper } from './paper';
 import { paperLength, splitBand, type Piece } from './pieces';
 import { HEAVY, label, placed, type Shape } from './shapes';
@@ -30,14 +37,14 @@ const PREFERRED_MARGIN_MM = 15;
 const CAPTION_HEIGHT = 4;
 const MAX_ROW_GAP = 9;
 
-type Row = {
+type PlacedPiece = {
   readonly band: Band;
   readonly piece: Piece;
   readonly caption: string;
   readonly joinBefore: number;
 };
 
-function rowsOf(band: Band, pieces: readonly Piece[], earlierJoins: number): Row[] {
+function rowsOf(band: Band, pieces: readonly Piece[], earlierJoins: number): PlacedPiece[] {
   return pieces.map((piece, at) => {
     const title = pieces.length > 1 ? `${band.name}, piece ${at + 1} of ${pieces.length}` : band.name;
     return {
@@ -49,8 +56,8 @@ function rowsOf(band: Band, pieces: readonly Piece[], earlierJoins: number): Row
   });
 }
 
-function drawRows(rows: readonly Row[], height: number): Shape[] {
-  const heightOf = (row: Row): number => CAPTION_HEIGHT + 2 * row.band.halfWidth;
+function drawRows(rows: readonly PlacedPiece[], height: number): Shape[] {
+  const heightOf = (row: PlacedPiece): number => CAPTION_HEIGHT + 2 * row.band.halfWidth;
   const gap = Math.min(MAX_ROW_GAP, (height - sum(rows.map(heightOf))) / rows.length);
   return rows.flatMap((row, at) => {
     const top = sum(rows.slice(0, at).map(heightOf)) + gap * (at + 0.25);

@@ -7,7 +7,7 @@ import {
   type PDFPage,
 } from '@cantoo/pdf-lib';
 import { memoize, sum } from '../collections';
-import { QUARTER } from '../geometry/paths';
+import { QUARTER } from '../globe/paths';
 import type { FontLoader } from '../services';
 import { runsOf, type Run } from './pdfFonts';
 import type { Point, Shape, TextShape } from './shapes';

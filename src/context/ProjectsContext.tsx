@@ -1,0 +1,27 @@
+import { useEffect, useState, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
+import type { Project } from '../utils/project/schema';
+import { createProjectStore, type ProjectStore, type ProjectsState } from '../utils/storage/projectStore';
+import { requiredContext } from './requiredContext';
+import { useServices } from './ServicesContext';
+
+const [ProjectsContext, useProjectStore] = requiredContext<ProjectStore>('projectStore');
+export { useProjectStore };
+
+/** Renders again only when the selected part changes. */
+export function useProjectsState<T>(select: (state: ProjectsState) => T): T {
+  const projectStore = useProjectStore();
+  return useSyncExternalStore(projectStore.subscribe, () => select(projectStore.getState()));
+}
+
+export const useStoredProject = (id: string | undefined): Project | undefined =>
+  useProjectsState((state) => state.projects.find((project) => project.id === id));
+
+export function ProjectsProvider({ children }: { children: ReactNode }): ReactElement {
+  const { store } = useServices();
+  const [projectStore] = useState(() => createProjectStore(store));
+  useEffect(() => {
+    void projectStore.reload();
+    return projectStore.watch();
+  }, [projectStore]);
+  return <ProjectsContext value={projectStore}>{children}</ProjectsContext>;
+}

@@ -1,0 +1,32 @@
+import type { OutgoingFile } from '../services';
+import { utf8Bytes } from '../text';
+import { BACKUP_FORMAT, BACKUP_VERSION, CHILD_LISTS } from './backupFormat';
+import { MAX_BACKUP_BYTES } from '../project/limits';
+import type { Project } from '../project/schema';
+
+function withProjectIds(project: Project): object {
+  const withOwner = (child: object): object => ({
+    ...('id' in child && { id: child.id }),
+    projectId: project.id,
+    ...child,
+  });
+  return {
+    ...project,
+    ...Object.fromEntries(CHILD_LISTS.map((list) => [list, project[list].map(withOwner)])),
+  };
+}
+
+export function writeBackup(projects: readonly Project[], exportedAt: string): OutgoingFile {
+  const oldestFirst = [...projects].sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
+  const backup = {
+    format: BACKUP_FORMAT,
+    version: BACKUP_VERSION,
+    exportedAt,
+    projects: oldestFirst.map(withProjectIds),
+  };
+  const bytes = utf8Bytes(`${JSON.stringify(backup, null, 2)}\n`);
+  // A file that Import would refuse is no backup.
+  if (bytes.length > MAX_BACKUP_BYTES)
+    throw new Error('The backup would be over 20 MB. Delete some projects or notes.');
+  return { name: `temari-backup-${exportedAt.slice(0, 10)}.json`, mimeType: 'application/json', bytes };
+}

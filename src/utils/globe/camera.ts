@@ -1,0 +1,73 @@
+import { clamp } from '../collections';
+import { observable } from '../observable';
+import { dragged, MAX_ZOOM, MIN_ZOOM, type GlobeView, type ScreenPoint, type Size } from './projection';
+import { blend, facing, HOME, turned } from './orientation';
+import type { Vector } from '../geometry/vector';
+
+/** A moving view that tells its listeners at most once a frame. */
+export type GlobeCamera = {
+  readonly getView: () => GlobeView;
+  readonly subscribe: (listener: () => void) => () => void;
+  readonly drag: (size: Size, from: ScreenPoint, to: ScreenPoint) => void;
+  readonly zoomBy: (factor: number) => void;
+  /** One step across the screen; each of the two is −1, 0 or 1. */
+  readonly nudge: (right: number, down: number) => void;
+  readonly face: (point: Vector) => void;
+  readonly reset: () => void;
+  readonly stop: () => void;
+  readonly setReducedMotion: (isReduced: boolean) => void;
+};
+
+const HOME_VIEW: GlobeView = { orientation: HOME, zoom: 1 };
+const GLIDE_MS = 320;
+const NUDGE_ANGLE = Math.PI / 9;
+
+export function createGlobeCamera(): GlobeCamera {
+  const shown = observable(HOME_VIEW);
+  let target = HOME_VIEW;
+  let glide: { from: GlobeView; startedAt: number } | null = null;
+  let frame: number | null = null;
+  let isMotionReduced = false;
+
+  function onFrame(): void {
+    const share = glide ? (performance.now() - glide.startedAt) / GLIDE_MS : 1;
+    if (glide && share < 1) {
+      const eased = 1 - (1 - share) ** 3;
+      const { orientation, zoom } = glide.from;
+      frame = requestAnimationFrame(onFrame);
+      shown.set({
+        orientation: blend(orientation, target.orientation, eased),
+        zoom: zoom + (target.zoom - zoom) * eased,
+      });
+    } else {
+      [glide, frame] = [null, null];
+      shown.set(target);
+    }
+  }
+
+  function moveTo(view: GlobeView, isGlide: boolean): void {
+    target = view;
+    glide = isGlide && !isMotionReduced ? { from: shown.get(), startedAt: performance.now() } : null;
+    frame ??= requestAnimationFrame(onFrame);
+  }
+
+  /** A touch catches the ball in mid-glide. */
+  const held = (): GlobeView => (glide ? shown.get() : target);
+
+  return {
+    getView: shown.get,
+    subscribe: shown.subscribe,
+    drag: (size, from, to) => moveTo(dragged(held(), size, from, to), false),
+    zoomBy: (factor) =>
+      moveTo({ ...held(), zoom: clamp(held().zoom * (factor || 1), MIN_ZOOM, MAX_ZOOM) }, false),
+    nudge: (right, down) =>
+      moveTo({ ...target, orientation: turned(target.orientation, [down, right, 0], NUDGE_ANGLE) }, true),
+    face: (point) => moveTo({ ...target, orientation: facing(point) }, true),
+    reset: () => moveTo(HOME_VIEW, true),
+    stop: () => {
+      if (frame !== null) cancelAnimationFrame(frame);
+      frame = null;
+    },
+    setReducedMotion: (isReduced) => void (isMotionReduced = isReduced),
+  };
+}
