@@ -25,7 +25,10 @@ const config: ExpoConfig = {
     './plugins/withOfflineRelease.js',
     './plugins/withLargerStorage.js',
   ],
-  experiments: { baseUrl: (process.env.TEMARI_BASE_PATH ?? '').replace(/^\/*/, '/').replace(/\/+$/, '') },
+  experiments: {
+    reactCompiler: true,
+    baseUrl: (process.env.TEMARI_BASE_PATH ?? '').replace(/^\/*/, '/').replace(/\/+$/, ''),
+  },
 };
 
 export default config;

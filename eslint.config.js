@@ -5,6 +5,20 @@ const globals = require('globals');
 const TESTS = ['**/*.test.{ts,tsx}'];
 const forbid = (target, from) => ({ target, from });
 
+const HERMES_GAPS = {
+  selector: 'Identifier[name=/^(RelativeTimeFormat|signDisplay)$/]',
+  message: 'Hermes may lack this.',
+};
+
+const DIVISION_TESTS = [
+  ':matches(BinaryExpression, SwitchCase, ArrayExpression) > Literal[value=/^([SC]\\d+|c8|c10|simple)$/]',
+  'Property[key.name=/^[SC]\\d+$/]',
+  'CallExpression > MemberExpression > MemberExpression.object[property.name=/^(code|division)$/]',
+].map((selector) => ({
+  selector,
+  message: 'Only src/utils/divisions tells divisions apart. Give DivisionDef the fact that you need.',
+}));
+
 module.exports = defineConfig([
   { ignores: ['dist', '.build', '.expo', 'android', 'ios'] },
   expo,
@@ -42,13 +56,7 @@ module.exports = defineConfig([
           ],
         },
       ],
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector: 'Identifier[name=/^(RelativeTimeFormat|signDisplay)$/]',
-          message: 'Hermes may lack this.',
-        },
-      ],
+      'no-restricted-syntax': ['error', HERMES_GAPS, ...DIVISION_TESTS],
     },
   },
   {
@@ -60,6 +68,11 @@ module.exports = defineConfig([
         { patterns: [{ regex: '^@?(react|expo)', message: 'src/utils is plain TypeScript.' }] },
       ],
     },
+  },
+  {
+    files: ['src/utils/divisions/**'],
+    ignores: TESTS,
+    rules: { 'no-restricted-syntax': ['error', HERMES_GAPS] },
   },
   { files: ['src/utils/platform/**'], rules: { 'no-restricted-imports': 'off' } },
 ]);

@@ -2,10 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from './Button';
+import { useKitLabels } from './KitLabels';
 import { Row } from './Layout';
 import { ScrollPane } from './ScrollPane';
 import { Text } from './Text';
 import { colors, CORNER, space } from './theme';
+import { ToastOutlet } from './Toast';
 
 type Props = {
   title: string;
@@ -22,16 +24,8 @@ const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'] as const;
 
 /** Open for as long as it is rendered. */
 export function Dialog(props: Props): ReactElement {
-  const {
-    title,
-    message,
-    children,
-    confirmLabel = 'OK',
-    cancelLabel = 'Cancel',
-    isDestructive,
-    onConfirm,
-    onCancel,
-  } = props;
+  const { title, message, children, confirmLabel, cancelLabel, isDestructive, onConfirm, onCancel } = props;
+  const labels = useKitLabels();
   return (
     <Modal
       transparent
@@ -49,8 +43,13 @@ export function Dialog(props: Props): ReactElement {
               {children}
             </ScrollPane>
             <Row wraps style={styles.actions}>
-              <Button testID="dialog-cancel" label={cancelLabel} isFixed onPress={onCancel} />
-              {onConfirm && (
+              <Button
+                testID="dialog-cancel"
+                label={cancelLabel ?? labels.cancel}
+                isFixed
+                onPress={onCancel}
+              />
+              {onConfirm && confirmLabel !== undefined && (
                 <Button
                   testID="dialog-confirm"
                   label={confirmLabel}
@@ -62,6 +61,7 @@ export function Dialog(props: Props): ReactElement {
             </Row>
           </View>
         </SafeAreaView>
+        <ToastOutlet isInDialog />
       </KeyboardAvoidingView>
     </Modal>
   );

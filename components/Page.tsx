@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from './Button';
+import { useKitLabels } from './KitLabels';
 import { layout, Row } from './Layout';
 import { Text } from './Text';
 import { colors, space } from './theme';
@@ -15,10 +16,11 @@ type Props = {
 };
 
 export function Page({ title, subtitle, onBack, actions, children }: Props): ReactElement {
+  const labels = useKitLabels();
   return (
     <SafeAreaView style={styles.page}>
       <Row role="banner" gap="xs" style={[styles.header, !onBack && styles.indented]}>
-        {onBack && <Button label="Back" icon="chevron-back" iconOnly kind="quiet" onPress={onBack} />}
+        {onBack && <Button label={labels.back} icon="chevron-back" iconOnly kind="quiet" onPress={onBack} />}
         <View style={layout.fill}>
           <Text variant={subtitle ? 'heading' : 'title'} isFixed numberOfLines={1}>
             {title}

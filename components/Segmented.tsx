@@ -19,7 +19,7 @@ export function Segmented<T>({ label, options, value, onChange, style }: Props<T
         const isChosen = option.value === value;
         return (
           <Touchable
-            key={option.label}
+            key={String(option.value)}
             role="radio"
             aria-checked={isChosen}
             testID={option.testID}

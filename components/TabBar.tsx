@@ -7,10 +7,10 @@ import { Touchable } from './Touchable';
 import { useKeyboardShown } from './useKeyboardShown';
 
 type Props = {
-  tabs: readonly { label: string; icon: IconName }[];
+  tabs: readonly { name: string; label: string; icon: IconName }[];
   selected: number;
   isRail: boolean;
-  onSelect: (label: string) => void;
+  onSelect: (name: string) => void;
 };
 
 /** Each tab is as wide as its label needs, which is how seven fit a phone. */
@@ -25,15 +25,15 @@ export function TabBar({ tabs, selected, isRail, onSelect }: Props): ReactElemen
       style={[styles.bar, isRail ? styles.rail : styles.bottom]}
       contentContainerStyle={isRail ? styles.railContent : styles.bottomContent}
     >
-      {tabs.map(({ label, icon }, at) => {
+      {tabs.map(({ name, label, icon }, at) => {
         const color = at === selected ? colors.white : colors.indigo;
         return (
           <Touchable
-            key={label}
-            testID={`tab-${label.toLowerCase()}`}
+            key={name}
+            testID={`tab-${name}`}
             role="tab"
             aria-selected={at === selected}
-            onPress={() => onSelect(label)}
+            onPress={() => onSelect(name)}
             style={[
               styles.tab,
               isRail ? styles.railTab : styles.bottomTab,

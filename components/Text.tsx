@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { colors, FIXED_TEXT_SCALE, fonts, textSize } from './theme';
 
 const VARIANTS = {
@@ -25,6 +25,8 @@ const sheetFor = (isFixed: boolean): Record<string, TextStyle> =>
           fontSize: textSize(size, isFixed),
           lineHeight: textSize(lineHeight, isFixed),
           flexShrink: 1,
+          // A browser would let one long word push out of its box.
+          maxWidth: '100%',
         },
       ]),
     ),

@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import { useId, type ReactElement, type Ref } from 'react';
 import {
   Platform,
   Pressable,
@@ -9,25 +9,42 @@ import {
   type View,
   type ViewStyle,
 } from 'react-native';
+import { acceptsTap } from './doubleTap';
 import { TOUCH_TARGET } from './theme';
 
 export type TouchableProps = Omit<PressableProps, 'style' | 'onPress'> & {
   /** The space bar gives no event. */
   onPress: (event?: GestureResponderEvent) => void;
+  /** For an action that must not run twice for one double tap. */
+  isOneShot?: boolean;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<View>;
 };
 
-export function Touchable({ role = 'button', style, ...rest }: TouchableProps): ReactElement {
+export function Touchable({
+  role = 'button',
+  isOneShot = false,
+  onPress,
+  style,
+  ...rest
+}: TouchableProps): ReactElement {
+  const control = useId();
+  const press = (event?: GestureResponderEvent): void => {
+    const { pageX: x = 0, pageY: y = 0 } = event?.nativeEvent ?? {};
+    // A key or a screen reader presses at no place.
+    const isFinger = event && (x !== 0 || y !== 0);
+    if (!isFinger || acceptsTap({ control, x, y, time: event.timeStamp }, isOneShot)) onPress(event);
+  };
   // react-native-web answers the space bar only on buttons.
   const onKeyDown = (event: KeyboardEvent): void => {
     if (event.key !== ' ' || event.repeat) return;
     event.preventDefault();
-    rest.onPress();
+    onPress();
   };
   return (
     <Pressable
       role={role}
+      onPress={press}
       style={({ pressed }) => [
         styles.target,
         style,

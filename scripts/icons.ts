@@ -1,9 +1,9 @@
 import { chromium } from '@playwright/test';
-import { projectionOf } from '../src/utils/globe/projection';
-import { divisionOf } from '../src/utils/divisions/division';
-import { frameworkOf } from '../src/utils/divisions/wraps';
+import { divisionOf } from '../src/utils/divisions/table';
+import { finalCirclesOf } from '../src/utils/divisions/wraps';
 import { HOME } from '../src/utils/globe/orientation';
 import { circlePaths, dotsPath } from '../src/utils/globe/paths';
+import { projectionOf } from '../src/utils/globe/projection';
 import { launchOptions } from './browser';
 
 /** A C10 in gold on indigo, drawn by the app's own geometry. `share` is the ball's part of the picture's width. */
@@ -13,7 +13,7 @@ function iconSvg(share: number, background: string): string {
     radius: 50 * share,
   };
   const division = divisionOf('C10');
-  const lines = frameworkOf(division).finalCircles.map((normal) => circlePaths(projection, normal)[0]);
+  const lines = finalCirclesOf(division).map((normal) => circlePaths(projection, normal)[0]);
   const pins = dotsPath(
     projection,
     division.centers.map((pin) => pin.point),

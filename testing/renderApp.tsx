@@ -1,9 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Root } from '../src/components/Root';
-import { createMemoryStore } from '../src/utils/storage/memoryStore';
-import { createRepository } from '../src/utils/storage/repository';
 import type { Project } from '../src/utils/project/schema';
 import type { Outcome, OutgoingFile, Services } from '../src/utils/services';
+import { createMemoryStore } from '../src/utils/storage/memoryStore';
+import { createRepository } from '../src/utils/storage/repository';
 import { loadFontFromDisk } from './fonts';
 
 /** The whole app on in-memory storage, with a printer, share sheet and picker that record what they get. */
@@ -17,6 +17,7 @@ export async function renderApp(projects: readonly Project[] = [], overrides: Pa
     printed: [] as Uint8Array[],
     shared: [] as OutgoingFile[],
     ticks: [] as string[],
+    awakeCount: 0,
   };
   const services: Services = {
     store,
@@ -25,6 +26,8 @@ export async function renderApp(projects: readonly Project[] = [], overrides: Pa
     pickFile: async () => ({ size: null, read: async () => new TextEncoder().encode(device.pickedText) }),
     tick: (kind) => device.ticks.push(kind),
     loadFont: loadFontFromDisk,
+    keepAwake: () => (device.awakeCount++, () => void device.awakeCount--),
+    region: 'GB',
     ...overrides,
   };
   render(<Root services={services} />);

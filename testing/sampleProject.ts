@@ -1,5 +1,6 @@
-import { rowsOf } from '../src/utils/divisions/rows';
-import { divisionOf } from '../src/utils/divisions/division';
+import { divisionOf, type DivisionCode } from '../src/utils/divisions/table';
+import { toHalfMm } from '../src/utils/length/decimal';
+import { lengthOf } from '../src/utils/length/share';
 import {
   addColorway,
   createProject,
@@ -9,16 +10,14 @@ import {
   setStep,
 } from '../src/utils/project/edits';
 import type { Project } from '../src/utils/project/schema';
-import { idealBall, measure, type Code } from './simulateBall';
 
-/** A project with a Complete audit, a tick, a colorway and a note. */
-export function sampleProject(name: string, code: Code = 'C10', circumferenceMm = 327): Project {
+/** A project with its required rows Complete, a tick, a colorway and a note. */
+export function sampleProject(name: string, code: DivisionCode = 'C10', circumferenceMm = 327): Project {
   const division = divisionOf(code);
-  const readings = measure(idealBall(code, circumferenceMm));
   const edits = [
-    ...rowsOf(division).map(({ kind, index }) =>
-      setReading(kind, index, Math.round(2 * readings[kind][index]) / 2),
-    ),
+    ...division.rows
+      .filter((row) => row.isRequired)
+      .map(({ kind, index, share }) => setReading(kind, index, toHalfMm(lengthOf(share, circumferenceMm)))),
     ...division.oppositePairs.map((_, at) => setPair(at, true)),
     setStep('north', true),
     addColorway('Indigo and gold'),

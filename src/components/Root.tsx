@@ -3,9 +3,10 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { KeyboardAvoidingView, StatusBar } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { layout } from '../../components/Layout';
-import { ServicesContext } from '../context/ServicesContext';
 import { ProjectsProvider } from '../context/ProjectsContext';
+import { ServicesContext } from '../context/ServicesContext';
 import { ToastProvider } from '../context/ToastContext';
+import { WordsProvider } from '../context/WordsContext';
 import type { Services } from '../utils/services';
 import { Navigator } from './Navigator';
 import { CrashScreen } from './screens/CrashScreen';
@@ -13,19 +14,21 @@ import { CrashScreen } from './screens/CrashScreen';
 export function Root({ services }: { services: Services }): ReactElement {
   return (
     <ServicesContext value={services}>
-      <ProjectsProvider>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <StatusBar barStyle="dark-content" />
-          {/* Android 15 draws edge to edge and no longer resizes the window for the keyboard. */}
-          <KeyboardAvoidingView behavior="padding" style={layout.fill}>
-            <ToastProvider>
-              <ErrorBoundary FallbackComponent={CrashScreen}>
-                <Navigator />
-              </ErrorBoundary>
-            </ToastProvider>
-          </KeyboardAvoidingView>
-        </SafeAreaProvider>
-      </ProjectsProvider>
+      <WordsProvider>
+        <ProjectsProvider>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <StatusBar barStyle="dark-content" />
+            {/* Android 15 draws edge to edge and no longer resizes the window for the keyboard. */}
+            <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+              <ToastProvider>
+                <ErrorBoundary FallbackComponent={CrashScreen}>
+                  <Navigator />
+                </ErrorBoundary>
+              </ToastProvider>
+            </KeyboardAvoidingView>
+          </SafeAreaProvider>
+        </ProjectsProvider>
+      </WordsProvider>
     </ServicesContext>
   );
 }

@@ -9,6 +9,7 @@ export function ShareButton({ onShare, ...button }: Props): ReactElement {
   return (
     <Button
       icon="share-outline"
+      isOneShot
       {...button}
       onPress={(event) => {
         const { pageX: x, pageY: y } = event?.nativeEvent ?? {};

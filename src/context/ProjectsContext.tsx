@@ -1,6 +1,7 @@
-import { useEffect, useState, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useStore } from 'zustand';
 import type { Project } from '../utils/project/schema';
-import { createProjectStore, type ProjectStore, type ProjectsState } from '../utils/storage/projectStore';
+import { createProjectStore, type ProjectsState, type ProjectStore } from '../utils/storage/projectStore';
 import { requiredContext } from './requiredContext';
 import { useServices } from './ServicesContext';
 
@@ -9,8 +10,7 @@ export { useProjectStore };
 
 /** Renders again only when the selected part changes. */
 export function useProjectsState<T>(select: (state: ProjectsState) => T): T {
-  const projectStore = useProjectStore();
-  return useSyncExternalStore(projectStore.subscribe, () => select(projectStore.getState()));
+  return useStore(useProjectStore(), select);
 }
 
 export const useStoredProject = (id: string | undefined): Project | undefined =>

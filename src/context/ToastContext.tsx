@@ -1,25 +1,33 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { announce } from '../../components/announce';
-import { Toast, type ToastContent } from '../../components/Toast';
-import { requiredContext } from './requiredContext';
+import { createToastStore, ToastOutlet, ToastStoreContext, type ToastContent } from '../../components/Toast';
 
 const SHOWN_FOR_MS = 7000;
+/** Time to notice a slip, put the ball down and reach for Undo. */
+const SHOWN_WITH_ACTION_MS = 12000;
 
-const [ToastContext, useToast] = requiredContext<(toast: ToastContent | null) => void>('toast');
-export { useToast };
+export function useToast(): (toast: ToastContent | null) => void {
+  const store = useContext(ToastStoreContext);
+  return useCallback((toast) => store.setState({ toast }), [store]);
+}
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
-  const [toast, setToast] = useState<ToastContent | null>(null);
+  const [store] = useState(createToastStore);
+  const toast = useStore(store, (state) => state.toast);
   useEffect(() => {
     if (!toast) return;
     announce(toast.message);
-    const timer = setTimeout(() => setToast(null), SHOWN_FOR_MS);
+    const timer = setTimeout(
+      () => store.setState({ toast: null }),
+      toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_FOR_MS,
+    );
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [store, toast]);
   return (
-    <ToastContext value={setToast}>
+    <ToastStoreContext value={store}>
       {children}
-      {toast && <Toast {...toast} />}
-    </ToastContext>
+      <ToastOutlet />
+    </ToastStoreContext>
   );
 }

@@ -1,21 +1,31 @@
-import { useCallback } from 'react';
 import { useToast } from '../context/ToastContext';
-import { messageOf } from '../utils/text';
+import { useWords } from '../context/WordsContext';
+import { describeFailure } from '../utils/words/failure';
 
-export type Attempt = (write: Promise<unknown>) => Promise<boolean>;
+/** What to say once a write has succeeded, and the write that takes it back. */
+export type Receipt = { readonly message: string; readonly undo?: () => Promise<unknown> };
 
-/** Waits for a write, and tells the maker if it failed. */
+export type Attempt = (write: Promise<unknown>, receipt?: Receipt) => Promise<boolean>;
+
+/** Waits for a write and tells the maker how it went. Resolves to whether it was saved. */
 export function useAttempt(): Attempt {
   const showToast = useToast();
-  return useCallback(
-    (write) =>
-      write.then(
-        () => true,
-        (error) => {
-          showToast({ message: `Not saved. ${messageOf(error)}` });
-          return false;
-        },
-      ),
-    [showToast],
-  );
+  const words = useWords();
+  return function attempt(write, receipt?): Promise<boolean> {
+    return write.then(
+      () => {
+        if (!receipt) return true;
+        const { message, undo } = receipt;
+        showToast({
+          message,
+          action: undo && { label: words.t('common.undo'), onPress: () => void attempt(undo()) },
+        });
+        return true;
+      },
+      (error) => {
+        showToast({ message: words.t('common.notSaved', { reason: describeFailure(error, words) }) });
+        return false;
+      },
+    );
+  };
 }

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
-import { useOpenProject } from '../context/OpenProjectContext';
 import { diagnose } from '../utils/audit/diagnose';
 import type { Audit } from '../utils/audit/evaluate';
 import type { Finding } from '../utils/audit/findings';
-import type { Readings } from '../utils/divisions/rows';
+import type { Readings } from '../utils/audit/readings';
 import { auditOf, readingsOf } from '../utils/project/projectAudit';
+import { useOpenProject } from './useProject';
 
 export type AuditView = {
   readonly audit: Audit;
@@ -13,7 +13,7 @@ export type AuditView = {
 };
 
 export function useAudit(): AuditView {
-  const project = useOpenProject();
+  const project = useOpenProject((open) => open);
   return useMemo(() => {
     const audit = auditOf(project);
     const readings = readingsOf(project);

@@ -1,13 +1,15 @@
 import { useState } from 'react';
-import { useServices } from '../context/ServicesContext';
 import { useProjectStore } from '../context/ProjectsContext';
+import { useServices } from '../context/ServicesContext';
 import { useToast } from '../context/ToastContext';
+import { useWords } from '../context/WordsContext';
+import { writeBackup } from '../utils/backup/writeBackup';
 import { now } from '../utils/project/edits';
 import type { Project } from '../utils/project/schema';
-import { writeBackup } from '../utils/backup/writeBackup';
 import type { Anchor, OutgoingFile } from '../utils/services';
-import { messageOf, plural } from '../utils/text';
-import { SHARING_UNAVAILABLE, useHandOff } from './useHandOff';
+import { plural } from '../utils/text';
+import { describeFailure } from '../utils/words/failure';
+import { useHandOff } from './useHandOff';
 
 export type ImportState =
   | { readonly step: 'idle' | 'working' }
@@ -27,9 +29,11 @@ export function useBackup(): Backup {
   const { share, saveToFolder, pickFile } = useServices();
   const projectStore = useProjectStore();
   const showToast = useToast();
+  const words = useWords();
   const handOff = useHandOff();
   const [importState, setImportState] = useState<ImportState>({ step: 'idle' });
-  const fail = (error: unknown): void => setImportState({ step: 'failed', message: messageOf(error) });
+  const fail = (error: unknown): void =>
+    setImportState({ step: 'failed', message: describeFailure(error, words) });
 
   function backupFile(): OutgoingFile {
     const { projects, status } = projectStore.getState();
@@ -53,14 +57,15 @@ export function useBackup(): Backup {
   }
 
   async function save(write: NonNullable<typeof saveToFolder>): Promise<void> {
-    const outcome = await handOff('The folder picker is unavailable on this device.', () =>
-      write(backupFile()),
+    const outcome = await handOff(
+      () => write(backupFile()),
+      'The folder picker is unavailable on this device.',
     );
     if (outcome === 'done') showToast({ message: 'The backup is in the folder that you chose.' });
   }
 
   return {
-    exportAll: (anchor) => handOff(SHARING_UNAVAILABLE, () => share(backupFile(), anchor)),
+    exportAll: (anchor) => handOff(() => share(backupFile(), anchor)),
     saveToFolder: saveToFolder && (() => save(saveToFolder)),
     importState,
     pickFile: () => pick().catch(fail),

@@ -1,32 +1,34 @@
 import { useRef } from 'react';
 import { useToast } from '../context/ToastContext';
+import { useWords } from '../context/WordsContext';
 import type { Outcome } from '../utils/services';
-import { messageOf } from '../utils/text';
+import { describeFailure } from '../utils/words/failure';
 
-/** Android and browsers answer at once, so the second tap of a double tap can come after the first is over. */
-const DOUBLE_TAP_MS = 500;
-
-export type HandOff = (unavailableMessage: string, open: () => Promise<Outcome>) => Promise<Outcome>;
+/** Without an `unavailableMessage` it says that sharing is unavailable. */
+export type HandOff = (open: () => Promise<Outcome>, unavailableMessage?: string) => Promise<Outcome>;
 
 /** Opens one system dialog at a time. A cancel says nothing. */
 export function useHandOff(): HandOff {
   const showToast = useToast();
-  const last = useRef({ isOpen: false, action: '', at: 0 });
-  return async (unavailableMessage, open) => {
-    const { isOpen, action, at } = last.current;
-    if (isOpen || (action === unavailableMessage && Date.now() - at < DOUBLE_TAP_MS)) return 'cancelled';
-    last.current = { isOpen: true, action: unavailableMessage, at: Date.now() };
-    try {
-      const outcome = await open();
-      if (outcome === 'unavailable') showToast({ message: unavailableMessage });
-      return outcome;
-    } catch (error) {
-      showToast({ message: `That did not work. ${messageOf(error)}` });
-      return 'unavailable';
-    } finally {
-      last.current.isOpen = false;
-    }
+  const words = useWords();
+  const isOpen = useRef(false);
+
+  return async (open, unavailableMessage = words.t('common.sharingUnavailable')) => {
+    if (isOpen.current) return 'cancelled';
+    isOpen.current = true;
+    const outcome = await Promise.resolve()
+      .then(open)
+      .then(
+        (result) => {
+          if (result === 'unavailable') showToast({ message: unavailableMessage });
+          return result;
+        },
+        (error): Outcome => {
+          showToast({ message: words.t('common.didNotWork', { reason: describeFailure(error, words) }) });
+          return 'unavailable';
+        },
+      );
+    isOpen.current = false;
+    return outcome;
   };
 }
-
-export const SHARING_UNAVAILABLE = 'Sharing is unavailable on this device.';

@@ -1,7 +1,9 @@
 import { useContext, useRef } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { TypingContext } from '../context/OpenProjectContext';
+import { useWords } from '../context/WordsContext';
 import type { Typed } from '../utils/project/typedInput';
+import { describeInputProblem } from '../utils/words/inputProblem';
 import { useLatest } from './useLatest';
 import { useOnLeave } from './useOnLeave';
 
@@ -32,6 +34,7 @@ export type LengthInput = {
 /** A length that saves itself. While it is typed it is only a draft, and nothing else renders. */
 export function useLengthInput<T extends number | null>(options: Options<T>): LengthInput {
   const { saved, read } = options;
+  const words = useWords();
   const latest = useLatest(options);
   const { control, getValues, setError, clearErrors } = useForm<{ draft: string | null }>({
     defaultValues: { draft: null },
@@ -43,8 +46,8 @@ export function useLengthInput<T extends number | null>(options: Options<T>): Le
   /** Resolves to whether the text is now the saved value. */
   async function settle(text: string): Promise<boolean> {
     const typed = read(text);
-    if (typed.error !== undefined) {
-      setError('draft', { message: typed.error });
+    if (typed.problem !== undefined) {
+      setError('draft', { message: describeInputProblem(typed.problem, words) });
       return false;
     }
     const isSaved = typed.value === latest.current.saved || (await latest.current.save(typed.value));
@@ -70,7 +73,8 @@ export function useLengthInput<T extends number | null>(options: Options<T>): Le
     clearTimeout(pause.current.timer);
     const typed = read(text);
     const isHalfTyped =
-      /[.,．。]$/.test(text) || (typed.error === undefined && options.looksFinished?.(typed.value) === false);
+      /[.,．。]$/.test(text) ||
+      (typed.problem === undefined && options.looksFinished?.(typed.value) === false);
     pause.current = {
       isOpen: true,
       timer: isHalfTyped ? undefined : setTimeout(() => settle(text), PAUSE_MS),
@@ -82,7 +86,7 @@ export function useLengthInput<T extends number | null>(options: Options<T>): Le
   const draft = field.value === null ? null : read(field.value);
   return {
     error: fieldState.error?.message,
-    isUnsaved: draft !== null && (draft.error !== undefined || draft.value !== saved),
+    isUnsaved: draft !== null && (draft.problem !== undefined || draft.value !== saved),
     finish,
     props: { value: field.value ?? String(saved ?? ''), onChangeText, onBlur: finish, inputMode: 'decimal' },
   };

@@ -1,11 +1,11 @@
 import { useCallback, useState } from 'react';
-import { allPins, type Pin } from '../utils/divisions/division';
-import { frameworkOf } from '../utils/divisions/wraps';
+import type { Pin } from '../utils/divisions/definition';
+import { allPins } from '../utils/divisions/pins';
 import type { GlobeCamera } from '../utils/globe/camera';
 import { viewpointOfPin, viewpointOfWrap, type MapStage } from '../utils/globe/mapScene';
 import { setFields } from '../utils/project/edits';
 import { useGlobeCamera } from './useGlobeCamera';
-import { useProject } from './useProject';
+import { useDivision, useOpenEdit, useOpenProject } from './useProject';
 
 export type MapState = {
   readonly camera: GlobeCamera;
@@ -18,7 +18,9 @@ export type MapState = {
 };
 
 export function useMap(): MapState {
-  const { project, division, edit } = useProject();
+  const project = useOpenProject((open) => open);
+  const division = useDivision();
+  const edit = useOpenEdit();
   const camera = useGlobeCamera();
   const [step, setStep] = useState<{ division: string; wrap: number } | null>(null);
   const [selectedLabel, select] = useState<string | null>(null);
@@ -27,7 +29,7 @@ export function useMap(): MapState {
   async function showStage(stage: MapStage): Promise<void> {
     if (typeof stage === 'number') {
       setStep({ division: division.code, wrap: stage });
-      camera.face(viewpointOfWrap(frameworkOf(division).addedWraps[stage]));
+      camera.face(viewpointOfWrap(division.addedWraps[stage]));
       return;
     }
     if (stage !== mode) await edit(setFields({ mapMode: stage }));

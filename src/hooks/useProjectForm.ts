@@ -1,11 +1,14 @@
 import { useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
-import { useProjectStore } from '../context/ProjectsContext';
-import type { DivisionCode } from '../utils/divisions/division';
+import { useForm, type FieldErrors, type UseFormReturn } from 'react-hook-form';
+import { useProjectStore, useStoredProject } from '../context/ProjectsContext';
+import { useWords } from '../context/WordsContext';
+import type { DivisionCode } from '../utils/divisions/table';
 import { createProject, setFields } from '../utils/project/edits';
 import { DEFAULT_TOLERANCE_MM } from '../utils/project/limits';
-import type { Project, ProjectSettings } from '../utils/project/schema';
+import type { ProjectSettings } from '../utils/project/schema';
 import { readCircumference, readName } from '../utils/project/typedInput';
+import { describeInputProblem } from '../utils/words/inputProblem';
+import type { Words } from '../utils/words/words';
 import { useAttempt } from './useAttempt';
 
 export type FormValues = {
@@ -24,60 +27,59 @@ export type ProjectForm = {
   readonly divisionChange: { confirm: () => void; cancel: () => void } | null;
 };
 
-export function useProjectForm(project: Project | undefined): ProjectForm {
+const BLANK: FormValues = {
+  name: '',
+  division: 'S8',
+  circumferenceMm: '',
+  toleranceMm: DEFAULT_TOLERANCE_MM,
+};
+
+function resolve(values: FormValues, words: Words) {
+  const typed = { name: readName(values.name), circumferenceMm: readCircumference(values.circumferenceMm) };
+  const { name, circumferenceMm } = typed;
+  if (!name.problem && !circumferenceMm.problem)
+    return { values: { ...values, name: name.value, circumferenceMm: circumferenceMm.value }, errors: {} };
+  const errors: FieldErrors<FormValues> = Object.fromEntries(
+    Object.entries(typed).flatMap(([field, { problem }]) =>
+      problem ? [[field, { type: problem.code, message: describeInputProblem(problem, words) }]] : [],
+    ),
+  );
+  return { values: {}, errors };
+}
+
+export function useProjectForm(projectId: string | undefined): ProjectForm {
   const projectStore = useProjectStore();
+  const project = useStoredProject(projectId);
   const attempt = useAttempt();
-  const [initial] = useState(project);
+  const words = useWords();
   const [savedId, setSavedId] = useState<string | null>(null);
   const [pending, setPending] = useState<ProjectSettings | null>(null);
+  const stored = project && {
+    name: project.name,
+    division: project.division,
+    circumferenceMm: words.length(project.circumferenceMm, 'typed'),
+    toleranceMm: project.toleranceMm,
+  };
   const form = useForm<FormValues, unknown, ProjectSettings>({
-    defaultValues: {
-      name: project?.name ?? '',
-      division: project?.division ?? 'S8',
-      circumferenceMm: String(project?.circumferenceMm ?? ''),
-      toleranceMm: project?.toleranceMm ?? DEFAULT_TOLERANCE_MM,
-    },
-    resolver: (values) => {
-      const name = readName(values.name);
-      const circumferenceMm = readCircumference(values.circumferenceMm);
-      if (name.error === undefined && circumferenceMm.error === undefined) {
-        return {
-          values: { ...values, name: name.value, circumferenceMm: circumferenceMm.value },
-          errors: {},
-        };
-      }
-      const failed = Object.entries({ name, circumferenceMm }).filter(
-        ([, typed]) => typed.error !== undefined,
-      );
-      return {
-        values: {},
-        errors: Object.fromEntries(
-          failed.map(([field, { error }]) => [field, { type: 'validate', message: error }]),
-        ),
-      };
-    },
+    defaultValues: stored ?? BLANK,
+    // A field not touched here follows storage, so a save that lands late, or in another window, is not undone.
+    values: stored,
+    resetOptions: { keepDirtyValues: true },
+    resolver: (values) => resolve(values, words),
   });
 
   async function save(settings: ProjectSettings): Promise<void> {
     setPending(null);
-    if (!initial) {
-      const created = createProject(settings);
-      if (await attempt(projectStore.add(created))) setSavedId(created.id);
-      return;
-    }
-    // Only what was changed here is written, so another window's edit to the rest survives.
-    const changed = Object.entries(settings).filter(
-      ([field, value]) => initial[field as keyof ProjectSettings] !== value,
-    );
-    if (await attempt(projectStore.edit(initial.id, setFields(Object.fromEntries(changed)))))
-      setSavedId(initial.id);
+    const created = createProject(settings);
+    const write = projectId ? projectStore.edit(projectId, setFields(settings)) : projectStore.add(created);
+    if (await attempt(write)) setSavedId(projectId ?? created.id);
   }
 
   return {
     form,
     savedId,
     submit: form.handleSubmit((settings) =>
-      initial && settings.division !== initial.division ? setPending(settings) : save(settings),
+      project && settings.division !== project.division ? setPending(settings) : save(settings),
     ),
     divisionChange: pending && { confirm: () => save(pending), cancel: () => setPending(null) },
   };

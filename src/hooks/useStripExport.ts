@@ -1,10 +1,10 @@
 import { useEffect, useMemo, useState } from 'react';
-import { useOpenProject } from '../context/OpenProjectContext';
 import { useServices } from '../context/ServicesContext';
 import { fileNameFor } from '../utils/fileName';
 import type { Anchor, FontLoader } from '../utils/services';
 import { layOutSheet, type Sheet } from '../utils/strip/sheet';
-import { SHARING_UNAVAILABLE, useHandOff } from './useHandOff';
+import { useHandOff } from './useHandOff';
+import { useOpenProject } from './useProject';
 
 export type Pdf = { readonly bytes: Uint8Array; readonly base64: string };
 
@@ -33,7 +33,7 @@ function pdfOf(sheet: Sheet, loadFont: FontLoader): Promise<Pdf> {
 }
 
 export function useStripExport(scale: number): StripExport {
-  const { name, division, circumferenceMm, paper } = useOpenProject();
+  const { name, division, circumferenceMm, paper } = useOpenProject((open) => open);
   const { print, share, loadFont } = useServices();
   const handOff = useHandOff();
   const { sheet, trueSheet } = useMemo(() => {
@@ -57,11 +57,12 @@ export function useStripExport(scale: number): StripExport {
     sheet,
     pdf: made?.sheet === sheet ? made.pdf : null,
     print: () =>
-      handOff('Printing is unavailable here. Use Share and print the file from another app.', async () =>
-        print((await pdfOf(sheet, loadFont)).bytes),
+      handOff(
+        async () => print((await pdfOf(sheet, loadFont)).bytes),
+        'Printing is unavailable here. Use Share and print the file from another app.',
       ),
     share: (anchor) =>
-      handOff(SHARING_UNAVAILABLE, async () => {
+      handOff(async () => {
         const { bytes } = await pdfOf(trueSheet, loadFont);
         return share(
           { name: fileNameFor(`${division} ${name}`, 'pdf'), mimeType: 'application/pdf', bytes },

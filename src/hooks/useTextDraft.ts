@@ -1,5 +1,7 @@
 import { useRef, useState } from 'react';
+import { useWords } from '../context/WordsContext';
 import type { Typed } from '../utils/project/typedInput';
+import { describeInputProblem } from '../utils/words/inputProblem';
 
 export type TextDraft = {
   readonly field: {
@@ -19,17 +21,18 @@ export function useTextDraft(
 ): TextDraft {
   const [text, setText] = useState(initial);
   const [error, setError] = useState<string>();
+  const words = useWords();
   const isSaving = useRef(false);
 
   async function submit(): Promise<void> {
     const typed = read(text);
-    if (typed.error !== undefined) return setError(typed.error);
+    if (typed.problem !== undefined) return setError(describeInputProblem(typed.problem, words));
     if (isSaving.current) return;
     isSaving.current = true;
     const isSaved = await save(typed.value);
     isSaving.current = false;
     if (isSaved) onSaved();
-    else setError('This could not be saved.');
+    else setError(words.t('input.notSaved'));
   }
 
   const onChangeText = (typed: string): void => {

@@ -9,6 +9,10 @@ export type Services = {
   readonly pickFile: () => Promise<PickedFile | null>;
   readonly tick: (kind: 'complete' | 'outlier') => void;
   readonly loadFont: FontLoader;
+  /** Keeps the screen on until the returned function is called. */
+  readonly keepAwake: () => () => void;
+  /** The device's ISO 3166 region, such as US. */
+  readonly region: string | null;
 };
 
 export type KeyValueStore = {

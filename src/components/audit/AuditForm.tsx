@@ -3,10 +3,10 @@ import { Keyboard, Platform, type TextInput, type View } from 'react-native';
 import { ConfirmButton } from '../../../components/ConfirmButton';
 import { layout } from '../../../components/Layout';
 import { useReveal } from '../../../components/ScrollPane';
-import { useProject } from '../../hooks/useProject';
-import type { Focus } from '../../utils/globe/auditScene';
+import { useDivision, useOpenEdit, useOpenProject } from '../../hooks/useProject';
 import type { Audit } from '../../utils/audit/evaluate';
-import { rowsOf, type Row } from '../../utils/divisions/rows';
+import type { AuditRow } from '../../utils/divisions/definition';
+import type { Focus } from '../../utils/globe/auditScene';
 import { clearAudit, setReading } from '../../utils/project/edits';
 import { PairSection } from './PairSection';
 import type { RowActions } from './ReadingInput';
@@ -18,7 +18,9 @@ const FIRST_ROWS = 14;
 type Props = { audit: Audit; focus: Focus | null; onFocus: (focus: Focus) => void };
 
 export function AuditForm({ audit, focus, onFocus }: Props): ReactElement {
-  const { project, division, edit } = useProject();
+  const project = useOpenProject((open) => open);
+  const division = useDivision();
+  const edit = useOpenEdit();
   const rowsShown = useDeferredValue(Infinity, FIRST_ROWS);
   const firstPair = useRef<View>(null);
   const reveal = useReveal();
@@ -26,8 +28,8 @@ export function AuditForm({ audit, focus, onFocus }: Props): ReactElement {
   const [clears, setClears] = useState(0);
 
   const actions = useMemo((): RowActions => {
-    const inputs = new Map<Row, TextInput | null>();
-    const rows = rowsOf(division);
+    const inputs = new Map<AuditRow, TextInput | null>();
+    const rows = division.rows;
     const leaveRows = (): void => {
       Keyboard.dismiss();
       if (Platform.OS === 'web') firstPair.current?.focus();

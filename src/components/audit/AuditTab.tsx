@@ -6,7 +6,7 @@ import { colors, space } from '../../../components/theme';
 import { useWidthClass } from '../../../components/useWidthClass';
 import { useAudit } from '../../hooks/useAudit';
 import { useGlobeCamera } from '../../hooks/useGlobeCamera';
-import { useProject } from '../../hooks/useProject';
+import { useDivision, useOpenProject } from '../../hooks/useProject';
 import { auditScene, viewpointOf, type Focus } from '../../utils/globe/auditScene';
 import { Globe } from '../globe/Globe';
 import { Legend, type LegendEntry } from '../globe/Legend';
@@ -22,7 +22,8 @@ const LEGEND: LegendEntry[] = [
 ];
 
 function DivisionAudit(): ReactElement {
-  const { project, division } = useProject();
+  const project = useOpenProject((open) => open);
+  const division = useDivision();
   const view = useAudit();
   const { audit, findings } = view;
   const camera = useGlobeCamera();
@@ -74,7 +75,7 @@ function DivisionAudit(): ReactElement {
 }
 
 /** Another division has other rows and pins, so it starts afresh. */
-export const AuditTab = (): ReactElement => <DivisionAudit key={useProject().division.code} />;
+export const AuditTab = (): ReactElement => <DivisionAudit key={useDivision().code} />;
 
 const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row-reverse' },

@@ -5,17 +5,18 @@ import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { colors } from '../../../components/theme';
 import type { AuditView } from '../../hooks/useAudit';
-import { useProject } from '../../hooks/useProject';
-import { adviceFor } from '../../utils/words/advice';
+import { useDivision, useOpenEdit } from '../../hooks/useProject';
 import { focusOf, type Focus } from '../../utils/globe/auditScene';
 import { toHalfMm } from '../../utils/length/decimal';
 import { setFields } from '../../utils/project/edits';
 import { isCircumference } from '../../utils/project/typedInput';
+import { adviceFor } from '../../utils/words/advice';
 
 type Props = AuditView & { onShow: (focus: Focus) => void };
 
 export function Findings({ audit, readings, findings, onShow }: Props): ReactElement {
-  const { division, edit } = useProject();
+  const division = useDivision();
+  const edit = useOpenEdit();
   return (
     <Stack testID="audit-findings" aria-live="polite">
       {findings.length === 0 && (

@@ -6,12 +6,13 @@ import { Swatch } from '../../../components/Swatch';
 import { Text } from '../../../components/Text';
 import { colors } from '../../../components/theme';
 import type { ApplyEdit } from '../../hooks/useProject';
+import { baseLengths } from '../../utils/divisions/lengths';
+import { pairName } from '../../utils/divisions/pins';
+import type { Division } from '../../utils/divisions/table';
 import type { Focus } from '../../utils/globe/auditScene';
-import { markingLengths } from '../../utils/divisions/lengths';
-import { pairName, type Division } from '../../utils/divisions/division';
-import { formatBench } from '../../utils/length/decimal';
+import { formatLength } from '../../utils/length/formatLength';
 import { setPair } from '../../utils/project/edits';
-import { PAIR_COLORS } from '../pairColors';
+import { PIN_COLORS } from '../pinColors';
 
 type Props = {
   division: Division;
@@ -25,7 +26,7 @@ type Props = {
 
 export const PairSection = memo(function PairSection(props: Props): ReactElement {
   const { division, circumferenceMm, confirmed, firstPair, edit, onFocus } = props;
-  const half = formatBench(markingLengths(division, circumferenceMm).pole);
+  const half = formatLength(baseLengths(division, circumferenceMm).pole);
   return (
     <Stack gap="xs">
       <Text variant="heading">Opposite pairs</Text>
@@ -48,8 +49,8 @@ export const PairSection = memo(function PairSection(props: Props): ReactElement
               void edit(setPair(pairIndex, isConfirmed));
             }}
           >
-            <Text variant="small" color={colors.muted}>{` ${PAIR_COLORS[pairIndex].name} pins`}</Text>
-            <Swatch color={PAIR_COLORS[pairIndex].hex} />
+            <Text variant="small" color={colors.muted}>{` ${pair[1].color} pins`}</Text>
+            <Swatch color={PIN_COLORS[pair[1].color].head} />
           </CheckRow>
         ))}
       </View>

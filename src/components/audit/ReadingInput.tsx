@@ -3,21 +3,23 @@ import { Platform, StyleSheet, View, type TextInput, type ViewStyle } from 'reac
 import { FieldError } from '../../../components/Field';
 import { Input } from '../../../components/Input';
 import { textWidth, TOUCH_TARGET } from '../../../components/theme';
+import { useWords } from '../../context/WordsContext';
 import { useLengthInput } from '../../hooks/useLengthInput';
 import { useLingering } from '../../hooks/useLingering';
-import type { Row } from '../../utils/divisions/rows';
+import type { AuditRow } from '../../utils/divisions/definition';
 import { readReading } from '../../utils/project/typedInput';
+import { rowName } from '../../utils/words/names';
 
 /** The same object on every render, so that an edit renders one row and not forty-four. */
 export type RowActions = {
-  readonly register: (row: Row, input: TextInput | null) => void;
-  readonly focus: (row: Row) => void;
-  readonly next: (row: Row) => void;
-  readonly save: (row: Row, valueMm: number | null) => Promise<boolean>;
+  readonly register: (row: AuditRow, input: TextInput | null) => void;
+  readonly focus: (row: AuditRow) => void;
+  readonly next: (row: AuditRow) => void;
+  readonly save: (row: AuditRow, valueMm: number | null) => Promise<boolean>;
 };
 
 type Props = {
-  row: Row;
+  row: AuditRow;
   valueMm: number | null;
   benchMm: number;
   isLast: boolean;
@@ -26,7 +28,7 @@ type Props = {
   children: ReactNode;
 };
 
-const KIND_NAMES = { pole: 'Pole route', segment: 'Segment', edge: 'Edge' };
+const KIND_NAMES = { girth: 'Girth', height: 'Height', pole: 'Pole route', segment: 'Segment', edge: 'Edge' };
 
 /** The part of a row that renders on a keystroke. */
 export function ReadingInput({ row, valueMm, benchMm, isLast, actions, children }: Props): ReactElement {
@@ -47,7 +49,7 @@ export function ReadingInput({ row, valueMm, benchMm, isLast, actions, children 
         <Input
           ref={(element) => actions.register(row, element)}
           testID={`audit-input-${row.kind}-${row.index}`}
-          aria-label={`${KIND_NAMES[row.kind]} ${row.index + 1}, ${row.name}, expected ${benchMm} mm`}
+          aria-label={`${KIND_NAMES[row.kind]} ${row.index + 1}, ${rowName(row, useWords())}, expected ${benchMm} mm`}
           isInvalid={input.error !== undefined}
           selectTextOnFocus
           returnKeyType={isLast ? 'done' : 'next'}

@@ -4,8 +4,10 @@ import { Icon, TONE_ICONS } from '../../../components/Icon';
 import { layout, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { colors, space, textWidth } from '../../../components/theme';
+import { useWords } from '../../context/WordsContext';
 import type { Verdict } from '../../utils/audit/evaluate';
-import { formatDeviation } from '../../utils/length/decimal';
+import { formatLength } from '../../utils/length/formatLength';
+import { rowName } from '../../utils/words/names';
 import { DeviationBar } from './DeviationBar';
 import { ReadingInput, type RowActions } from './ReadingInput';
 
@@ -28,7 +30,7 @@ const Cells = memo(function Cells({
   return (
     <>
       <View style={styles.name}>
-        <Text variant="strong">{input.row.name}</Text>
+        <Text variant="strong">{rowName(input.row, useWords())}</Text>
         <Text variant="small" color={colors.muted}>
           {`${input.benchMm} mm`}
           {exactMm !== input.benchMm && (
@@ -42,7 +44,7 @@ const Cells = memo(function Cells({
             <Row gap="xs">
               <Icon name={TONE_ICONS[tone]} color={colors[tone]} size={18} />
               <Text variant="strong" color={colors[tone]}>
-                {formatDeviation(deviationMm)}
+                {formatLength(deviationMm, 'deviation')}
               </Text>
               <Text variant="small" color={colors[tone]}>
                 {isOutlier ? 'Outlier' : 'OK'}

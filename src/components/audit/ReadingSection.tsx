@@ -4,14 +4,20 @@ import { layout, Row as Line, Stack } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { colors } from '../../../components/theme';
 import type { Section } from '../../utils/audit/evaluate';
-import { rowsOf, type Row, type RowKind } from '../../utils/divisions/rows';
-import type { Division } from '../../utils/divisions/division';
+import type { AuditRow, RowKind } from '../../utils/divisions/definition';
+import type { Division } from '../../utils/divisions/table';
 import { toHalfMm, toPlaces } from '../../utils/length/decimal';
 import { formatSpread } from './AuditSummary';
 import type { RowActions } from './ReadingInput';
 import { ReadingRow } from './ReadingRow';
 
-const TITLES = { pole: 'Pole routes', segment: 'Base segments', edge: 'Main-center edges' };
+const TITLES = {
+  girth: 'Girths',
+  height: 'Obi heights',
+  pole: 'Pole routes',
+  segment: 'Base segments',
+  edge: 'Main-center edges',
+};
 
 function instructionFor(kind: RowKind, { code }: Division): string {
   if (kind === 'pole') return 'Once the obi is pinned: N to S, with the tape held where the row says.';
@@ -23,7 +29,7 @@ type Props = {
   section: Section;
   division: Division;
   toleranceMm: number;
-  focusedRow: Row | null;
+  focusedRow: AuditRow | null;
   rowsShown: number;
   actions: RowActions;
 };
@@ -36,8 +42,9 @@ export function ReadingSection({
   rowsShown,
   actions,
 }: Props): ReactElement {
-  const { kind, expected, verdicts, spreadMm } = section;
-  const rows = rowsOf(division);
+  const { kind, verdicts, spreadMm } = section;
+  const expected = verdicts[0].expectedMm;
+  const rows = division.rows;
   const shared = { benchMm: toHalfMm(expected), exactMm: toPlaces(expected, 3), toleranceMm, actions };
   return (
     <Stack gap="xs">

@@ -3,12 +3,14 @@ import { View } from 'react-native';
 import { CheckRow } from '../../../components/CheckRow';
 import { ScrollPane } from '../../../components/ScrollPane';
 import { Text } from '../../../components/Text';
-import { useProject } from '../../hooks/useProject';
+import { useDivision, useOpenEdit, useOpenProject } from '../../hooks/useProject';
 import { checklistOf } from '../../utils/divisions/steps';
 import { setStep } from '../../utils/project/edits';
 
 export function ChecklistTab(): ReactElement {
-  const { project, division, edit } = useProject();
+  const project = useOpenProject((open) => open);
+  const division = useDivision();
+  const edit = useOpenEdit();
   const steps = useMemo(
     () => checklistOf(division, project.circumferenceMm),
     [division, project.circumferenceMm],

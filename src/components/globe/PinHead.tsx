@@ -3,7 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { colors, fonts } from '../../../components/theme';
 import { CAPTION_CHARACTER_WIDTH, CAPTION_HEIGHT } from '../../utils/globe/drawScene';
 import type { Marker } from '../../utils/globe/scene';
-import { PAIR_COLORS } from '../pairColors';
+import { PIN_COLORS } from '../pinColors';
 
 type Props = Omit<Marker, 'label' | 'point'> & { radius: number; isBehind: boolean; hasLabel: boolean };
 
@@ -22,8 +22,8 @@ const disc = (radius: number) =>
 
 /** Drawn about its parent's origin, so that a turn of the ball only moves the parent. */
 export const PinHead = memo(function PinHead(props: Props): ReactElement {
-  const { look, text, caption, pairIndex, isEmphasised, radius, isBehind, hasLabel } = props;
-  const color = look === 'line' ? colors.indigo : (PAIR_COLORS[pairIndex]?.hex ?? colors.indigo);
+  const { look, text, caption, isEmphasised, radius, isBehind, hasLabel } = props;
+  const color = look === 'line' ? colors.indigo : PIN_COLORS[props.color].head;
   const isSolid = look === 'pin' && !isBehind;
   const outline = {
     backgroundColor: isSolid ? color : colors.panel,
@@ -41,7 +41,7 @@ export const PinHead = memo(function PinHead(props: Props): ReactElement {
           allowFontScaling={false}
           style={[
             styles.text,
-            { color: isSolid ? colors.white : color, fontSize: Math.max(11, radius * 0.85) },
+            { color: isSolid ? PIN_COLORS[props.color].ink : color, fontSize: Math.max(11, radius * 0.85) },
           ]}
         >
           {text}

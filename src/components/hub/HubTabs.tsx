@@ -1,40 +1,43 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { memo, type ComponentType, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import type { IconName } from '../../../components/Icon';
 import { TabBar } from '../../../components/TabBar';
 import { useWidthClass } from '../../../components/useWidthClass';
+import { useWords } from '../../context/WordsContext';
 import { AuditTab } from '../audit/AuditTab';
 import { ChecklistTab } from '../checklist/ChecklistTab';
 import { MapTab } from '../map/MapTab';
 import { MeasurementsTab } from '../measurements/MeasurementsTab';
 import { NotesTab } from '../notes/NotesTab';
 import { PaletteTab } from '../palette/PaletteTab';
+import { TAB_NAMES, type TabName, type TabParams } from '../routes';
 import { StripTab } from '../strip/StripTab';
 import { TabScene } from './TabScene';
 
-const TABS: readonly { label: string; icon: IconName; getComponent: () => ComponentType }[] = [
-  { label: 'Map', icon: 'globe-outline', getComponent: () => MapTab },
-  { label: 'Measurements', icon: 'resize-outline', getComponent: () => MeasurementsTab },
-  { label: 'Audit', icon: 'locate-outline', getComponent: () => AuditTab },
-  { label: 'Strip', icon: 'print-outline', getComponent: () => StripTab },
-  { label: 'Checklist', icon: 'checkbox-outline', getComponent: () => ChecklistTab },
-  { label: 'Palette', icon: 'color-palette-outline', getComponent: () => PaletteTab },
-  { label: 'Notes', icon: 'document-text-outline', getComponent: () => NotesTab },
-];
+const TABS = {
+  map: { icon: 'globe-outline', getComponent: () => MapTab },
+  measurements: { icon: 'resize-outline', getComponent: () => MeasurementsTab },
+  audit: { icon: 'locate-outline', getComponent: () => AuditTab },
+  strip: { icon: 'print-outline', getComponent: () => StripTab },
+  checklist: { icon: 'checkbox-outline', getComponent: () => ChecklistTab },
+  palette: { icon: 'color-palette-outline', getComponent: () => PaletteTab },
+  notes: { icon: 'document-text-outline', getComponent: () => NotesTab },
+} as const;
 
-const Tabs = createBottomTabNavigator();
+const Tabs = createBottomTabNavigator<Record<TabName, TabParams | undefined>>();
 
-export const HubTabs = memo(function HubTabs(): ReactElement {
+export function HubTabs(): ReactElement {
+  const { t } = useWords();
   const isRail = useWidthClass() !== 'compact';
+  const tabs = TAB_NAMES.map((name) => ({ name, label: t(`projects.tab.${name}`), icon: TABS[name].icon }));
   const tabBar = ({ state, navigation }: BottomTabBarProps): ReactElement => (
     <TabBar
-      tabs={TABS}
+      tabs={tabs}
       selected={state.index}
       isRail={isRail}
-      onSelect={(label) => {
+      onSelect={(name) => {
         Keyboard.dismiss();
-        navigation.navigate(label);
+        navigation.navigate(name);
       }}
     />
   );
@@ -42,12 +45,18 @@ export const HubTabs = memo(function HubTabs(): ReactElement {
     <Tabs.Navigator
       backBehavior="none"
       tabBar={tabBar}
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenLayout={({ route, navigation, children }) => (
+        <TabScene
+          onBackToChecklist={route.params?.fromChecklist ? () => navigation.navigate('checklist') : undefined}
+        >
+          {children}
+        </TabScene>
+      )}
       screenOptions={{ headerShown: false, tabBarPosition: isRail ? 'left' : 'bottom' }}
     >
-      {TABS.map(({ label, getComponent }) => (
-        <Tabs.Screen key={label} name={label} getComponent={getComponent} />
+      {TAB_NAMES.map((name) => (
+        <Tabs.Screen key={name} name={name} getComponent={TABS[name].getComponent} />
       ))}
     </Tabs.Navigator>
   );
-});
+}

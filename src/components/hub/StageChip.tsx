@@ -3,20 +3,23 @@ import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
 import { Stack } from '../../../components/Layout';
 import { colors } from '../../../components/theme';
-import { useEdit } from '../../hooks/useProject';
+import { useWords } from '../../context/WordsContext';
+import { useOpenEdit, useOpenProject } from '../../hooks/useProject';
 import { setFields } from '../../utils/project/edits';
 import { STAGES } from '../../utils/project/enums';
-import type { Stage } from '../../utils/project/schema';
 
-export function StageChip({ projectId, current }: { projectId: string; current: Stage }): ReactElement {
-  const edit = useEdit(projectId);
+export function StageChip(): ReactElement {
+  const { t } = useWords();
+  const current = useOpenProject((project) => project.stage);
+  const edit = useOpenEdit();
   const [isOpen, setOpen] = useState(false);
+  const label = t(`projects.stage.${current}`);
   return (
     <>
       <Button
         testID="stage-chip"
-        label={current}
-        aria-label={`Stage: ${current}`}
+        label={label}
+        aria-label={t('projects.stageIs', { stage: label })}
         icon="flag-outline"
         kind="quiet"
         isFixed
@@ -24,14 +27,17 @@ export function StageChip({ projectId, current }: { projectId: string; current: 
         onPress={() => setOpen(true)}
       />
       {isOpen && (
-        <Dialog title="Workshop stage" onCancel={() => setOpen(false)}>
+        <Dialog title={t('projects.stageTitle')} onCancel={() => setOpen(false)}>
           <Stack>
             {STAGES.map((stage) => (
               <Button
                 key={stage}
-                label={stage}
-                aria-label={stage === current ? `${stage}, current` : stage}
-                {...(stage === current && { kind: 'primary', icon: 'checkmark' })}
+                label={t(`projects.stage.${stage}`)}
+                {...(stage === current && {
+                  'aria-label': t('projects.currentStage', { stage: label }),
+                  kind: 'primary',
+                  icon: 'checkmark',
+                })}
                 onPress={() => {
                   setOpen(false);
                   void edit(setFields({ stage }));

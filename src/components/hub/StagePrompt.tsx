@@ -1,22 +1,24 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { createStore } from 'zustand/vanilla';
 import { Dialog } from '../../../components/Dialog';
 import { TypingContext } from '../../context/OpenProjectContext';
 import { useAuditEvents } from '../../hooks/useAuditEvents';
-import { useProject } from '../../hooks/useProject';
-import { observable } from '../../utils/observable';
+import { useOpenEdit, useOpenProject } from '../../hooks/useProject';
 import { setFields } from '../../utils/project/edits';
 
 /** Offers the Audited stage, once no field among its children is being typed in. */
 export function StagePrompt({ children }: { children: ReactNode }): ReactElement {
-  const { project, edit } = useProject();
+  const project = useOpenProject((open) => open);
+  const edit = useOpenEdit();
   const { isOffering, endOffer } = useAuditEvents(project);
-  const [typing] = useState(() => observable(false));
+  const [typing] = useState(() => createStore(() => false));
   // Typing causes a render only while there is an offer to hold back.
-  const isDue = useSyncExternalStore(typing.subscribe, () => isOffering && !typing.get());
+  const isDue = useStore(typing, (isTyping) => isOffering && !isTyping);
   const isFocused = useIsFocused();
   return (
-    <TypingContext value={typing.set}>
+    <TypingContext value={typing.setState}>
       {children}
       {isDue && isFocused && (
         <Dialog

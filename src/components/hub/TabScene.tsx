@@ -1,21 +1,37 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
 import { layout } from '../../../components/Layout';
-import { OpenProjectContext, useOpenProject } from '../../context/OpenProjectContext';
+import { colors } from '../../../components/theme';
+import { useWords } from '../../context/WordsContext';
 
 /** A browser would otherwise lay out, paint and tab through the scenes under the open one. */
 const AWAY = Platform.OS === 'web' && ({ display: 'none' } as const);
 
-/** A tab that is away keeps the project as it last saw it, so that an edit renders only the open tab. */
-export function TabScene({ children }: { children: ReactNode }): ReactElement {
+type Props = { onBackToChecklist?: () => void; children: ReactNode };
+
+export function TabScene({ onBackToChecklist, children }: Props): ReactElement {
+  const { t } = useWords();
   const isFocused = useIsFocused();
-  const project = useOpenProject();
-  const [seen, setSeen] = useState(project);
-  if (isFocused && seen !== project) setSeen(project);
   return (
     <View style={[layout.fill, !isFocused && AWAY]}>
-      <OpenProjectContext value={seen}>{children}</OpenProjectContext>
+      {onBackToChecklist && isFocused && (
+        <Button
+          testID="checklist-return"
+          label={t('projects.backToChecklist')}
+          icon="arrow-back"
+          kind="quiet"
+          isFixed
+          style={styles.wayBack}
+          onPress={onBackToChecklist}
+        />
+      )}
+      {children}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  wayBack: { justifyContent: 'flex-start', borderRadius: 0, backgroundColor: colors.indigoWash },
+});

@@ -3,10 +3,10 @@ import { Button } from '../../../components/Button';
 import { ConfirmButton } from '../../../components/ConfirmButton';
 import { layout, Row } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
+import { useProjectsState, useProjectStore } from '../../context/ProjectsContext';
 import { useServices } from '../../context/ServicesContext';
-import { useProjectStore, useProjectsState } from '../../context/ProjectsContext';
 import { useAttempt } from '../../hooks/useAttempt';
-import { SHARING_UNAVAILABLE, useHandOff } from '../../hooks/useHandOff';
+import { useHandOff } from '../../hooks/useHandOff';
 import { fileNameFor } from '../../utils/fileName';
 import type { DamagedProject } from '../../utils/storage/repository';
 import { firstCharacters, utf8Bytes } from '../../utils/text';
@@ -29,9 +29,7 @@ function DamagedNotice({ id, text }: DamagedProject): ReactElement {
         {text !== null && (
           <ShareButton
             label="Export raw text"
-            onShare={(anchor) =>
-              handOff(SHARING_UNAVAILABLE, () => share({ ...file, bytes: utf8Bytes(text) }, anchor))
-            }
+            onShare={(anchor) => handOff(() => share({ ...file, bytes: utf8Bytes(text) }, anchor))}
           />
         )}
         <ConfirmButton

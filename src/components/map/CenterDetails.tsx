@@ -5,17 +5,12 @@ import { layout, Row, Stack } from '../../../components/Layout';
 import { useReveal } from '../../../components/ScrollPane';
 import { Swatch } from '../../../components/Swatch';
 import { Text } from '../../../components/Text';
+import type { Pin } from '../../utils/divisions/definition';
 import { distanceBetween } from '../../utils/divisions/lengths';
-import {
-  allPins,
-  neighboursOf,
-  oppositeOf,
-  pairIndexOf,
-  type Division,
-  type Pin,
-} from '../../utils/divisions/division';
-import { formatBench } from '../../utils/length/decimal';
-import { PAIR_COLORS } from '../pairColors';
+import { allPins, neighboursOf, oppositeOf } from '../../utils/divisions/pins';
+import type { Division } from '../../utils/divisions/table';
+import { formatLength } from '../../utils/length/formatLength';
+import { PIN_COLORS } from '../pinColors';
 
 type Props = { pin: Pin; division: Division; circumferenceMm: number; onTurnTo: (pin: Pin) => void };
 
@@ -28,9 +23,8 @@ export function CenterDetails({ pin, division, circumferenceMm, onTurnTo }: Prop
   }, [pin, reveal]);
 
   const opposite = oppositeOf(pin, allPins(division));
-  const color = PAIR_COLORS[pairIndexOf(pin, division)];
   const distanceTo = (other: Pin): string =>
-    formatBench(distanceBetween(pin, other, division, circumferenceMm));
+    formatLength(distanceBetween(pin, other, division, circumferenceMm));
   const neighbours = neighboursOf(pin, division);
   const namesAt = (distance: string): string =>
     neighbours.flatMap((other) => (distanceTo(other) === distance ? other.label : [])).join(', ');
@@ -38,7 +32,7 @@ export function CenterDetails({ pin, division, circumferenceMm, onTurnTo }: Prop
     <Stack testID="center-details" aria-live="polite" gap="xs">
       <View ref={heading} collapsable={false}>
         <Row wraps>
-          {color && <Swatch color={color.hex} size={24} />}
+          <Swatch color={PIN_COLORS[pin.color].head} size={24} />
           <Text variant="title">{pin.label}</Text>
           <Button
             label={`Turn to ${opposite.label}`}
@@ -48,7 +42,7 @@ export function CenterDetails({ pin, division, circumferenceMm, onTurnTo }: Prop
           />
         </Row>
       </View>
-      <Text>{`Opposite: ${opposite.label}, ${distanceTo(opposite)} away${color ? ` (the ${color.name} pair)` : ''}`}</Text>
+      <Text>{`Opposite: ${opposite.label}, ${distanceTo(opposite)} away`}</Text>
       {[...new Set(neighbours.map(distanceTo))].map((distance) => (
         <Text key={distance}>{`${distance} to ${namesAt(distance)}`}</Text>
       ))}

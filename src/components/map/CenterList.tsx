@@ -5,8 +5,10 @@ import { Swatch } from '../../../components/Swatch';
 import { Text } from '../../../components/Text';
 import { colors, CORNER, space } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
-import { oppositeOf, pairIndexOf, type Division, type Pin } from '../../utils/divisions/division';
-import { PAIR_COLORS } from '../pairColors';
+import type { Pin } from '../../utils/divisions/definition';
+import { oppositeOf } from '../../utils/divisions/pins';
+import type { Division } from '../../utils/divisions/table';
+import { PIN_COLORS } from '../pinColors';
 
 type Props = { division: Division; selected: Pin | null; onSelect: (pin: Pin) => void };
 
@@ -25,7 +27,7 @@ export const CenterList = memo(function CenterList({ division, selected, onSelec
             onPress={() => onSelect(pin)}
             style={[layout.row, styles.chip, pin === selected && styles.selected]}
           >
-            <Swatch color={PAIR_COLORS[pairIndexOf(pin, division)]?.hex ?? colors.indigo} size={14} />
+            <Swatch color={PIN_COLORS[pin.color].head} size={14} />
             <Text variant="strong">{pin.label}</Text>
           </Touchable>
         ))}

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { Stack } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
-import { nextPinDistance } from '../../utils/divisions/lengths';
-import type { Division } from '../../utils/divisions/division';
-import { crossingsWith, frameworkOf } from '../../utils/divisions/wraps';
+import type { Division } from '../../utils/divisions/table';
+import { crossingsWith, finalCirclesOf } from '../../utils/divisions/wraps';
 import type { MapStage } from '../../utils/globe/mapScene';
-import { formatBench } from '../../utils/length/decimal';
+import { formatLength } from '../../utils/length/formatLength';
+import { lengthOf } from '../../utils/length/share';
 import { plural } from '../../utils/text';
 import { Legend, type LegendEntry } from '../globe/Legend';
 
@@ -13,7 +13,7 @@ type Props = { division: Division; stage: MapStage; circumferenceMm: number };
 type Explanation = { title: string; note?: string; entries: LegendEntry[] };
 
 function explainBase(division: Division, circumferenceMm: number): Explanation {
-  const distance = formatBench(nextPinDistance(division, circumferenceMm));
+  const distance = formatLength(lengthOf((division.gaugeMark ?? { share: [1, 4] }).share, circumferenceMm));
   const title = `Base setup: Simple ${division.segments}`;
   if (division.code === 'C8') {
     const note = `Dashed rings show the next 12 pins: the middle of each edge, ${distance} from its ends.`;
@@ -31,8 +31,8 @@ function explainBase(division: Division, circumferenceMm: number): Explanation {
 
 function explain({ division, stage, circumferenceMm }: Props): Explanation {
   if (stage === 'base') return explainBase(division, circumferenceMm);
-  const framework = frameworkOf(division);
-  const { keptCircles, addedWraps, finalCircles } = framework;
+  const { keptCircles, addedWraps } = division;
+  const finalCircles = finalCirclesOf(division);
   const kept: LegendEntry = ['kept', `${keptCircles.length} circles kept from the base`];
   if (stage !== 'final') {
     const entries: LegendEntry[] = [
@@ -42,7 +42,7 @@ function explain({ division, stage, circumferenceMm }: Props): Explanation {
     ];
     return { title: 'From base to final map', note: 'A dashed pin is behind the ball.', entries };
   }
-  const title = `${division.name}: ${finalCircles.length} circles`;
+  const title = `${division.code}: ${finalCircles.length} circles`;
   if (!division.isCombination)
     return { title, entries: [['kept', `${division.segments / 2} circles through the poles, and the obi`]] };
   return {
@@ -54,8 +54,8 @@ function explain({ division, stage, circumferenceMm }: Props): Explanation {
         'keptEdge',
         `${division.edges.length} audited edges (heavy), between ${division.centers.length} centers`,
       ],
-      ['sixWay', `${crossingsWith(6, framework).length} six-way crossings`],
-      ['fourWay', `${crossingsWith(4, framework).length} four-way crossings`],
+      ['sixWay', `${crossingsWith(6, division).length} six-way crossings`],
+      ['fourWay', `${crossingsWith(4, division).length} four-way crossings`],
     ],
   };
 }

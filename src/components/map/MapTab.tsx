@@ -5,9 +5,11 @@ import { ScrollPane } from '../../../components/ScrollPane';
 import { Segmented } from '../../../components/Segmented';
 import { colors, space } from '../../../components/theme';
 import { useWidthClass } from '../../../components/useWidthClass';
+import { useWords } from '../../context/WordsContext';
 import { useMap } from '../../hooks/useMap';
-import { useProject } from '../../hooks/useProject';
+import { useDivision, useOpenProject } from '../../hooks/useProject';
 import { mapScene } from '../../utils/globe/mapScene';
+import { divisionName } from '../../utils/words/names';
 import { Globe } from '../globe/Globe';
 import { CenterDetails } from './CenterDetails';
 import { CenterList } from './CenterList';
@@ -21,7 +23,8 @@ const MODES = [
 ] as const;
 
 export function MapTab(): ReactElement {
-  const { project, division } = useProject();
+  const project = useOpenProject((open) => open);
+  const division = useDivision();
   const { circumferenceMm } = project;
   const { camera, stage, showStage, selected, select, turnTo } = useMap();
   const widthClass = useWidthClass();
@@ -49,7 +52,7 @@ export function MapTab(): ReactElement {
             testID="globe"
             scene={scene}
             camera={camera}
-            description={`${division.name} ball. Drag or use the arrow keys to turn it.`}
+            description={`${divisionName(division, useWords())} ball. Drag or use the arrow keys to turn it.`}
             onTapPin={select}
           />
           <GlobeControls camera={camera} hasZoom={widthClass !== 'compact'} />

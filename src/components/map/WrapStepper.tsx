@@ -5,14 +5,14 @@ import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { colors, space } from '../../../components/theme';
-import type { Division } from '../../utils/divisions/division';
-import { frameworkOf, routeName } from '../../utils/divisions/wraps';
+import type { Division } from '../../utils/divisions/table';
+import { routeName } from '../../utils/divisions/wraps';
 import type { MapStage } from '../../utils/globe/mapScene';
 
 type Props = { division: Division; stage: MapStage; onChange: (stage: MapStage) => void };
 
 export function WrapStepper({ division, stage, onChange }: Props): ReactElement {
-  const { addedWraps } = frameworkOf(division);
+  const { addedWraps } = division;
   const count = addedWraps.length;
   const hasLongNames = division.code === 'C8';
   const describe = (shown: MapStage): string =>

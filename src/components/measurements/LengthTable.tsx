@@ -1,102 +1,108 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { colors, CORNER, space } from '../../../components/theme';
-import {
-  markingLengths,
-  markingThread,
-  nearestCrossing,
-  obiPositions,
-  traditionalEdges,
-} from '../../utils/divisions/lengths';
-import type { Division } from '../../utils/divisions/division';
-import { formatBench, toHalfMm, toPlaces } from '../../utils/length/decimal';
+import { useWords } from '../../context/WordsContext';
+import { baseLengths, markingThread, nearestCrossing, obiPositions } from '../../utils/divisions/lengths';
+import type { Division } from '../../utils/divisions/table';
+import { lengthOf, shareName } from '../../utils/length/share';
 import { LengthValue } from './LengthValue';
 
 type Props = { division: Division; circumferenceMm: number };
 
-function TraditionalReferences({ division, circumferenceMm }: Props): ReactElement {
-  const { sixth, corrected } = traditionalEdges(circumferenceMm);
-  const shortfall = toPlaces(markingLengths(division, circumferenceMm).edge.minus(sixth), 1);
+function CenterToCenter({ division, circumferenceMm }: Props): ReactElement | null {
+  const { t } = useWords();
+  const { edgeShare, rulesOfThumb } = division;
+  if (!edgeShare) return null;
+  const edge = lengthOf(edgeShare, circumferenceMm);
+  const traditional = rulesOfThumb && lengthOf(rulesOfThumb.traditional, circumferenceMm);
   return (
-    <>
-      <Text testID="bench-traditional" color={colors.muted}>
-        {`${formatBench(sixth)} · traditional reference, C/6. It is ${shortfall} mm short: do not pin by it.`}
-      </Text>
-      <Text color={colors.muted}>{`${formatBench(corrected)} · makers’ rule, C/6 + C/100.`}</Text>
-    </>
+    <LengthValue
+      testID="bench-edge"
+      label={t('measurements.edge')}
+      note={t('measurements.exactArc', { share: shareName(edgeShare) })}
+      length={edge}
+    >
+      {traditional && (
+        <>
+          <Text testID="bench-traditional" color={colors.muted}>
+            {t('measurements.traditional', { length: traditional, shortfall: edge.minus(traditional) })}
+          </Text>
+          <Text color={colors.muted}>
+            {t('measurements.makersRule', { length: lengthOf(rulesOfThumb.corrected, circumferenceMm) })}
+          </Text>
+        </>
+      )}
+    </LengthValue>
   );
 }
 
 function ObiPositions({ division, circumferenceMm }: Props): ReactElement {
+  const { t, length, unit } = useWords();
+  const positions = obiPositions(division, circumferenceMm);
   return (
     <>
-      <Text variant="label">Each obi pin from E1, in mm</Text>
+      <Text variant="label">{t('measurements.positions', { unit })}</Text>
       <Row wraps testID="bench-positions">
-        {obiPositions(division, circumferenceMm)
-          .slice(1, -1)
-          .map((position, at) => (
-            <View key={at} accessible style={styles.position}>
-              <Text variant="small" color={colors.muted}>{`E${at + 2}`}</Text>
-              <Text variant="title" role="none">
-                {toHalfMm(position)}
-              </Text>
-            </View>
-          ))}
+        {division.obiPins.slice(1).map(({ label }, at) => (
+          <View key={label} accessible style={styles.position}>
+            <Text variant="small" color={colors.muted}>
+              {label}
+            </Text>
+            <Text variant="title" role="none">
+              {length(positions[at + 1], 'tapeFigure')}
+            </Text>
+          </View>
+        ))}
       </Row>
     </>
   );
 }
 
-export const LengthTable = memo(function LengthTable(props: Props): ReactElement {
+export function LengthTable(props: Props): ReactElement {
+  const { t } = useWords();
   const { division, circumferenceMm } = props;
-  const { pole, obi, segment, edge } = markingLengths(division, circumferenceMm);
+  const { pole, obi, segment } = baseLengths(division, circumferenceMm);
   const thread = markingThread(division, circumferenceMm);
-  const crossing = (spokes: number): string =>
-    formatBench(nearestCrossing(spokes, division, circumferenceMm));
-  const isC10 = division.code === 'C10';
+  const threadNote = division.temporaryCircles.length > 0 ? 'threadNoteWithObi' : 'threadNote';
   return (
     <View>
-      {division.isCombination && (
-        <LengthValue
-          testID="bench-edge"
-          label="Center to center"
-          note={isC10 ? 'Exact arc, 0.17621 × C' : 'Exact arc, C/4'}
-          value={formatBench(edge)}
-        >
-          {isC10 && <TraditionalReferences {...props} />}
-        </LengthValue>
-      )}
-      <LengthValue testID="bench-pole" label="Pole to pole" note="C/2" value={formatBench(pole)} />
-      <LengthValue testID="bench-obi" label="Pole to obi" note="C/4" value={formatBench(obi)} />
+      <CenterToCenter {...props} />
+      <LengthValue
+        testID="bench-pole"
+        label={t('measurements.pole')}
+        note={shareName([1, 2])}
+        length={pole}
+      />
+      <LengthValue testID="bench-obi" label={t('measurements.obi')} note={shareName([1, 4])} length={obi} />
       <LengthValue
         testID="bench-segment"
-        label="Obi segment"
-        note={`C/${division.segments}`}
-        value={formatBench(segment)}
+        label={t('measurements.segment')}
+        note={shareName([1, division.segments])}
+        length={segment}
       >
         <ObiPositions {...props} />
       </LengthValue>
-      {division.isCombination && (
-        <>
-          <LengthValue label="Center to four-way crossing" note="The middle of an edge" value={crossing(4)} />
+      {division.isCombination &&
+        ([4, 6] as const).map((spokes) => (
           <LengthValue
-            label="Center to six-way crossing"
-            note="The middle of three centers"
-            value={crossing(6)}
+            key={spokes}
+            label={t(`measurements.crossing.way${spokes}.label`)}
+            note={t(`measurements.crossing.way${spokes}.note`)}
+            length={nearestCrossing(spokes, division, circumferenceMm)}
           />
-        </>
-      )}
+        ))}
       <LengthValue
         testID="bench-thread"
-        label="Marking thread"
-        note={`${thread.wraps} wraps. Cut more for tacking${isC10 ? ', and one wrap more for a temporary obi' : ''}.`}
-        value={`${toPlaces(thread.length.div(1000), 2).toFixed(2)} m`}
+        label={t('measurements.thread')}
+        note={t(`measurements.${threadNote}`, { wraps: thread.wraps })}
+        length={thread.length}
+        lengthStyle="thread"
       />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   position: {

@@ -3,10 +3,21 @@ import { StyleSheet, View } from 'react-native';
 import { layout, Row, Stack } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { colors, space } from '../../../components/theme';
+import { useWords } from '../../context/WordsContext';
+import type { Millimetres } from '../../utils/length/decimal';
+import type { LengthStyle } from '../../utils/length/formatLength';
 
-type Props = { label: string; note: string; value: string; testID?: string; children?: ReactNode };
+type Props = {
+  label: string;
+  note: string;
+  length: Millimetres;
+  lengthStyle?: LengthStyle;
+  testID?: string;
+  children?: ReactNode;
+};
 
-export function LengthValue({ label, note, value, testID, children }: Props): ReactElement {
+export function LengthValue({ label, note, length, lengthStyle, testID, children }: Props): ReactElement {
+  const words = useWords();
   return (
     <Stack style={[layout.ruled, styles.row]}>
       <Row wraps style={layout.spread}>
@@ -17,7 +28,7 @@ export function LengthValue({ label, note, value, testID, children }: Props): Re
           </Text>
         </View>
         <Text testID={testID} variant="value">
-          {value}
+          {words.length(length, lengthStyle)}
         </Text>
       </Row>
       {children}

@@ -4,20 +4,22 @@ import { ScrollPane } from '../../../components/ScrollPane';
 import { Text } from '../../../components/Text';
 import { colors } from '../../../components/theme';
 import { useLengthInput } from '../../hooks/useLengthInput';
-import { useProject } from '../../hooks/useProject';
+import { useDivision, useOpenEdit, useOpenProject } from '../../hooks/useProject';
 import { setFields } from '../../utils/project/edits';
 import { readCircumference } from '../../utils/project/typedInput';
 import { LengthTable } from './LengthTable';
 
 export function MeasurementsTab(): ReactElement {
-  const { project, division, edit } = useProject();
+  const project = useOpenProject((open) => open);
+  const division = useDivision();
+  const edit = useOpenEdit();
   const input = useLengthInput({
     saved: project.circumferenceMm,
     read: readCircumference,
     save: (circumferenceMm) => edit(setFields({ circumferenceMm })),
   });
   const typed = readCircumference(input.props.value);
-  const circumferenceMm = typed.error === undefined ? typed.value : project.circumferenceMm;
+  const circumferenceMm = typed.problem === undefined ? typed.value : project.circumferenceMm;
   return (
     <ScrollPane>
       <Field

@@ -3,7 +3,7 @@ import { Button } from '../../../components/Button';
 import { ConfirmButton } from '../../../components/ConfirmButton';
 import { Field } from '../../../components/Field';
 import { Card, layout, Row } from '../../../components/Layout';
-import { useProject } from '../../hooks/useProject';
+import { useOpenEdit } from '../../hooks/useProject';
 import { useTextDraft } from '../../hooks/useTextDraft';
 import { saveNote } from '../../utils/project/edits';
 import { MAX_NOTE_CHARACTERS } from '../../utils/project/limits';
@@ -14,7 +14,7 @@ import { DiscardGuard } from '../DiscardGuard';
 
 /** Without a `note` it writes a new one. */
 export function NoteEditor({ note, onClose }: { note?: Note; onClose: () => void }): ReactElement {
-  const { edit } = useProject();
+  const edit = useOpenEdit();
   const initial = note?.text ?? '';
   const { field, submit } = useTextDraft(
     initial,

@@ -5,14 +5,15 @@ import { Card, layout, Row } from '../../../components/Layout';
 import { ScrollPane } from '../../../components/ScrollPane';
 import { Text } from '../../../components/Text';
 import { colors } from '../../../components/theme';
-import { useProject } from '../../hooks/useProject';
+import { useOpenEdit, useOpenProject } from '../../hooks/useProject';
 import { deleteChild } from '../../utils/project/edits';
 import type { Note } from '../../utils/project/schema';
 import { formatDateTime } from '../../utils/text';
 import { NoteEditor } from './NoteEditor';
 
 export function NotesTab(): ReactElement {
-  const { project, edit } = useProject();
+  const project = useOpenProject((open) => open);
+  const edit = useOpenEdit();
   // The editor holds its own copy of the note, so a deletion in another window cannot take the typing with it.
   const [editing, setEditing] = useState<{ note?: Note } | null>(null);
   const notes = [...project.notes]

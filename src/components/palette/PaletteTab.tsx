@@ -4,13 +4,14 @@ import { layout } from '../../../components/Layout';
 import { ScrollPane } from '../../../components/ScrollPane';
 import { Text } from '../../../components/Text';
 import { colors } from '../../../components/theme';
-import { useProject } from '../../hooks/useProject';
+import { useOpenEdit, useOpenProject } from '../../hooks/useProject';
 import { addColorway } from '../../utils/project/edits';
 import { ColorwayCard } from './ColorwayCard';
 import { NameDialog } from './NameDialog';
 
 export function PaletteTab(): ReactElement {
-  const { project, edit } = useProject();
+  const project = useOpenProject((open) => open);
+  const edit = useOpenEdit();
   const { colorways } = project;
   const [isAdding, setAdding] = useState(false);
   return (

@@ -23,7 +23,7 @@ export function SlotDialog({ title, hex, save, onClose }: Props): ReactElement {
   const onType = (text: string): void => {
     field.onChangeText(text);
     const typed = readHex(text);
-    if (typed.error === undefined) setTypedHex(typed.value);
+    if (typed.problem === undefined) setTypedHex(typed.value);
   };
   return (
     <Dialog title={title} confirmLabel="Save" onConfirm={submit} onCancel={onClose}>
@@ -38,7 +38,7 @@ export function SlotDialog({ title, hex, save, onClose }: Props): ReactElement {
             onChangeText={onType}
           />
         </View>
-        <Swatch color={current.error === undefined ? current.value : undefined} size={64} />
+        <Swatch color={current.problem === undefined ? current.value : undefined} size={64} />
       </Row>
       <View testID="color-picker" style={{ minHeight: PICKER_HEIGHT }}>
         {picker && <picker.Picker start={typedHex} onPick={field.onChangeText} />}

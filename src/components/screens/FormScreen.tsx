@@ -9,9 +9,8 @@ import { ScrollPane } from '../../../components/ScrollPane';
 import { Segmented } from '../../../components/Segmented';
 import { Text } from '../../../components/Text';
 import { colors } from '../../../components/theme';
-import { useStoredProject } from '../../context/ProjectsContext';
 import { useProjectForm, type ProjectForm } from '../../hooks/useProjectForm';
-import { DIVISION_CODES, divisionOf, type DivisionCode } from '../../utils/divisions/division';
+import { DIVISION_CODES, divisionOf, type DivisionCode } from '../../utils/divisions/table';
 import { TOLERANCES_MM } from '../../utils/project/limits';
 import { DiscardGuard } from '../DiscardGuard';
 import type { ScreenProps } from '../routes';
@@ -39,8 +38,8 @@ function Choice<T>({
 }
 
 function describeDivision(code: DivisionCode): string {
-  const { name, isCombination, centers, segments } = divisionOf(code);
-  return `${name}: ${isCombination ? `${centers.length} equal centers` : `two poles and ${segments} equal segments`}.`;
+  const { isCombination, centers, segments } = divisionOf(code);
+  return `${code}: ${isCombination ? `${centers.length} equal centers` : `two poles and ${segments} equal segments`}.`;
 }
 
 type TextProps = ComponentProps<typeof Field> & {
@@ -58,7 +57,7 @@ function FormField({ control, name, ...rest }: TextProps): ReactElement {
 
 export function FormScreen({ navigation, route }: ScreenProps<'Form'>): ReactElement {
   const { projectId } = route.params;
-  const { form, savedId, submit, divisionChange } = useProjectForm(useStoredProject(projectId));
+  const { form, savedId, submit, divisionChange } = useProjectForm(projectId);
   const { control, formState } = form;
   const division = useController({ control, name: 'division' }).field;
   const tolerance = useController({ control, name: 'toleranceMm' }).field;

@@ -1,59 +1,56 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
-import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
-import { ScrollPane } from '../../../components/ScrollPane';
-import { OpenProjectContext } from '../../context/OpenProjectContext';
-import { useStoredProject } from '../../context/ProjectsContext';
+import { OpenProjectIdContext } from '../../context/OpenProjectContext';
+import { useProjectsState } from '../../context/ProjectsContext';
+import { useWords } from '../../context/WordsContext';
+import { useOpenProject } from '../../hooks/useProject';
 import { HubTabs } from '../hub/HubTabs';
 import { StageChip } from '../hub/StageChip';
 import { StagePrompt } from '../hub/StagePrompt';
 import type { ScreenProps } from '../routes';
+import { MissingProject } from './MissingProject';
+
+function Hub({ onBack, onEdit }: { onBack: () => void; onEdit: () => void }): ReactElement {
+  const { t } = useWords();
+  const { name, ...ball } = useOpenProject(({ name, division, circumferenceMm }) => ({
+    name,
+    division,
+    circumferenceMm,
+  }));
+  return (
+    <Page
+      title={name}
+      subtitle={t('projects.ball', ball)}
+      onBack={onBack}
+      actions={
+        <>
+          <StageChip />
+          <Button
+            testID="project-edit"
+            label={t('projects.form.edit')}
+            icon="create-outline"
+            iconOnly
+            kind="quiet"
+            onPress={onEdit}
+          />
+        </>
+      }
+    >
+      <StagePrompt>
+        <HubTabs />
+      </StagePrompt>
+    </Page>
+  );
+}
 
 export function HubScreen({ navigation, route }: ScreenProps<'Hub'>): ReactElement {
   const { projectId } = route.params;
-  const project = useStoredProject(projectId);
-  const { name, division, circumferenceMm, stage } = project ?? {};
-  // Most edits change nothing in the header, and then only the open tab renders.
-  const page = useMemo(
-    () =>
-      name &&
-      stage && (
-        <Page
-          title={name}
-          subtitle={`${division} · ${circumferenceMm} mm`}
-          onBack={navigation.goBack}
-          actions={
-            <>
-              <StageChip projectId={projectId} current={stage} />
-              <Button
-                testID="project-edit"
-                label="Edit project"
-                icon="create-outline"
-                iconOnly
-                kind="quiet"
-                onPress={() => navigation.navigate('Form', { projectId })}
-              />
-            </>
-          }
-        >
-          <StagePrompt>
-            <HubTabs />
-          </StagePrompt>
-        </Page>
-      ),
-    [name, division, circumferenceMm, stage, projectId, navigation],
-  );
-  if (project) return <OpenProjectContext value={project}>{page}</OpenProjectContext>;
+  const isStored = useProjectsState((state) => state.projects.some((project) => project.id === projectId));
+  if (!isStored) return <MissingProject onBack={navigation.goBack} />;
   return (
-    <Page title="Project not found" onBack={navigation.goBack}>
-      <ScrollPane>
-        <Notice
-          tone="caution"
-          title="This project is no longer here"
-          message="It may have been deleted in another window. Go back to the list."
-        />
-      </ScrollPane>
-    </Page>
+    <OpenProjectIdContext value={projectId}>
+      <Hub onBack={navigation.goBack} onEdit={() => navigation.navigate('Form', { projectId })} />
+    </OpenProjectIdContext>
   );
 }

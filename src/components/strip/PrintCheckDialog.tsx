@@ -4,16 +4,19 @@ import { Dialog } from '../../../components/Dialog';
 import { Field } from '../../../components/Field';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
-import { useOpenProject } from '../../context/OpenProjectContext';
+import { useWords } from '../../context/WordsContext';
+import { useOpenProject } from '../../hooks/useProject';
 import { parseLength } from '../../utils/length/parseLength';
 import { checkPrint, RULER_MM } from '../../utils/strip/printCheck';
+import { describeInputProblem } from '../../utils/words/inputProblem';
 
 type Props = { scale: number; onCorrect: (scale: number) => void; onClose: () => void };
 
 const NOT_THE_RULER = `Measure the long ruler, in mm: it should be near ${RULER_MM}.`;
 
 export function PrintCheckDialog({ scale, onCorrect, onClose }: Props): ReactElement {
-  const { circumferenceMm, toleranceMm, paper } = useOpenProject();
+  const { circumferenceMm, toleranceMm, paper } = useOpenProject((open) => open);
+  const words = useWords();
   const [text, setText] = useState('');
   const [isEntered, setEntered] = useState(false);
   const parsed = parseLength(text);
@@ -21,7 +24,7 @@ export function PrintCheckDialog({ scale, onCorrect, onClose }: Props): ReactEle
     parsed.kind === 'length'
       ? checkPrint(parsed.valueMm, { circumferenceMm, toleranceMm, paper, scale })
       : null;
-  const problem = parsed.kind === 'invalid' ? parsed.message : NOT_THE_RULER;
+  const problem = parsed.kind === 'invalid' ? describeInputProblem(parsed.problem, words) : NOT_THE_RULER;
   const correction = result?.correction;
   return (
     <Dialog title="Check my print" cancelLabel="Close" onCancel={onClose}>

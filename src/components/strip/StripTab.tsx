@@ -6,7 +6,7 @@ import { Segmented } from '../../../components/Segmented';
 import { space } from '../../../components/theme';
 import { useWidthClass } from '../../../components/useWidthClass';
 import { usePrinterCorrection } from '../../hooks/usePrinterCorrection';
-import { useProject } from '../../hooks/useProject';
+import { useOpenEdit, useOpenProject } from '../../hooks/useProject';
 import { useStripExport } from '../../hooks/useStripExport';
 import { setFields } from '../../utils/project/edits';
 import { ShareButton } from '../ShareButton';
@@ -19,7 +19,8 @@ const PAPER_OPTIONS = [
 ] as const;
 
 export function StripTab(): ReactElement {
-  const { project, edit } = useProject();
+  const project = useOpenProject((open) => open);
+  const edit = useOpenEdit();
   const correction = usePrinterCorrection(project.paper);
   const { sheet, pdf, print, share } = useStripExport(correction.scale);
   const isCompact = useWidthClass() === 'compact';
@@ -47,6 +48,7 @@ export function StripTab(): ReactElement {
           testID="strip-print"
           label="Print"
           icon="print-outline"
+          isOneShot
           kind="primary"
           isFixed
           onPress={print}

@@ -1,11 +1,10 @@
-import { EPSILON } from '../geometry/precision';
 import { memoize } from '../collections';
-import { markingLengths } from '../divisions/lengths';
-import { allPins, type Division, type Pin } from '../divisions/division';
+import type { AuditRow, Pin } from '../divisions/definition';
+import type { Division } from '../divisions/table';
+import { EPSILON } from '../geometry/precision';
 import { anyPerpendicular, cross, dot, mix, poleOf, tangentToward, type Vector } from '../geometry/vector';
 import { toPlaces } from '../length/decimal';
 import type { Finding } from './findings';
-import { rowsOf, type Row } from '../divisions/rows';
 
 /** How much each audit row grows for one millimetre of a cause. */
 export type Effect = readonly number[];
@@ -29,8 +28,9 @@ export const rowsTouchedBy = (effect: Effect): number[] =>
   effect.flatMap((value, row) => (Math.abs(value) > EPSILON ? [row] : []));
 
 /** To first order, a pin that moves along a row toward its other end shortens it by as much. */
-function effectOfMoving(pin: Pin, direction: Vector, rows: readonly Row[]): Effect {
-  return rows.map(({ ends, via }) => {
+function effectOfMoving(pin: Pin, direction: Vector, rows: readonly AuditRow[]): Effect {
+  return rows.map(({ pins: ends, path }) => {
+    const via = path.length === 3 ? path[1].point : undefined;
     if (!ends.includes(pin)) return 0;
     const ahead = via ?? (ends[0] === pin ? ends[1] : ends[0]).point;
     return -dot(direction, tangentToward(pin.point, ahead));
@@ -45,10 +45,10 @@ const causeOf = (kind: Cause['kind'], effects: Effect[], toFinding: Cause['toFin
 });
 
 function pinCause(pin: Pin, division: Division): Cause {
-  const rows = rowsOf(division);
+  const rows = division.rows;
   const east = anyPerpendicular(pin.point);
   const north = cross(pin.point, east);
-  const edgeRows = rows.flatMap((row, at) => (row.kind === 'edge' && row.ends.includes(pin) ? [at] : []));
+  const edgeRows = rows.flatMap((row, at) => (row.kind === 'edge' && row.pins.includes(pin) ? [at] : []));
   // With no edge to it, nothing measures how far an obi pin stands from the poles.
   const isObiOnly = division.obiPins.includes(pin) && edgeRows.length === 0;
   const effects = (isObiOnly ? [east] : [east, north]).map((direction) =>
@@ -64,7 +64,7 @@ function pinCause(pin: Pin, division: Division): Cause {
 }
 
 /** A whole ring pinned at the wrong distance from its pole. */
-function ringCause(pins: readonly Pin[], rows: readonly Row[]): Cause {
+function ringCause(pins: readonly Pin[], rows: readonly AuditRow[]): Cause {
   const effects = pins.map((pin) => effectOfMoving(pin, tangentToward(pin.point, poleOf(pin.point)), rows));
   const together = rows.map((_, row) => effects.reduce((total, effect) => total + effect[row], 0));
   const labels = pins.map((pin) => pin.label);
@@ -78,16 +78,15 @@ function ringsOf({ code, centers, poles }: Division): Pin[][] {
 }
 
 /** The obi was stepped out with a slightly wrong length, and the last gap took up the difference. */
-function steppingCause({ obiPins, segments }: Division, rows: readonly Row[]): Cause {
+function steppingCause({ obiPins, segments }: Division, rows: readonly AuditRow[]): Cause {
   const last = segments - 1;
   const effect = rows.map(({ kind, index }) => (kind === 'segment' ? (index === last ? -1 : 1 / last) : 0));
   return causeOf('drift', [effect], ([pastMm]) => ({ kind: 'drift', pin: obiPins[last].label, pastMm }));
 }
 
 export const causeModelOf = memoize((division: Division): CauseModel => {
-  const rows = rowsOf(division);
-  const shares = markingLengths(division, 1);
-  const pins = allPins(division).map((pin) => pinCause(pin, division));
+  const rows = division.rows;
+  const pins = [...new Set([...division.centers, ...division.obiPins])].map((pin) => pinCause(pin, division));
   const misreadings = rows.map((row) =>
     causeOf('reading', [rows.map((other) => Number(other === row))], () => ({
       kind: 'reading',
@@ -97,7 +96,7 @@ export const causeModelOf = memoize((division: Division): CauseModel => {
   );
   const size = causeOf(
     'circumference',
-    [rows.map((row) => shares[row.kind].toNumber())],
+    [rows.map((row) => row.share[0] / row.share[1])],
     ([extraMm], enteredMm) => ({
       kind: 'circumference',
       impliedMm: toPlaces(enteredMm + extraMm, 1),

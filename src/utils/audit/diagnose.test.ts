@@ -11,7 +11,7 @@ import {
   tangent,
 } from '../../../testing/simulateBall';
 import { range } from '../collections';
-import { DIVISION_CODES } from '../divisions/division';
+import { DIVISION_CODES } from '../divisions/table';
 import { adviceFor } from '../words/advice';
 import { diagnose } from './diagnose';
 import { evaluateAudit } from './evaluate';

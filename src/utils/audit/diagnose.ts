@@ -1,10 +1,9 @@
-import { markingLengths } from '../divisions/lengths';
-import { divisionOf } from '../divisions/division';
+import { divisionOf } from '../divisions/table';
 import { findDrift } from './drift';
 import { judgeRows, type Verdict } from './evaluate';
 import { effectOn, explain, type Evidence, type Fault } from './explain';
 import type { Finding } from './findings';
-import type { Readings } from '../divisions/rows';
+import type { Readings } from './readings';
 
 /** Segments left rougher than this (root mean square) are not explained. Scatter alone leaves 0.5 mm. */
 const EXPLAINED_SEGMENTS_MM = 0.9;
@@ -33,10 +32,8 @@ function evidenceOf(
   verdicts: readonly Verdict[],
 ): Evidence {
   const division = divisionOf(code);
-  const { pole, segment, edge } = markingLengths(division, circumferenceMm);
-  const expectedMm = { pole: pole.toNumber(), segment: segment.toNumber(), edge: edge.toNumber() };
-  const deviations = verdicts.map(({ row, valueMm }) =>
-    valueMm === null ? null : valueMm - expectedMm[row.kind],
+  const deviations = verdicts.map(({ valueMm, expectedMm }) =>
+    valueMm === null ? null : valueMm - expectedMm,
   );
   const outlierRows = [...verdicts.keys()].filter((row) => verdicts[row].isOutlier);
   return { division, circumferenceMm, toleranceMm, deviations, outlierRows };

@@ -1,5 +1,5 @@
 import { maxBy, sum } from '../collections';
-import type { Division } from '../divisions/division';
+import type { Division } from '../divisions/table';
 import type { Finding } from './findings';
 
 /** Ordinary scatter adds up to 0.7 mm halfway round the obi. This is over four times that. */

@@ -1,9 +1,8 @@
 import * as fc from 'fast-check';
 import { idealBall, measure } from '../../../testing/simulateBall';
-import { DIVISION_CODES, divisionOf } from '../divisions/division';
-import { formatDeviation } from '../length/decimal';
+import { DIVISION_CODES, divisionOf } from '../divisions/table';
+import { formatLength } from '../length/formatLength';
 import { evaluateAudit } from './evaluate';
-import { rowsOf } from '../divisions/rows';
 
 const blank = { pole: [], segment: [], edge: [] };
 
@@ -23,7 +22,7 @@ test.each([
       [],
     );
     const verdict = verdicts.find(({ valueMm }) => valueMm !== null);
-    expect([formatDeviation(verdict.deviationMm), verdict.isOutlier]).toEqual([shown, isOutlier]);
+    expect([formatLength(verdict.deviationMm, 'deviation'), verdict.isOutlier]).toEqual([shown, isOutlier]);
   },
 );
 
@@ -61,7 +60,7 @@ const audits = fc
   .map(({ code, tenths, changes, unconfirmed }) => {
     const division = divisionOf(code);
     const readings = measure(idealBall(code, tenths / 10));
-    const rows = rowsOf(division);
+    const rows = division.rows;
     const byRow = new Map(changes.map(([at, change]) => [rows[at % rows.length], change]));
     for (const [{ kind, index }, change] of byRow)
       readings[kind][index] = change === null ? null : readings[kind][index] + change / 10;

@@ -1,13 +1,17 @@
-import { range } from '../collections';
-import { markingLengths } from '../divisions/lengths';
-import { divisionOf } from '../divisions/division';
+import { memoize, range } from '../collections';
+import { ROW_KINDS, type AuditRow, type RowKind } from '../divisions/definition';
+import { divisionOf } from '../divisions/table';
 import { mm, toPlaces, type Millimetres } from '../length/decimal';
-import { readingOf, ROW_KINDS, rowsOf, type Readings, type Row, type RowKind } from '../divisions/rows';
+import { lengthOf, type Share } from '../length/share';
+import { readingOf, type Readings } from './readings';
 
 export type AuditStatus = 'Incomplete' | 'Failing' | 'Complete';
 
 export type Verdict = {
-  readonly row: Row;
+  readonly row: AuditRow;
+  readonly expectedMm: number;
+  /** How far the reading may be off. */
+  readonly limitMm: number;
   readonly valueMm: number | null;
   /** Rounded to 0.1 mm. A row is judged by this figure, the one that it shows. */
   readonly deviationMm: number | null;
@@ -16,7 +20,6 @@ export type Verdict = {
 
 export type Section = {
   readonly kind: RowKind;
-  readonly expected: Millimetres;
   readonly verdicts: readonly Verdict[];
   readonly spreadMm: number | null;
 };
@@ -26,7 +29,7 @@ export type Audit = {
   readonly sections: readonly Section[];
   readonly verdicts: readonly Verdict[];
   readonly pairs: readonly boolean[];
-  /** Readings not yet entered plus pairs not yet confirmed. */
+  /** Required readings not yet entered plus pairs not yet confirmed. */
   readonly missing: number;
   readonly outliers: number;
   readonly largestSpreadMm: number | null;
@@ -35,13 +38,23 @@ export type Audit = {
 const isNumber = (value: number | null): value is number => value !== null;
 
 export function judgeRows(readings: Readings): Verdict[] {
-  const division = divisionOf(readings.division);
-  const expected = markingLengths(division, readings.circumferenceMm);
-  return rowsOf(division).map((row) => {
+  const expectedFor = memoize((share: Share): [Millimetres, number] => {
+    const exact = lengthOf(share, readings.circumferenceMm);
+    return [exact, exact.toNumber()];
+  });
+  return divisionOf(readings.division).rows.map((row) => {
+    const [exact, expectedMm] = expectedFor(row.share);
+    const limitMm = readings.toleranceMm * row.allowance;
     const valueMm = readingOf(row, readings);
-    if (valueMm === null) return { row, valueMm, deviationMm: null, isOutlier: false };
-    const deviationMm = toPlaces(mm(valueMm).minus(expected[row.kind]), 1);
-    return { row, valueMm, deviationMm, isOutlier: Math.abs(deviationMm) > readings.toleranceMm };
+    const deviationMm = valueMm === null ? null : toPlaces(mm(valueMm).minus(exact), 1);
+    return {
+      row,
+      expectedMm,
+      limitMm,
+      valueMm,
+      deviationMm,
+      isOutlier: Math.abs(deviationMm ?? 0) > limitMm,
+    };
   });
 }
 
@@ -59,16 +72,16 @@ function statusOf(missing: number, outliers: number): AuditStatus {
 }
 
 export function evaluateAudit(readings: Readings, confirmedPairs: readonly boolean[]): Audit {
-  const division = divisionOf(readings.division);
-  const expected = markingLengths(division, readings.circumferenceMm);
   const verdicts = judgeRows(readings);
   const sections = ROW_KINDS.map((kind): Section => {
     const own = verdicts.filter((verdict) => verdict.row.kind === kind);
-    return { kind, expected: expected[kind], verdicts: own, spreadMm: spreadOf(own) };
+    return { kind, verdicts: own, spreadMm: spreadOf(own) };
   }).filter((section) => section.verdicts.length > 0);
-  const pairs = range(division.oppositePairs.length).map((index) => confirmedPairs[index] === true);
+  const pairCount = divisionOf(readings.division).oppositePairs.length;
+  const pairs = range(pairCount).map((index) => confirmedPairs[index] === true);
   const missing =
-    verdicts.filter((verdict) => verdict.valueMm === null).length + pairs.filter((pair) => !pair).length;
+    verdicts.filter(({ row, valueMm }) => row.isRequired && valueMm === null).length +
+    pairs.filter((pair) => !pair).length;
   const outliers = verdicts.filter((verdict) => verdict.isOutlier).length;
   const spreads = sections.map((section) => section.spreadMm).filter(isNumber);
   return {

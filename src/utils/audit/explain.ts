@@ -1,4 +1,4 @@
-import type { Division } from '../divisions/division';
+import type { Division } from '../divisions/table';
 import { TURN } from '../geometry/vector';
 import { causeModelOf, type Cause } from './causes';
 import { bestFits, type Fit } from './fit';

@@ -1,5 +1,5 @@
+import type { RowKind } from '../divisions/definition';
 import type { Vector } from '../geometry/vector';
-import type { RowKind } from '../divisions/rows';
 
 export type Finding =
   /** `moveMm` is the correction, a tangent vector in the ball's frame. */

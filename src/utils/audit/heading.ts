@@ -1,6 +1,8 @@
-import { EPSILON } from '../geometry/precision';
 import { maxBy } from '../collections';
-import { neighboursOf, type Division, type Pin } from '../divisions/division';
+import type { Pin } from '../divisions/definition';
+import { neighboursOf } from '../divisions/pins';
+import type { Division } from '../divisions/table';
+import { EPSILON } from '../geometry/precision';
 import { cross, dot, NORTH, tangentToward, TURN, type Vector } from '../geometry/vector';
 
 /** Names a direction on the ball by the pins around it, to within an eighth of the gap between two of them. */

@@ -1,8 +1,7 @@
 import { memoize, sum } from '../collections';
-import type { Division } from '../divisions/division';
+import type { Division } from '../divisions/table';
 import { causeModelOf, rowsTouchedBy, type Effect } from './causes';
 import { invert, sweep, type Matrix } from './matrix';
-import { rowsOf } from '../divisions/rows';
 
 /** In mm²: 0.3 mm of scatter in each pin; as much in each reading, plus its rounding to 0.5 mm. */
 const PIN_VARIANCE = 0.3 ** 2;
@@ -25,7 +24,7 @@ type Column = { readonly effect: Effect; readonly rows: readonly number[] };
 
 const fullWeightsOf = memoize((division: Division): Matrix => {
   const { scatter } = causeModelOf(division);
-  const rows = rowsOf(division);
+  const rows = division.rows;
   const covariance = rows.map((_, a) =>
     rows.map(
       (__, b) =>

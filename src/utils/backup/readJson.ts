@@ -1,11 +1,12 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { visit } from 'jsonc-parser/lib/esm/main.js';
+import { BackupRefusal } from './refusal';
 
 function decode(bytes: Uint8Array): string {
   try {
     return new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8', { fatal: true }).decode(bytes);
   } catch {
-    throw new Error('The file is not UTF-8 or UTF-16 text. Save it again as UTF-8.');
+    throw new BackupRefusal({ code: 'notText' });
   }
 }
 
@@ -26,12 +27,10 @@ function lineOfFirstError(text: string): number {
 
 export function readJson(bytes: Uint8Array): unknown {
   const text = decode(bytes);
-  if (text.trim() === '') throw new Error('The file is empty.');
+  if (text.trim() === '') throw new BackupRefusal({ code: 'empty' });
   try {
     return JSON.parse(text);
   } catch {
-    throw new Error(
-      `The file is not valid JSON at line ${lineOfFirstError(text)}. Look there and on the line above for a missing or extra comma, a bracket or a curly quote.`,
-    );
+    throw new BackupRefusal({ code: 'notJson', line: lineOfFirstError(text) });
   }
 }

@@ -1,8 +1,9 @@
+import { MAX_BACKUP_BYTES } from '../project/limits';
+import type { Project } from '../project/schema';
 import type { OutgoingFile } from '../services';
 import { utf8Bytes } from '../text';
 import { BACKUP_FORMAT, BACKUP_VERSION, CHILD_LISTS } from './backupFormat';
-import { MAX_BACKUP_BYTES } from '../project/limits';
-import type { Project } from '../project/schema';
+import { BackupRefusal } from './refusal';
 
 function withProjectIds(project: Project): object {
   const withOwner = (child: object): object => ({
@@ -26,7 +27,6 @@ export function writeBackup(projects: readonly Project[], exportedAt: string): O
   };
   const bytes = utf8Bytes(`${JSON.stringify(backup, null, 2)}\n`);
   // A file that Import would refuse is no backup.
-  if (bytes.length > MAX_BACKUP_BYTES)
-    throw new Error('The backup would be over 20 MB. Delete some projects or notes.');
+  if (bytes.length > MAX_BACKUP_BYTES) throw new BackupRefusal({ code: 'exportTooLarge' });
   return { name: `temari-backup-${exportedAt.slice(0, 10)}.json`, mimeType: 'application/json', bytes };
 }

@@ -1,23 +1,20 @@
 import cases from '../../../testing/cases/divisions.json';
-import {
-  markingLengths,
-  distanceBetween,
-  markingThread,
-  nearestCrossing,
-  obiPositions,
-  traditionalEdges,
-} from './lengths';
-import { toHalfMm } from '../length/decimal';
-import { DIVISION_CODES, divisionOf, pinNamed } from './division';
-import { frameworkOf, routeName } from './wraps';
+import { sum } from '../collections';
 import { dot } from '../geometry/vector';
+import { toHalfMm } from '../length/decimal';
+import { lengthOf } from '../length/share';
+import { ROW_KINDS } from './definition';
+import { baseLengths, distanceBetween, markingThread, nearestCrossing, obiPositions } from './lengths';
+import { pinNamed } from './pins';
+import { rowsOfKind } from './rows';
+import { DIVISION_CODES, divisionOf } from './table';
+import { baseCirclesOf, crossingsOf, finalCirclesOf, routeName } from './wraps';
 
 const labels = (pairs) => pairs.map((pair) => pair.map((pin) => pin.label));
 const hasCircle = (circles, normal) => circles.some((circle) => Math.abs(dot(circle, normal)) > 1 - 1e-10);
 
-describe.each(DIVISION_CODES)('%s against the reference geometry', (code) => {
+describe.each(Object.keys(cases))('%s against the reference geometry', (code) => {
   const division = divisionOf(code);
-  const framework = frameworkOf(division);
   const reference = cases[code];
 
   test('has the same centers, to 1e-11', () => {
@@ -34,17 +31,17 @@ describe.each(DIVISION_CODES)('%s against the reference geometry', (code) => {
   });
 
   test('has the same circles, and keeps the same ones from the base', () => {
-    expect(framework.baseCircles).toHaveLength(reference.baseCircleCount);
-    expect(framework.finalCircles).toHaveLength(reference.finalCircles.length);
+    expect(baseCirclesOf(division)).toHaveLength(reference.baseCircleCount);
+    expect(finalCirclesOf(division)).toHaveLength(reference.finalCircles.length);
     for (const { normal, inBase } of reference.finalCircles) {
-      expect(hasCircle(framework.finalCircles, normal)).toBe(true);
-      expect(hasCircle(framework.keptCircles, normal)).toBe(inBase);
+      expect(hasCircle(finalCirclesOf(division), normal)).toBe(true);
+      expect(hasCircle(division.keptCircles, normal)).toBe(inBase);
     }
   });
 
   test('has the same crossings', () => {
     const counts = {};
-    for (const { spokes } of framework.crossings) counts[spokes] = (counts[spokes] ?? 0) + 1;
+    for (const { spokes } of crossingsOf(division)) counts[spokes] = (counts[spokes] ?? 0) + 1;
     expect(counts).toEqual(reference.crossingsBySpokes);
   });
 });
@@ -54,7 +51,7 @@ test.each([
   ['C10', 10],
 ])('%s has the reference edge and crossing distances', (code, spokes) => {
   const { edgeOverC, nearestCrossingsOverC } = cases[code];
-  expect(markingLengths(divisionOf(code), 1).edge.toNumber()).toBeCloseTo(edgeOverC, 11);
+  expect(lengthOf(divisionOf(code).edgeShare, 1).toNumber()).toBeCloseTo(edgeOverC, 11);
   for (const other of [4, 6]) {
     expect(nearestCrossing(other, divisionOf(code), 1).toNumber()).toBeCloseTo(
       nearestCrossingsOverC[`${spokes}-${other}`],
@@ -64,7 +61,7 @@ test.each([
 });
 
 test('the wraps come in the order of the marking steps, each along its own pins', () => {
-  const [c8, c10] = ['C8', 'C10'].map((code) => frameworkOf(divisionOf(code)).addedWraps);
+  const [c8, c10] = ['C8', 'C10'].map((code) => divisionOf(code).addedWraps);
   expect(c8.map((wrap) => wrap.route[0].label).join(' ')).toBe('N N E1 E1 E2 E2');
   expect(c10.map((wrap) => wrap.route[0].label).join(' ')).toBe('U1 U1 U1 U1 U3 U3 U3 U5 U5 U7');
   expect(routeName(c10[2])).toBe('U1 → L2 → L6 → U7');
@@ -72,26 +69,58 @@ test('the wraps come in the order of the marking steps, each along its own pins'
     route.forEach((pin) => expect(dot(normal, pin.point)).toBeCloseTo(0, 12));
 });
 
-describe('bench values', () => {
+test('an unknown code is refused, not taken for another division', () => {
+  for (const code of ['S14', 'C12', 'toString']) expect(() => divisionOf(code)).toThrow('Unknown division');
+});
+
+test('rows come in the order of work, and only girths and heights are optional', () => {
+  const counts = (code) => ROW_KINDS.map((kind) => rowsOfKind(divisionOf(code), kind).length);
+  expect(['S16', 'C8', 'C10'].map(counts)).toEqual([
+    [3, 4, 16, 16, 0],
+    [3, 4, 0, 4, 12],
+    [3, 4, 0, 10, 30],
+  ]);
+  const { rows } = divisionOf('S8');
+  expect([...new Set(rows.map((row) => row.kind))]).toEqual(['girth', 'pole', 'height', 'segment']);
+  expect([...new Set(rows.filter((row) => !row.isRequired).map((row) => row.kind))]).toEqual([
+    'girth',
+    'height',
+  ]);
+});
+
+test.each(DIVISION_CODES)('%s: each row’s share of C is the length of its path', (code) => {
+  for (const { path, share } of divisionOf(code).rows) {
+    const angles = path.slice(1).map((to, at) => Math.acos(dot(path[at].point, to.point)));
+    expect(sum(angles) / (2 * Math.PI)).toBeCloseTo(share[0] / share[1], 10);
+  }
+});
+
+describe('lengths', () => {
+  test('a 280 mm S12 has 23.5 mm segments, and a 200 mm S16 12.5 mm', () => {
+    expect(toHalfMm(baseLengths(divisionOf('S12'), 280).segment)).toBe(23.5);
+    expect(toHalfMm(baseLengths(divisionOf('S16'), 200).segment)).toBe(12.5);
+  });
+
   test('each obi position is rounded once', () => {
     expect(obiPositions(divisionOf('S10'), 327).slice(1, 5).map(toHalfMm)).toEqual([32.5, 65.5, 98, 131]);
   });
 
   test('a C10 has the exact arc and both traditional values', () => {
-    expect(toHalfMm(markingLengths(divisionOf('C10'), 400).edge)).toBe(70.5);
-    expect(toHalfMm(traditionalEdges(400).sixth)).toBe(66.5);
-    expect(toHalfMm(traditionalEdges(300).corrected)).toBe(53);
+    const { edgeShare, rulesOfThumb } = divisionOf('C10');
+    expect(toHalfMm(lengthOf(edgeShare, 400))).toBe(70.5);
+    expect(toHalfMm(lengthOf(rulesOfThumb.traditional, 400))).toBe(66.5);
+    expect(toHalfMm(lengthOf(rulesOfThumb.corrected, 300))).toBe(53);
   });
 
   test('an exact quarter millimetre rounds up wherever it is shown', () => {
     const [s6, c8] = [divisionOf('S6'), divisionOf('C8')];
-    expect(toHalfMm(markingLengths(c8, 401).edge)).toBe(100.5);
+    expect(toHalfMm(lengthOf(c8.edgeShare, 401))).toBe(100.5);
     expect(toHalfMm(nearestCrossing(4, c8, 402))).toBe(50.5);
     expect(toHalfMm(distanceBetween(pinNamed('E1', s6), pinNamed('E2', s6), s6, 301.5))).toBe(50.5);
   });
 
   test('the marking thread is one circumference for each final circle', () => {
     const lengths = DIVISION_CODES.map((code) => markingThread(divisionOf(code), 100).length.toNumber());
-    expect(lengths).toEqual([300, 400, 500, 600, 900, 1500]);
+    expect(lengths).toEqual([300, 400, 500, 600, 700, 900, 900, 1500]);
   });
 });

@@ -1,36 +1,22 @@
 import { range } from '../collections';
-import { mm, type Millimetres } from '../length/decimal';
-import type { Division, Pin } from './division';
-import { crossingsWith, frameworkOf } from './wraps';
 import { angleBetween, NORTH, TURN } from '../geometry/vector';
+import { mm, type Millimetres } from '../length/decimal';
+import { lengthOf } from '../length/share';
+import type { DivisionDef, Pin } from './definition';
+import { crossingsWith, finalCirclesOf } from './wraps';
 
 /** Exact lengths on the ball. Round them only to show them. */
-export type MarkingLengths = {
-  readonly pole: Millimetres;
-  readonly obi: Millimetres;
-  readonly segment: Millimetres;
-  readonly edge: Millimetres;
-};
+export type BaseLengths = Readonly<Record<'pole' | 'obi' | 'segment', Millimetres>>;
 
-export function markingLengths(division: Division, circumferenceMm: number): MarkingLengths {
-  const circumference = mm(circumferenceMm);
-  return {
-    pole: circumference.div(2),
-    obi: circumference.div(4),
-    segment: circumference.div(division.segments),
-    edge: circumference.times(division.edgeShare),
-  };
-}
+export const baseLengths = ({ segments }: DivisionDef, circumferenceMm: number): BaseLengths => ({
+  pole: lengthOf([1, 2], circumferenceMm),
+  obi: lengthOf([1, 4], circumferenceMm),
+  segment: lengthOf([1, segments], circumferenceMm),
+});
 
 /** From pin 1 round to pin 1 again. Each is k·C/n, because adding up a rounded step drifts. */
-export const obiPositions = ({ segments }: Division, circumferenceMm: number): Millimetres[] =>
-  range(segments + 1).map((step) => mm(circumferenceMm).times(step).div(segments));
-
-/** The two rules of thumb for a C10's edge: C/6, and C/6 + C/100. */
-export function traditionalEdges(circumferenceMm: number): { sixth: Millimetres; corrected: Millimetres } {
-  const sixth = mm(circumferenceMm).div(6);
-  return { sixth, corrected: sixth.plus(mm(circumferenceMm).div(100)) };
-}
+export const obiPositions = ({ segments }: DivisionDef, circumferenceMm: number): Millimetres[] =>
+  range(segments + 1).map((step) => lengthOf([step, segments], circumferenceMm));
 
 /** Rounding the share sheds float noise, so that an exact C/8 or C/4 keeps its exact half. */
 const arcLength = (angle: number, circumferenceMm: number): Millimetres =>
@@ -38,7 +24,7 @@ const arcLength = (angle: number, circumferenceMm: number): Millimetres =>
     .decimalPlaces(14)
     .times(circumferenceMm);
 
-export function distanceBetween(a: Pin, b: Pin, division: Division, circumferenceMm: number): Millimetres {
+export function distanceBetween(a: Pin, b: Pin, division: DivisionDef, circumferenceMm: number): Millimetres {
   const isAlongObi = division.obiPins.includes(a) && division.obiPins.includes(b);
   const angle = angleBetween(a.point, b.point);
   if (!isAlongObi) return arcLength(angle, circumferenceMm);
@@ -46,21 +32,15 @@ export function distanceBetween(a: Pin, b: Pin, division: Division, circumferenc
 }
 
 /** From any center of a combination division to the nearest crossing with this many spokes. */
-export function nearestCrossing(spokes: number, division: Division, circumferenceMm: number): Millimetres {
-  const angles = crossingsWith(spokes, frameworkOf(division)).map((point) => angleBetween(NORTH, point));
+export function nearestCrossing(spokes: number, division: DivisionDef, circumferenceMm: number): Millimetres {
+  const angles = crossingsWith(spokes, division).map((point) => angleBetween(NORTH, point));
   return arcLength(Math.min(...angles), circumferenceMm);
 }
 
-/** How far each next pin stands from its pole (C10) or from the ends of its edge (C8). */
-export function nextPinDistance(division: Division, circumferenceMm: number): Millimetres {
-  const { edge } = markingLengths(division, circumferenceMm);
-  return division.code === 'C8' ? edge.div(2) : edge;
-}
-
 export function markingThread(
-  division: Division,
+  division: DivisionDef,
   circumferenceMm: number,
 ): { wraps: number; length: Millimetres } {
-  const wraps = frameworkOf(division).finalCircles.length;
+  const wraps = finalCirclesOf(division).length;
   return { wraps, length: mm(circumferenceMm).times(wraps) };
 }

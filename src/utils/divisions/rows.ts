@@ -1,50 +1,75 @@
-import { memoize, range } from '../collections';
-import { pairName, ringOf, type Division, type DivisionCode, type PinPair } from './division';
-import { fromSpherical, TURN, type Vector } from '../geometry/vector';
+import { range } from '../collections';
+import { antipode, fromSpherical, NORTH, TURN, type Vector } from '../geometry/vector';
+import type { Share } from '../length/share';
+import type { AuditRow, DivisionDef, Pin, PinPair, RowKind, Waypoint } from './definition';
+import { fromNorth, N, ringOf, S } from './pins';
 
-export const ROW_KINDS = ['pole', 'segment', 'edge'] as const;
-export type RowKind = (typeof ROW_KINDS)[number];
+type Track = Pick<AuditRow, 'path'> & Partial<Pick<AuditRow, 'over'>>;
+type Rules = Pick<AuditRow, 'share'> & Partial<Pick<AuditRow, 'isRequired' | 'allowance' | 'stage'>>;
 
-/** What was measured on one ball. A missing value is null. */
-export type Readings = {
-  readonly division: DivisionCode;
-  readonly circumferenceMm: number;
-  readonly toleranceMm: number;
-} & Readonly<Record<RowKind, readonly (number | null)[]>>;
+export const isPin = (waypoint: Waypoint): waypoint is Pin => 'label' in waypoint;
 
-export type Row = {
-  readonly kind: RowKind;
-  readonly index: number;
-  readonly name: string;
-  readonly ends: PinPair;
-  /** Where a pole route crosses the obi. The two poles alone do not fix a path. */
-  readonly via?: Vector;
-};
+const rowsAlong = (kind: RowKind, tracks: readonly Track[], rules: Rules): AuditRow[] =>
+  tracks.map(({ path, over = [] }, index) => ({
+    kind,
+    index,
+    path,
+    pins: path.filter(isPin),
+    over,
+    isRequired: true,
+    allowance: 1,
+    stage: 'base',
+    ...rules,
+  }));
 
-function poleRoute({ obiPins, poles, segments }: Division, index: number): Row {
-  const line = (index * segments) / 4;
-  const crossing = Number.isInteger(line)
-    ? obiPins[line].label
-    : `mid ${pairName(ringOf(obiPins)[Math.floor(line)])}`;
-  const via = fromSpherical(TURN / 4, (TURN * index) / 4);
-  return { kind: 'pole', index, name: `N–S over ${crossing}`, ends: poles, via };
+const straight = (pairs: readonly PinPair[]): Track[] => pairs.map((path) => ({ path }));
+
+const onObi = (quarter: number): Vector => fromSpherical(TURN / 4, (TURN * quarter) / 4);
+
+function pinsAtQuarter(quarter: number, obiPins: readonly Pin[]): readonly Pin[] {
+  const line = (quarter * obiPins.length) / 4;
+  return Number.isInteger(line) ? [obiPins[line]] : ringOf(obiPins)[Math.floor(line)];
 }
 
-const between = (kind: RowKind, pairs: readonly PinPair[]): Row[] =>
-  pairs.map((ends, index) => ({ kind, index, name: pairName(ends), ends }));
+const loopThrough = (a: Vector, b: Vector): Waypoint[] =>
+  [a, b, antipode(a), antipode(b), a].map((point) => ({ point }));
 
-/** Every length that an audit asks for, in the order of entry. */
-export const rowsOf = memoize((division: Division): readonly Row[] => [
-  ...range(4).map((index) => poleRoute(division, index)),
-  ...between('segment', ringOf(division.obiPins)),
-  ...between('edge', division.edges),
-]);
+/** A girth is two routes long, so it may be twice as far off. */
+function girthRows(obiPins: readonly Pin[]): AuditRow[] {
+  const throughPoles = range(2).map((quarter) => ({
+    path: loopThrough(NORTH, onObi(quarter)),
+    over: pinsAtQuarter(quarter, obiPins),
+  }));
+  return rowsAlong('girth', [{ path: loopThrough(onObi(0), onObi(1)) }, ...throughPoles], {
+    share: [1, 1],
+    isRequired: false,
+    allowance: 2,
+  });
+}
 
-export const rowCount = (division: Division, kind: RowKind): number =>
-  ({ pole: 4, segment: division.segments, edge: division.edges.length })[kind];
+function poleRoutes(obiPins: readonly Pin[]): AuditRow[] {
+  const tracks = range(4).map((quarter) => ({
+    path: [N, { point: onObi(quarter) }, S],
+    over: pinsAtQuarter(quarter, obiPins),
+  }));
+  return rowsAlong('pole', tracks, { share: [1, 2] });
+}
 
-export const readingOf = (row: Row, readings: Readings): number | null =>
-  readings[row.kind][row.index] ?? null;
+/** The rows that every division has. */
+export const baseRows = (obiPins: readonly Pin[]): AuditRow[] => [
+  ...girthRows(obiPins),
+  ...poleRoutes(obiPins),
+  ...rowsAlong('segment', straight(ringOf(obiPins)), { share: [1, obiPins.length] }),
+];
 
-export const rowAt = (division: Division, kind: RowKind, index: number): Row =>
-  rowsOf(division).filter((row) => row.kind === kind)[index];
+export const heightRows = (obiPins: readonly Pin[]): AuditRow[] =>
+  rowsAlong('height', straight(fromNorth(obiPins)), { share: [1, 4], isRequired: false });
+
+export const edgeRows = (edges: readonly PinPair[], share: Share): AuditRow[] =>
+  rowsAlong('edge', straight(edges), { share, stage: 'centers' });
+
+export const rowsOfKind = ({ rows }: DivisionDef, kind: RowKind): AuditRow[] =>
+  rows.filter((row) => row.kind === kind);
+
+export const rowAt = ({ rows }: DivisionDef, kind: RowKind, index: number): AuditRow =>
+  rows.find((row) => row.kind === kind && row.index === index) as AuditRow;

@@ -1,6 +1,10 @@
-import { pinNamed, type Division, type Pin } from '../divisions/division';
-import { frameworkOf } from '../divisions/wraps';
-import { pinMarker, type Arc, type Layer, type Scene } from './scene';
+import type { Verdict } from '../audit/evaluate';
+import type { Finding } from '../audit/findings';
+import type { AuditRow, Pin } from '../divisions/definition';
+import { pinNamed } from '../divisions/pins';
+import { rowAt } from '../divisions/rows';
+import type { Division } from '../divisions/table';
+import { baseCirclesOf } from '../divisions/wraps';
 import {
   anyPerpendicular,
   cross,
@@ -13,25 +17,17 @@ import {
   tangentToward,
   type Vector,
 } from '../geometry/vector';
-import type { Verdict } from '../audit/evaluate';
-import type { Finding } from '../audit/findings';
-import { rowAt, type Row } from '../divisions/rows';
+import { pinMarker, type Arc, type Layer, type Scene } from './scene';
 
 /** What the maker is working on. */
-export type Focus = { readonly row: Row } | { readonly pairIndex: number } | { readonly pin: Pin };
+export type Focus = { readonly row: AuditRow } | { readonly pairIndex: number } | { readonly pin: Pin };
 
 type Arrow = { readonly point: Vector; readonly move: Vector };
 
-const arcsOf = ({ ends: [from, to], via }: Row): Arc[] =>
-  via
-    ? [
-        [from.point, via],
-        [via, to.point],
-      ]
-    : [[from.point, to.point]];
+const arcsOf = ({ path }: AuditRow): Arc[] => path.slice(1).map((to, at) => [path[at].point, to.point]);
 
 function pinsOf(focus: Focus, division: Division): readonly Pin[] {
-  if ('row' in focus) return focus.row.ends;
+  if ('row' in focus) return focus.row.pins;
   return 'pin' in focus ? [focus.pin] : division.oppositePairs[focus.pairIndex];
 }
 
@@ -60,7 +56,7 @@ function arrowsOf(finding: Finding, division: Division): (Arrow & { pin: Pin })[
 /** Routes and segments share lines with edges, so the globe shows one set at a time. */
 function showsEdges(focus: Focus | null, division: Division): boolean {
   if (!division.isCombination || !focus) return division.isCombination;
-  if ('row' in focus) return focus.row.kind === 'edge';
+  if ('row' in focus) return focus.row.stage === 'centers';
   return pinsOf(focus, division).every((pin) => division.centers.includes(pin));
 }
 
@@ -71,33 +67,34 @@ export function auditScene(
   focus: Focus | null,
 ): Scene {
   const isEdges = showsEdges(focus, division);
-  const shown = verdicts.filter((verdict) => (verdict.row.kind === 'edge') === isEdges);
+  const shown = verdicts.filter((verdict) => (verdict.row.stage === 'centers') === isEdges);
   const arcsWhere = (test: (verdict: Verdict) => boolean): Arc[] =>
     shown.filter(test).flatMap(({ row }) => arcsOf(row));
   const pins = isEdges ? division.centers : [...division.poles, ...division.obiPins];
-  const { baseCircles, keptCircles } = frameworkOf(division);
   const arrows = findings
     .flatMap((finding) => arrowsOf(finding, division))
     .filter(({ pin }) => pins.includes(pin));
   return {
     layers: [
-      { style: 'guide', circles: isEdges ? keptCircles : baseCircles },
+      { style: 'guide', circles: isEdges ? division.keptCircles : baseCirclesOf(division) },
       highlightOf(focus, division),
       { style: 'unmeasured', arcs: arcsWhere((verdict) => verdict.valueMm === null) },
       { style: 'pass', arcs: arcsWhere((verdict) => verdict.valueMm !== null && !verdict.isOutlier) },
       { style: 'fail', arcs: arcsWhere((verdict) => verdict.isOutlier) },
       { style: 'arrow', arrows },
     ],
-    markers: pins.map((pin) => pinMarker(pin, division, focus ? pinsOf(focus, division) : [])),
+    markers: pins.map((pin) => pinMarker(pin, focus ? pinsOf(focus, division) : [])),
   };
 }
 
 /** Where to look from so that the focus is plain to see. */
 export function viewpointOf(focus: Focus, division: Division): Vector {
   if ('pin' in focus) return focus.pin.point;
-  const [a, b] = pinsOf(focus, division);
-  if ('row' in focus)
-    return focus.row.via ? normalize(mix(focus.row.via, 1, NORTH, 0.25)) : midpoint(a.point, b.point);
+  if ('row' in focus) {
+    const [first, second, third] = focus.row.path;
+    return third ? normalize(mix(second.point, 1, NORTH, 0.25)) : midpoint(first.point, second.point);
+  }
+  const [a] = pinsOf(focus, division);
   const aside = anyPerpendicular(a.point);
   return normalize(mix(a.point, 1, mix(aside, 1, cross(a.point, aside), -1), 0.7));
 }

@@ -1,8 +1,8 @@
+import { createStore } from 'zustand/vanilla';
 import { clamp } from '../collections';
-import { observable } from '../observable';
-import { dragged, MAX_ZOOM, MIN_ZOOM, type GlobeView, type ScreenPoint, type Size } from './projection';
-import { blend, facing, HOME, turned } from './orientation';
 import type { Vector } from '../geometry/vector';
+import { blend, facing, HOME, turned } from './orientation';
+import { dragged, MAX_ZOOM, MIN_ZOOM, type GlobeView, type ScreenPoint, type Size } from './projection';
 
 /** A moving view that tells its listeners at most once a frame. */
 export type GlobeCamera = {
@@ -23,7 +23,7 @@ const GLIDE_MS = 320;
 const NUDGE_ANGLE = Math.PI / 9;
 
 export function createGlobeCamera(): GlobeCamera {
-  const shown = observable(HOME_VIEW);
+  const shown = createStore(() => HOME_VIEW);
   let target = HOME_VIEW;
   let glide: { from: GlobeView; startedAt: number } | null = null;
   let frame: number | null = null;
@@ -35,27 +35,27 @@ export function createGlobeCamera(): GlobeCamera {
       const eased = 1 - (1 - share) ** 3;
       const { orientation, zoom } = glide.from;
       frame = requestAnimationFrame(onFrame);
-      shown.set({
+      shown.setState({
         orientation: blend(orientation, target.orientation, eased),
         zoom: zoom + (target.zoom - zoom) * eased,
       });
     } else {
       [glide, frame] = [null, null];
-      shown.set(target);
+      shown.setState(target);
     }
   }
 
   function moveTo(view: GlobeView, isGlide: boolean): void {
     target = view;
-    glide = isGlide && !isMotionReduced ? { from: shown.get(), startedAt: performance.now() } : null;
+    glide = isGlide && !isMotionReduced ? { from: shown.getState(), startedAt: performance.now() } : null;
     frame ??= requestAnimationFrame(onFrame);
   }
 
   /** A touch catches the ball in mid-glide. */
-  const held = (): GlobeView => (glide ? shown.get() : target);
+  const held = (): GlobeView => (glide ? shown.getState() : target);
 
   return {
-    getView: shown.get,
+    getView: shown.getState,
     subscribe: shown.subscribe,
     drag: (size, from, to) => moveTo(dragged(held(), size, from, to), false),
     zoomBy: (factor) =>

@@ -1,16 +1,16 @@
 import { geoOrthographic } from 'd3-geo';
 import * as fc from 'fast-check';
-import { auditScene } from './auditScene';
 import { judgeRows } from '../audit/evaluate';
 import { range } from '../collections';
-import { projectionOf, dragged, MAX_ZOOM, MIN_ZOOM, toScreen } from './projection';
-import { DIVISION_CODES, divisionOf } from '../divisions/division';
+import { DIVISION_CODES, divisionOf } from '../divisions/table';
+import { finalCirclesOf } from '../divisions/wraps';
+import { anyPerpendicular, cross, dot, fromSpherical, mix } from '../geometry/vector';
+import { auditScene } from './auditScene';
 import { drawScene, pinAt } from './drawScene';
-import { frameworkOf } from '../divisions/wraps';
 import { mapScene, viewpointOfWrap } from './mapScene';
 import { facing, HOME, turned } from './orientation';
 import { arcPath, circlePaths, PATH_UNITS_PER_PX } from './paths';
-import { anyPerpendicular, cross, dot, fromSpherical, mix } from '../geometry/vector';
+import { dragged, MAX_ZOOM, MIN_ZOOM, projectionOf, toScreen } from './projection';
 
 const C10 = divisionOf('C10');
 const SIZE = { width: 700, height: 642 };
@@ -22,7 +22,7 @@ const direction = fc
 const orientation = fc.oneof(
   fc.tuple(direction, between(0, 7)).map(([axis, angle]) => turned(HOME, axis, angle)),
   // Straight at a center or along a circle's normal, which puts circles edge-on and face-on.
-  fc.constantFrom(...C10.centers.map((pin) => pin.point), ...frameworkOf(C10).finalCircles).map(facing),
+  fc.constantFrom(...C10.centers.map((pin) => pin.point), ...finalCirclesOf(C10)).map(facing),
 );
 
 /** Points along a path of M, C and S commands, in px. */
@@ -82,7 +82,7 @@ test('points land within 1e-6 px of where d3-geo puts them', () => {
 
 test('each half of a circle, and each arc, stays within 0.25 px of the true curve at a radius of 300 px', () => {
   fc.assert(
-    fc.property(orientation, fc.constantFrom(...frameworkOf(C10).finalCircles), (turn, normal) => {
+    fc.property(orientation, fc.constantFrom(...finalCirclesOf(C10)), (turn, normal) => {
       const projection = { ...projectionOf({ orientation: turn, zoom: 1 }, SIZE), radius: 300 };
       const first = anyPerpendicular(normal);
       const at = (angle) => mix(first, Math.cos(angle), cross(normal, first), Math.sin(angle));
@@ -110,10 +110,7 @@ const scene = fc
   .map(([code, choice, pin, move]) => {
     const division = divisionOf(code);
     const selected = division.centers[pin % division.centers.length];
-    const stages = [
-      'final',
-      ...(division.isCombination ? ['base', ...frameworkOf(division).addedWraps.keys()] : []),
-    ];
+    const stages = ['final', ...(division.isCombination ? ['base', ...division.addedWraps.keys()] : [])];
     if (choice < 24)
       return mapScene(division, stages[choice % stages.length], 1000, choice % 2 ? selected : null);
     const verdicts = judgeRows({
@@ -184,7 +181,7 @@ test('a tap finds the nearest pin, and nothing when none is near', () => {
 });
 
 test('each step shows the first two pins of its wrap in front', () => {
-  for (const wrap of ['C8', 'C10'].flatMap((code) => frameworkOf(divisionOf(code)).addedWraps)) {
+  for (const wrap of ['C8', 'C10'].flatMap((code) => divisionOf(code).addedWraps)) {
     wrap.route
       .slice(0, 2)
       .forEach((pin) => expect(dot(viewpointOfWrap(wrap), pin.point)).toBeGreaterThan(0.4));

@@ -1,9 +1,8 @@
+import type { Pin, Wrap } from '../divisions/definition';
+import { allPins, oppositeOf } from '../divisions/pins';
+import type { Division } from '../divisions/table';
+import { crossingsWith } from '../divisions/wraps';
 import { EPSILON } from '../geometry/precision';
-import { formatBench } from '../length/decimal';
-import { nextPinDistance } from '../divisions/lengths';
-import { allPins, oppositeOf, type Division, type Pin } from '../divisions/division';
-import { crossingsWith, frameworkOf, type Wrap } from '../divisions/wraps';
-import { pinMarker, type Arc, type Layer, type Marker, type Scene } from './scene';
 import {
   anyPerpendicular,
   cross,
@@ -16,6 +15,9 @@ import {
   TURN,
   type Vector,
 } from '../geometry/vector';
+import { formatLength } from '../length/formatLength';
+import { lengthOf } from '../length/share';
+import { pinMarker, type Arc, type Layer, type Marker, type Scene } from './scene';
 
 /** The base, the finished ball, or the ball as a wrap (counted from 0) goes on. */
 export type MapStage = 'base' | 'final' | number;
@@ -24,14 +26,14 @@ export type MapStage = 'base' | 'final' | number;
 const LINE_NUMBER_POLAR = 0.48;
 
 const ghostMarker = (pin: Pin, division: Division, emphasised: readonly Pin[]): Marker => ({
-  ...pinMarker(pin, division, emphasised),
+  ...pinMarker(pin, emphasised),
   look: 'ghost',
   text: division.centers.includes(pin) ? pin.label : '',
 });
 
 function baseScene(division: Division, circumferenceMm: number, emphasised: readonly Pin[]): Scene {
-  const { keptCircles, temporaryCircles, nextPins } = frameworkOf(division);
-  const caption = formatBench(nextPinDistance(division, circumferenceMm));
+  const { keptCircles, temporaryCircles, nextPins } = division;
+  const caption = formatLength(lengthOf((division.gaugeMark ?? { share: [1, 4] }).share, circumferenceMm));
   const lineNumbers = division.obiPins.map((_, line): Marker => {
     const point = fromSpherical(LINE_NUMBER_POLAR, (TURN * line) / division.segments);
     return {
@@ -39,7 +41,7 @@ function baseScene(division: Division, circumferenceMm: number, emphasised: read
       point,
       look: 'line',
       text: `${line + 1}`,
-      pairIndex: -1,
+      color: 'blue',
       isEmphasised: false,
     };
   });
@@ -49,7 +51,7 @@ function baseScene(division: Division, circumferenceMm: number, emphasised: read
       { style: 'kept', circles: keptCircles },
     ],
     markers: [
-      ...[...division.poles, ...division.obiPins].map((pin) => pinMarker(pin, division, emphasised)),
+      ...[...division.poles, ...division.obiPins].map((pin) => pinMarker(pin, emphasised)),
       ...nextPins.map((pin) => ({ ...ghostMarker(pin, division, emphasised), caption })),
       ...lineNumbers,
     ],
@@ -57,7 +59,7 @@ function baseScene(division: Division, circumferenceMm: number, emphasised: read
 }
 
 function wrapScene(division: Division, step: number, selected: readonly Pin[]): Scene {
-  const { keptCircles, addedWraps, nextPins } = frameworkOf(division);
+  const { keptCircles, addedWraps, nextPins } = division;
   const { normal, route } = addedWraps[step];
   const emphasised = [...route, ...selected];
   const middles = nextPins.filter((pin) => !division.centers.includes(pin));
@@ -68,30 +70,29 @@ function wrapScene(division: Division, step: number, selected: readonly Pin[]): 
       { style: 'wrap', circles: [normal] },
     ],
     markers: [
-      ...division.centers.map((pin) => pinMarker(pin, division, emphasised)),
-      ...middles.map((pin) => ({ ...pinMarker(pin, division, emphasised), text: '' })),
+      ...division.centers.map((pin) => pinMarker(pin, emphasised)),
+      ...middles.map((pin) => ({ ...pinMarker(pin, emphasised), text: '' })),
     ],
   };
 }
 
 function finalScene(division: Division, emphasised: readonly Pin[]): Scene {
-  const framework = frameworkOf(division);
   const edges = division.edges.map(([a, b]): Arc => [a.point, b.point]);
   const isKept = (arc: Arc): boolean =>
-    framework.keptCircles.some((circle) => arc.every((end) => isPerpendicular(circle, end)));
+    division.keptCircles.some((circle) => arc.every((end) => isPerpendicular(circle, end)));
   const combinationLayers: Layer[] = [
     { style: 'addedEdge', arcs: edges.filter((arc) => !isKept(arc)) },
     { style: 'keptEdge', arcs: edges.filter(isKept) },
-    { style: 'sixWay', dots: crossingsWith(6, framework) },
-    { style: 'fourWay', dots: crossingsWith(4, framework) },
+    { style: 'sixWay', dots: crossingsWith(6, division) },
+    { style: 'fourWay', dots: crossingsWith(4, division) },
   ];
   return {
     layers: [
-      { style: 'added', circles: framework.addedWraps.map((wrap) => wrap.normal) },
-      { style: 'kept', circles: framework.keptCircles },
+      { style: 'added', circles: division.addedWraps.map((wrap) => wrap.normal) },
+      { style: 'kept', circles: division.keptCircles },
       ...(division.isCombination ? combinationLayers : []),
     ],
-    markers: division.centers.map((pin) => pinMarker(pin, division, emphasised)),
+    markers: division.centers.map((pin) => pinMarker(pin, emphasised)),
   };
 }
 

@@ -1,4 +1,4 @@
-import { pairIndexOf, type Division, type Pin } from '../divisions/division';
+import type { Pin } from '../divisions/definition';
 import type { Vector } from '../geometry/vector';
 
 export type LineStyle =
@@ -33,7 +33,6 @@ export type Marker = Pin & {
   readonly look: 'pin' | 'ghost' | 'line';
   readonly text: string;
   readonly caption?: string;
-  readonly pairIndex: number;
   /** It has first claim on space, and stays marked when it is behind the ball. */
   readonly isEmphasised: boolean;
 };
@@ -41,10 +40,9 @@ export type Marker = Pin & {
 /** What a globe shows, in the ball's own frame. Layers run from bottom to top. */
 export type Scene = { readonly layers: readonly Layer[]; readonly markers: readonly Marker[] };
 
-export const pinMarker = (pin: Pin, division: Division, emphasised: readonly Pin[]): Marker => ({
+export const pinMarker = (pin: Pin, emphasised: readonly Pin[]): Marker => ({
   ...pin,
   look: 'pin',
   text: pin.label,
-  pairIndex: pairIndexOf(pin, division),
   isEmphasised: emphasised.includes(pin),
 });

@@ -1,9 +1,18 @@
 import { mm } from './decimal';
 
+export type LengthProblem =
+  { readonly code: 'notALength' } | { readonly code: 'thousand'; readonly digits: string };
+
 export type ParsedLength =
-  | { readonly kind: 'length'; readonly valueMm: number; readonly hasUnit: boolean }
+  | {
+      readonly kind: 'length';
+      readonly valueMm: number;
+      readonly hasUnit: boolean;
+      /** It ends in its decimal mark, so more digits were on their way. */
+      readonly isCutShort: boolean;
+    }
   | { readonly kind: 'empty' }
-  | { readonly kind: 'invalid'; readonly message: string };
+  | { readonly kind: 'invalid'; readonly problem: LengthProblem };
 
 export const MAX_LENGTH_TEXT = 40;
 
@@ -12,7 +21,7 @@ const FULL_WIDTH = /[！-～㎜㎝]/g;
 /** Only 1,000 is both a possible length and a possible grouping of thousands. */
 const THOUSAND = /^1[.,]000$/;
 
-const invalid = (message: string): ParsedLength => ({ kind: 'invalid', message });
+const invalid = (problem: LengthProblem): ParsedLength => ({ kind: 'invalid', problem });
 
 /** Reads a typed length: point or comma, mm or cm, half or full width. */
 export function parseLength(typed: string): ParsedLength {
@@ -22,11 +31,15 @@ export function parseLength(typed: string): ParsedLength {
     .trim();
   if (text === '') return { kind: 'empty' };
   const match = text.length <= MAX_LENGTH_TEXT && LENGTH.exec(text);
-  if (!match) return invalid('Enter a length in mm or cm, such as 70.5.');
+  if (!match) return invalid({ code: 'notALength' });
   const [, digits, unit] = match;
   const isCentimetres = unit?.toLowerCase() === 'cm';
-  if (THOUSAND.test(digits) && !isCentimetres)
-    return invalid(`${digits} could mean 1 or 1000. Type one of those.`);
+  if (THOUSAND.test(digits) && !isCentimetres) return invalid({ code: 'thousand', digits });
   const valueMm = mm(digits.replace(',', '.')).times(isCentimetres ? 10 : 1);
-  return { kind: 'length', valueMm: valueMm.toNumber(), hasUnit: unit !== undefined };
+  return {
+    kind: 'length',
+    valueMm: valueMm.toNumber(),
+    hasUnit: unit !== undefined,
+    isCutShort: /[.,]$/.test(text),
+  };
 }

@@ -3,10 +3,11 @@ import { Directory, File } from 'expo-file-system';
 import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { Orientation, printAsync } from 'expo-print';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
-import { v4 as newId } from 'uuid';
 import { Platform } from 'react-native';
+import { v4 as newId } from 'uuid';
 import type { Outcome, Services } from '../services';
 import { asyncStore } from './asyncStore';
+import { commonServices } from './commonServices';
 import { fontAsset } from './fontAssets';
 import { clearOutgoing, writeOutgoing } from './outgoingFiles';
 
@@ -57,6 +58,7 @@ const tick: Services['tick'] = (kind) => {
 export function startDevice(): Services {
   clearOutgoing();
   return {
+    ...commonServices(),
     store: asyncStore,
     print,
     share,

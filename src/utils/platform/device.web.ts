@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import type { KeyValueStore, Outcome, Services } from '../services';
 import { asyncStore } from './asyncStore';
+import { commonServices } from './commonServices';
 import { fontAsset } from './fontAssets';
 import { keepOffline } from './offline.web';
 import { takeWriteLease } from './writeLease.web';
@@ -60,6 +61,7 @@ export function startDevice(): Services {
   keepOffline().catch(() => undefined);
   navigator.storage?.persist?.().catch(() => undefined);
   return {
+    ...commonServices(),
     store: { ...asyncStore, watch, takeTurn: takeWriteLease },
     print,
     share,

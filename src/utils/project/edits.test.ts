@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 import { sampleProject } from '../../../testing/sampleProject';
-import { fileNameFor } from '../fileName';
-import { DIVISION_CODES, divisionOf } from '../divisions/division';
 import { checklistOf } from '../divisions/steps';
+import { DIVISION_CODES, divisionOf } from '../divisions/table';
+import { fileNameFor } from '../fileName';
+import { checkProject } from './checkProject';
 import { addColorway, chooseColorway, clearAudit, duplicateProject, setFields, setReading } from './edits';
-import { checkProject } from './schema';
 
 const project = sampleProject('Kiku');
 

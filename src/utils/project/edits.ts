@@ -1,5 +1,5 @@
 import { v4 as newId } from 'uuid';
-import type { RowKind } from '../divisions/rows';
+import type { RowKind } from '../divisions/definition';
 import { firstCharacters } from '../text';
 import { MAX_NAME_CHARACTERS } from './limits';
 import type { Colorway, Project, ProjectSettings, SlotKey } from './schema';

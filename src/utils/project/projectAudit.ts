@@ -1,13 +1,11 @@
 import { evaluateAudit, type Audit } from '../audit/evaluate';
-import { rowCount, type Readings, type RowKind } from '../divisions/rows';
-import { divisionOf } from '../divisions/division';
+import type { Readings } from '../audit/readings';
+import type { RowKind } from '../divisions/definition';
 import type { Project } from './schema';
 
 export function readingsOf({ division, circumferenceMm, toleranceMm, measurements }: Project): Readings {
-  const blank = (kind: RowKind): (number | null)[] =>
-    new Array(rowCount(divisionOf(division), kind)).fill(null);
-  const values = { pole: blank('pole'), segment: blank('segment'), edge: blank('edge') };
-  for (const { kind, index, valueMm } of measurements) values[kind][index] = valueMm;
+  const values: Partial<Record<RowKind, (number | null)[]>> = {};
+  for (const { kind, index, valueMm } of measurements) (values[kind] ??= [])[index] = valueMm;
   return { division, circumferenceMm, toleranceMm, ...values };
 }
 

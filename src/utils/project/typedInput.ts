@@ -1,43 +1,58 @@
 import type * as z from 'zod/mini';
 import { mm } from '../length/decimal';
-import { parseLength } from '../length/parseLength';
+import { parseLength, type LengthProblem } from '../length/parseLength';
 import * as fields from './fields';
 
-export type Typed<T> = { readonly value: T; readonly error?: undefined } | { readonly error: string };
+type TypedField = 'name' | 'hex' | 'noteText' | 'circumference' | 'reading';
 
-function check<T>(label: string, schema: z.ZodMiniType<T>, input: unknown): Typed<T> {
-  const parsed = schema.safeParse(input);
+export type InputProblem =
+  | LengthProblem
+  | { readonly code: 'noCircumference' | 'emptyNote' | TypedField }
+  | { readonly code: 'maybeCentimetres'; readonly centimetres: number; readonly valueMm: number };
+
+export type Typed<T> =
+  { readonly value: T; readonly problem?: undefined } | { readonly problem: InputProblem };
+
+function check<Field extends TypedField>(
+  field: Field,
+  input: unknown,
+): Typed<z.output<(typeof fields)[Field]>> {
+  const parsed = fields[field].safeParse(input);
   return parsed.success
-    ? { value: parsed.data }
-    : { error: `${label} must be ${parsed.error.issues[0].message}.` };
+    ? { value: parsed.data as z.output<(typeof fields)[Field]> }
+    : { problem: { code: field } };
 }
 
-export const readName = (text: string): Typed<string> => check('The name', fields.name, text);
+/** Spaces, controls, joiners, and the fillers and blanks that print as nothing. */
+const isBlank = (text: string): boolean => /^[\s\p{C}\p{M}\u115F\u1160\u2800\u3164\uFFA0]*$/u.test(text);
 
-export const readHex = (text: string): Typed<string> => check('This', fields.hex, text);
+/** Stricter than storage, which must still open a blank name that was saved earlier. */
+export const readName = (text: string): Typed<string> => check('name', isBlank(text) ? '' : text.trim());
 
 export const readNote = (text: string): Typed<string> =>
-  text.trim() === '' ? { error: 'Write something first.' } : check('A note', fields.noteText, text);
+  isBlank(text) ? { problem: { code: 'emptyNote' } } : check('noteText', text);
+
+export function readHex(text: string): Typed<string> {
+  const digits = text.normalize('NFKC').trim().replace(/^#/, '').toUpperCase();
+  return check('hex', `#${digits.length === 3 ? digits.replace(/./g, '$&$&') : digits}`);
+}
+
+export const isCircumference = (valueMm: number): boolean => fields.circumference.safeParse(valueMm).success;
 
 export function readCircumference(text: string): Typed<number> {
   const parsed = parseLength(text);
-  if (parsed.kind === 'empty') return { error: 'Enter the length around the ball.' };
-  if (parsed.kind === 'invalid') return { error: parsed.message };
-  const checked = check('The circumference', fields.circumference, parsed.valueMm);
-  const asCentimetres = mm(parsed.valueMm).times(10).toNumber();
-  if (checked.error && !parsed.hasUnit && fields.circumference.safeParse(asCentimetres).success) {
-    return { error: `Did you mean ${parsed.valueMm} cm (${asCentimetres} mm)?` };
-  }
-  return checked;
+  if (parsed.kind === 'empty') return { problem: { code: 'noCircumference' } };
+  if (parsed.kind === 'invalid') return { problem: parsed.problem };
+  const checked = check('circumference', parsed.valueMm);
+  const valueMm = mm(parsed.valueMm).times(10).toNumber();
+  return checked.problem && !parsed.hasUnit && isCircumference(valueMm)
+    ? { problem: { code: 'maybeCentimetres', centimetres: parsed.valueMm, valueMm } }
+    : checked;
 }
 
 /** An emptied reading is missing, not zero. */
 export function readReading(text: string): Typed<number | null> {
   const parsed = parseLength(text);
   if (parsed.kind === 'empty') return { value: null };
-  return parsed.kind === 'invalid'
-    ? { error: parsed.message }
-    : check('A reading', fields.reading, parsed.valueMm);
+  return parsed.kind === 'invalid' ? { problem: parsed.problem } : check('reading', parsed.valueMm);
 }
-
-export const isCircumference = (valueMm: number): boolean => fields.circumference.safeParse(valueMm).success;

@@ -1,6 +1,7 @@
-import { utf8Bytes } from '../text';
+import { checkProject, pathName } from '../project/checkProject';
 import { MAX_PROJECT_BYTES } from '../project/limits';
-import { checkProject, pathName, type Project } from '../project/schema';
+import type { Project } from '../project/schema';
+import { utf8Bytes } from '../text';
 
 export const STORAGE_VERSION = 1;
 
@@ -17,8 +18,7 @@ export const isOversized = (document: string): boolean =>
 /** Throws unless the project could be read back. */
 export function storableDocument(project: Project): string {
   const checked = checkProject(project);
-  if ('problem' in checked)
-    throw new Error(`${pathName(checked.problem.path)} must be ${checked.problem.allowed}.`);
+  if ('violation' in checked) throw new Error(`${pathName(checked.violation.path)} is not valid.`);
   const document = toDocument(checked.project);
   if (isOversized(document)) throw new Error('A project can hold 1 MB at most. Delete some of its notes.');
   return document;

@@ -1,18 +1,16 @@
-import { observable } from '../observable';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Edit } from '../project/edits';
+import type { Project } from '../project/schema';
 import type { KeyValueStore } from '../services';
 import { messageOf } from '../text';
-import type { Edit } from '../project/edits';
 import { slotOf } from './generations';
 import { createRepository, type Listing } from './repository';
-import type { Project } from '../project/schema';
 
 export type ProjectsState = Listing &
   ({ readonly status: 'loading' | 'ready' } | { readonly status: 'unreadable'; readonly reason: string });
 
 /** The projects in memory. They change only after a write has succeeded. */
-export type ProjectStore = {
-  readonly getState: () => ProjectsState;
-  readonly subscribe: (listener: () => void) => () => void;
+export type ProjectStore = Omit<StoreApi<ProjectsState>, 'setState'> & {
   readonly reload: () => Promise<void>;
   /** Follows what other windows write. Returns the way to stop. */
   readonly watch: () => () => void;
@@ -31,11 +29,13 @@ const without = <T extends { id: string }>(items: readonly T[], id: string): T[]
 
 export function createProjectStore(store: KeyValueStore): ProjectStore {
   const repository = createRepository(store);
-  const {
-    get: getState,
-    set: publish,
-    subscribe,
-  } = observable<ProjectsState>({ status: 'loading', projects: [], damaged: [] });
+  const { setState, ...reader } = createStore<ProjectsState>(() => ({
+    status: 'loading',
+    projects: [],
+    damaged: [],
+  }));
+  const { getState } = reader;
+  const publish = (state: ProjectsState): void => setState(state, true);
 
   const put = (project: Project): void =>
     publish({ ...getState(), projects: [project, ...without(getState().projects, project.id)] });
@@ -47,8 +47,7 @@ export function createProjectStore(store: KeyValueStore): ProjectStore {
     );
 
   return {
-    getState,
-    subscribe,
+    ...reader,
     reload,
     watch: () => {
       let timer: ReturnType<typeof setTimeout>;

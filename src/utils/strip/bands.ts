@@ -1,7 +1,8 @@
 import { range } from '../collections';
-import { markingLengths, nextPinDistance, obiPositions } from '../divisions/lengths';
-import type { Division } from '../divisions/division';
-import { formatBench } from '../length/decimal';
+import { baseLengths, obiPositions } from '../divisions/lengths';
+import type { Division } from '../divisions/table';
+import { formatLength } from '../length/formatLength';
+import { lengthOf } from '../length/share';
 import { FINE, label, upright, type Point, type Shape } from './shapes';
 import { pinTarget, setupMark } from './symbols';
 
@@ -23,7 +24,7 @@ export type Band = {
 };
 
 export function markingStrip(division: Division, circumferenceMm: number): Band {
-  const { obi, pole } = markingLengths(division, circumferenceMm);
+  const { obi, pole } = baseLengths(division, circumferenceMm);
   const targets = obiPositions(division, circumferenceMm).map((position, at): Feature => ({
     atMm: position.toNumber(),
     draw: ([x, y]) => [
@@ -56,19 +57,19 @@ export const tickLength = (millimetre: number): number =>
   millimetre % 10 === 0 ? 1.8 : millimetre % 5 === 0 ? 1.4 : 0.9;
 
 export function poleGauge(division: Division, circumferenceMm: number, maxPieceMm: number): Band {
-  const obiMm = markingLengths(division, circumferenceMm).obi.toNumber();
+  const obiMm = baseLengths(division, circumferenceMm).obi.toNumber();
   const named = (text: string, atMm: number, symbol: Feature['draw']): Feature => ({
     atMm,
     draw: ([x, y]) => [...symbol([x, y]), label(text, [x, y - 2.9], 2.4, { anchor: 'middle', isBold: true })],
   });
-  const nextPinMm = nextPinDistance(division, circumferenceMm).toNumber();
+  const nextPinMm = lengthOf((division.gaugeMark ?? { share: [1, 4] }).share, circumferenceMm).toNumber();
   const nextPinName = division.code === 'C8' ? 'middle' : 'center';
   const hasRoom = GAUGE_LEAD_MM + obiMm + GAUGE_TAIL_MM.most <= maxPieceMm;
   const endMm = obiMm + (hasRoom ? GAUGE_TAIL_MM.most : GAUGE_TAIL_MM.least);
   const millimetres = range(Math.ceil(endMm - 0.4));
   return {
     name: 'Pole gauge',
-    caption: `from either pole: ${division.isCombination ? `${nextPinName} ${formatBench(nextPinMm)}, ` : ''}obi ${formatBench(obiMm)}`,
+    caption: `from either pole: ${division.isCombination ? `${nextPinName} ${formatLength(nextPinMm)}, ` : ''}obi ${formatLength(obiMm)}`,
     halfWidth: GAUGE_HALF_WIDTH,
     startMm: -GAUGE_LEAD_MM,
     endMm,

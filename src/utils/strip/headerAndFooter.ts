@@ -1,5 +1,5 @@
 import { range } from '../collections';
-import type { Division } from '../divisions/division';
+import type { Division } from '../divisions/table';
 import { tickLength } from './bands';
 import { formatScale, RULER_MM } from './printCheck';
 import { FINE, HEAVY, label, line, REGULAR, upright, type Point, type Shape } from './shapes';
@@ -29,7 +29,7 @@ export function header(
 ): Shape[] {
   const right = (text: string, y: number, size: number, isBold = false): Shape =>
     label(text, [width, y], size, { anchor: 'end', isBold });
-  const facts = [`${division.code} ${division.name}`, `C = ${circumferenceMm} mm`, paperName];
+  const facts = [`${division.code} `, `C = ${circumferenceMm} mm`, paperName];
   const stamp = `CORRECTED to ${formatScale(scale)} for one printer only`;
   return [
     label(name, [0, 5.6], 5.5, { fitWidth: width - NOTICE_WIDTH }),
@@ -76,12 +76,12 @@ const LEGEND_LEFTS = [2.5, 28, 86, 106, 134];
 
 const GAUGE_USE = {
   simple: 'Swing the gauge from each pole to set the obi.',
-  C8: 'Swing the gauge from each center to set the obi and the middle of each edge.',
-  C10: 'The gauge sets the obi, then the centers: odd lines from N, even lines from S.',
+  c8: 'Swing the gauge from each center to set the obi and the middle of each edge.',
+  c10: 'The gauge sets the obi, then the centers: odd lines from N, even lines from S.',
 };
 
 export function footer(division: Division, width: number): Shape[] {
-  const gaugeUse = GAUGE_USE[division.code === 'C8' || division.code === 'C10' ? division.code : 'simple'];
+  const gaugeUse = GAUGE_USE[division.wording];
   const steps = [
     'Measure the rulers. Cut out each piece, through the middle of any heavy cut line.',
     'Glue each cut end onto the tab with the same J number: edge on the dashed line, both black diamonds closed.',

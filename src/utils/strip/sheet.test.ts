@@ -1,7 +1,7 @@
 import { PDFDocument, StandardFonts } from '@cantoo/pdf-lib';
 import * as fc from 'fast-check';
 import { range } from '../collections';
-import { DIVISION_CODES } from '../divisions/division';
+import { DIVISION_CODES } from '../divisions/table';
 import { layOutSheet } from './sheet';
 
 const LIMITS = { a4: 277, letter: 259 };

@@ -1,5 +1,5 @@
 import { sum } from '../collections';
-import { divisionOf, type DivisionCode } from '../divisions/division';
+import { divisionOf, type DivisionCode } from '../divisions/table';
 import { markingStrip, poleGauge, type Band } from './bands';
 import { drawPiece } from './drawPiece';
 import {

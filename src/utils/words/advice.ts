@@ -1,23 +1,26 @@
-import { divisionOf, pinNamed, type Division } from '../divisions/division';
-import { magnitude, NORTH, poleOf } from '../geometry/vector';
-import { formatBench, toHalfMm } from '../length/decimal';
 import type { Finding } from '../audit/findings';
 import { headingOf } from '../audit/heading';
-import { rowAt, type Readings } from '../divisions/rows';
+import type { Readings } from '../audit/readings';
+import { pairName, pinNamed } from '../divisions/pins';
+import { rowAt } from '../divisions/rows';
+import { divisionOf, type Division } from '../divisions/table';
+import { magnitude, NORTH, poleOf } from '../geometry/vector';
+import { toHalfMm } from '../length/decimal';
+import { formatLength } from '../length/formatLength';
 
 export type Advice = { readonly headline: string; readonly detail: string };
 
 const MAX_OPTIONS_NAMED = 3;
-const ROW_NOUNS = { pole: 'route', segment: 'segment', edge: 'edge' };
+const ROW_NOUNS = { girth: 'girth', height: 'height', pole: 'route', segment: 'segment', edge: 'edge' };
 
-const about = (lengthMm: number): string => `about ${formatBench(Math.abs(lengthMm))}`;
+const about = (lengthMm: number): string => `about ${formatLength(Math.abs(lengthMm))}`;
 
 function nameOf(finding: Finding, division: Division): string {
   switch (finding.kind) {
     case 'pin':
       return `${finding.pin} is misplaced`;
     case 'reading':
-      return `${ROW_NOUNS[finding.row]} ${rowAt(division, finding.row, finding.index).name} was misread`;
+      return `${ROW_NOUNS[finding.row]} ${pairName(rowAt(division, finding.row, finding.index).pins)} was misread`;
     case 'circumference':
       return 'the circumference is off';
     case 'tape-zero':
@@ -56,7 +59,7 @@ export function adviceFor(finding: Finding, readings: Readings): Advice {
       };
     }
     case 'reading': {
-      const { name } = rowAt(division, finding.row, finding.index);
+      const name = pairName(rowAt(division, finding.row, finding.index).pins);
       const noun = ROW_NOUNS[finding.row];
       return {
         headline: `Measure ${name} again; the ${noun}s around it agree.`,

@@ -1,0 +1,18 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  deleteQuestion: 'Delete “{{name}}”?',
+  deleted: 'Deleted “{{name}}”.',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
+  save: 'Save',
+  undo: 'Undo',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  listSeparator: ', ',
+  notSaved: 'Not saved. {{reason}}',
+  didNotWork: 'That did not work. {{reason}}',
+  sharingUnavailable: 'Sharing is unavailable on this device.',
+} as const;

@@ -1,0 +1,37 @@
+export const refusal = {
+  fileTooLarge: 'The file is over 20 MB, the most that a backup can be.',
+  exportTooLarge: 'The backup would be over 20 MB. Delete some projects or notes.',
+  projectTooLarge: 'a project can hold 1 MB at most.',
+  notText: 'The file is not UTF-8 or UTF-16 text. Save it again as UTF-8.',
+  empty: 'The file is empty.',
+  notJson:
+    'The file is not valid JSON at line {{line, plain}}. Look there and on the line above for a missing or extra comma, a bracket or a curly quote.',
+  notBackup: 'The file must be a Temari Planning backup.',
+  notProject: 'it must be an object in { }.',
+  field: '{{field}} must be {{allowed}}, but it is {{found}}.',
+  missingField: '{{field}} must be {{allowed}}, but it is missing.',
+  project: 'Project {{position, plain}}: {{reason}}',
+  namedProject: 'Project {{position, plain}} (“{{name}}”): {{reason}}',
+  /** Each completes "… must be". */
+  allowed: {
+    object: 'an object in { }',
+    list: 'a list in [ ]',
+    flag: 'true or false',
+    oneOf_one: '{{values}}',
+    oneOf_other: 'one of {{values}}',
+    identifier: 'text of 1 to 100 characters',
+    name: '1 to {{nameLength, plain}} characters long',
+    noteText: 'text of at most {{noteLength, plain}} characters',
+    // A file is in millimetres whatever the screen shows.
+    circumference: '{{leastMm, plain}} to {{mostMm, plain}} mm, with at most one decimal',
+    reading: 'above 0 and at most {{mostMm, plain}} mm',
+    index: 'a whole number from 0',
+    hex: 'a colour such as #1F2F54',
+    date: 'an ISO date and time with a zone, such as 2027-01-03T09:30:00Z',
+    usedOnce: 'used only once',
+    oneChosen: 'true for one colorway at most',
+    below: '0 to {{last, plain}} for the {{of}} rows of {{division}}',
+    none: 'left out, as {{division}} has no {{of}} rows',
+    ownerId: 'this project’s id, {{id}}',
+  },
+} as const;

@@ -1,0 +1,36 @@
+import { createInstance, type TFunction } from 'i18next';
+import type { Millimetres } from '../length/decimal';
+import { formatLength, LENGTH_STYLES, UNIT, type LengthStyle } from '../length/formatLength';
+import { en } from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+    interpolationFormatTypeMap: Record<LengthStyle, number | Millimetres> & { plain: number };
+  }
+}
+
+/** All that the app can say. In the catalog a length is `{{name, style}}`, and is passed in millimetres. */
+export type Words = {
+  readonly t: TFunction;
+  readonly length: typeof formatLength;
+  /** What a typed number without a unit means. */
+  readonly unit: string;
+};
+
+export function createWords(): Words {
+  const i18n = createInstance();
+  void i18n.init({
+    lng: 'en',
+    resources: { en: { translation: en } },
+    initAsync: false,
+    showSupportNotice: false,
+    // Nothing here is HTML.
+    interpolation: { escapeValue: false },
+  });
+  for (const style of LENGTH_STYLES)
+    i18n.services.formatter?.add(style, (value) => formatLength(value, style));
+  // The library's own number format needs Intl, which Hermes may lack.
+  i18n.services.formatter?.add('plain', String);
+  return { t: i18n.t, length: formatLength, unit: UNIT };
+}

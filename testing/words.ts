@@ -1,0 +1,3 @@
+import { createWords } from '../src/utils/words/words';
+
+export const english = createWords();
