@@ -1,4 +1,13 @@
-import { createContext, useCallback, useContext, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -15,6 +24,18 @@ type Reveal = (target: HostInstance | null) => void;
 
 const RevealContext = createContext<Reveal>(() => undefined);
 export const useReveal = (): Reveal => useContext(RevealContext);
+
+/** A ref for a view that scrolls into sight when `isWanted` turns true. */
+export function useRevealWhen(isWanted: boolean): RefObject<View | null> {
+  const view = useRef<View>(null);
+  const reveal = useReveal();
+  useEffect(() => {
+    if (!isWanted) return;
+    reveal(view.current);
+    return () => reveal(null);
+  }, [isWanted, reveal]);
+  return view;
+}
 
 /** Enough to show the next row, or a field's error, too. */
 const MARGIN = 72;
@@ -34,7 +55,8 @@ export function ScrollPane({ children, style, label, isTight }: Props): ReactEle
 
   const reveal = useCallback<Reveal>((target) => {
     pane.current.target = target;
-    if (!target || !content.current) return;
+    // Before its first layout the pane has no height. That layout reveals again.
+    if (!target || !content.current || pane.current.height === 0) return;
     target.measureLayout(content.current, (_left, top, _width, height) => {
       const { offset, height: visible } = pane.current;
       const margin = Math.min(MARGIN, Math.max(0, (visible - height) / 2));

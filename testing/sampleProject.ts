@@ -1,14 +1,8 @@
 import { divisionOf, type DivisionCode } from '../src/utils/divisions/table';
 import { toHalfMm } from '../src/utils/length/decimal';
 import { lengthOf } from '../src/utils/length/share';
-import {
-  addColorway,
-  createProject,
-  saveNote,
-  setPair,
-  setReading,
-  setStep,
-} from '../src/utils/project/edits';
+import { addColorway, saveNote } from '../src/utils/project/childEdits';
+import { createProject, setPair, setReading, setStep } from '../src/utils/project/edits';
 import type { Project } from '../src/utils/project/schema';
 
 /** A project with its required rows Complete, a tick, a colorway and a note. */

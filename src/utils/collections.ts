@@ -16,3 +16,12 @@ export function memoize<K, V>(compute: (key: K) => V): (key: K) => V {
     return results.get(key) as V;
   };
 }
+
+/** Replaces the item that has the fields of `key` by what `make` gives, or adds that. */
+export function upsert<T extends object>(items: readonly T[], key: Partial<T>, make: (old?: T) => T): T[] {
+  const isTarget = (item: T): boolean =>
+    Object.entries(key).every(([field, value]) => item[field as keyof T] === value);
+  return items.some(isTarget)
+    ? items.map((item) => (isTarget(item) ? make(item) : item))
+    : [...items, make()];
+}

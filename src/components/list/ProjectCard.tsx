@@ -37,7 +37,7 @@ export const ProjectCard = memo(function ProjectCard({ project, onOpen }: Props)
           label="Duplicate"
           icon="copy-outline"
           kind="quiet"
-          onPress={() => attempt(projectStore.add(duplicateProject(project)))}
+          onPress={() => attempt(projectStore.add(duplicateProject(project, ' copy')))}
         />
         <Button
           label={archived ? 'Unarchive' : 'Archive'}

@@ -5,7 +5,7 @@ import { Field } from '../../../components/Field';
 import { Card, layout, Row } from '../../../components/Layout';
 import { useOpenEdit } from '../../hooks/useProject';
 import { useTextDraft } from '../../hooks/useTextDraft';
-import { saveNote } from '../../utils/project/edits';
+import { saveNote } from '../../utils/project/childEdits';
 import { MAX_NOTE_CHARACTERS } from '../../utils/project/limits';
 import type { Note } from '../../utils/project/schema';
 import { readNote } from '../../utils/project/typedInput';
@@ -16,12 +16,7 @@ import { DiscardGuard } from '../DiscardGuard';
 export function NoteEditor({ note, onClose }: { note?: Note; onClose: () => void }): ReactElement {
   const edit = useOpenEdit();
   const initial = note?.text ?? '';
-  const { field, submit } = useTextDraft(
-    initial,
-    readNote,
-    (text) => edit(saveNote(text, note?.id)),
-    onClose,
-  );
+  const { field, submit } = useTextDraft(initial, readNote, (text) => edit(saveNote(text, note)), onClose);
   const isChanged = field.value !== initial;
   return (
     <Card>

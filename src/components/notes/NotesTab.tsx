@@ -6,7 +6,7 @@ import { ScrollPane } from '../../../components/ScrollPane';
 import { Text } from '../../../components/Text';
 import { colors } from '../../../components/theme';
 import { useOpenEdit, useOpenProject } from '../../hooks/useProject';
-import { deleteChild } from '../../utils/project/edits';
+import { deleteChild } from '../../utils/project/childEdits';
 import type { Note } from '../../utils/project/schema';
 import { formatDateTime } from '../../utils/text';
 import { NoteEditor } from './NoteEditor';

@@ -8,7 +8,7 @@ import { Text } from '../../../components/Text';
 import { colors, textWidth } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
 import type { ApplyEdit } from '../../hooks/useProject';
-import { chooseColorway, deleteChild, renameColorway, setSlot } from '../../utils/project/edits';
+import { chooseColorway, deleteChild, renameColorway, setSlot } from '../../utils/project/childEdits';
 import { SLOT_KEYS } from '../../utils/project/enums';
 import type { Colorway, SlotKey } from '../../utils/project/schema';
 import { NameDialog } from './NameDialog';

@@ -5,7 +5,7 @@ import { ScrollPane } from '../../../components/ScrollPane';
 import { Text } from '../../../components/Text';
 import { colors } from '../../../components/theme';
 import { useOpenEdit, useOpenProject } from '../../hooks/useProject';
-import { addColorway } from '../../utils/project/edits';
+import { addColorway } from '../../utils/project/childEdits';
 import { ColorwayCard } from './ColorwayCard';
 import { NameDialog } from './NameDialog';
 
