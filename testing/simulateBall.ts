@@ -5,13 +5,15 @@ import divisions from './cases/divisions.json';
 type Point = number[];
 type Pins = Record<string, Point>;
 export type Random = () => number;
-export type Code = keyof typeof divisions;
+export type Code = keyof typeof divisions | 'S12' | 'S16';
 export type Ball = { code: Code; circumferenceMm: number; pins: Pins };
 export type SimulatedReadings = {
   division: Code;
   circumferenceMm: number;
   toleranceMm: number;
+  girth: number[];
   pole: number[];
+  height: number[];
   segment: number[];
   edge: number[];
 };
@@ -41,10 +43,20 @@ export function movePin(ball: Ball, label: string, moveMm: readonly number[]): B
   return { ...ball, pins: { ...ball.pins, [label]: resized(moved, 1) } };
 }
 
+type Layout = { segments: number; centers: Pins; edges: string[][] };
+
+const obiOf = (segments: number): Pins =>
+  Object.fromEntries(Array.from({ length: segments }, (_, at) => [`E${at + 1}`, onEquator(at / segments)]));
+
+export function layoutOf(code: Code): Layout {
+  if (code === 'C8' || code === 'C10') return divisions[code];
+  const segments = Number(code.slice(1));
+  return { segments, centers: { N: [0, 0, 1], S: [0, 0, -1], ...obiOf(segments) }, edges: [] };
+}
+
 export function idealBall(code: Code, circumferenceMm: number): Ball {
-  const { segments, centers } = divisions[code];
-  const obi = Array.from({ length: segments }, (_, at) => [`E${at + 1}`, onEquator(at / segments)]);
-  return { code, circumferenceMm, pins: { ...Object.fromEntries(obi), ...centers } };
+  const { segments, centers } = layoutOf(code);
+  return { code, circumferenceMm, pins: { ...obiOf(segments), ...centers } };
 }
 
 export const scatterPin = (ball: Ball, label: string, random: Random): Ball =>
@@ -52,7 +64,7 @@ export const scatterPin = (ball: Ball, label: string, random: Random): Ball =>
 
 /** Without `random` the readings are exact. */
 export function measure({ code, circumferenceMm, pins }: Ball, random?: Random): SimulatedReadings {
-  const { segments, edges } = divisions[code];
+  const { segments, edges } = layoutOf(code);
   const arc = (a: Point, b: Point): number =>
     (Math.acos(Math.min(1, inner(a, b))) * circumferenceMm) / (2 * Math.PI);
   const read = (length: number): number => (random ? Math.round(2 * (length + scatter(random))) / 2 : length);
@@ -65,6 +77,10 @@ export function measure({ code, circumferenceMm, pins }: Ball, random?: Random):
       read(arc(pins[`E${at + 1}`], pins[`E${((at + 1) % segments) + 1}`])),
     ),
     edge: edges.map(([a, b]) => read(arc(pins[a], pins[b]))),
+    girth: [0, 1, 2].map(() => read(circumferenceMm)),
+    height: Object.keys(edges.length > 0 ? {} : obiOf(segments)).map((label) =>
+      read(arc(pins.N, pins[label])),
+    ),
   };
 }
 
@@ -88,7 +104,7 @@ export function faultyBall(
   let ball = Object.keys(ideal.pins).reduce((so, label) => scatterPin(so, label, random), ideal);
   const findings: Truth[] = [];
 
-  const suspects = Object.keys(divisions[code].centers).filter((label) => !(isSimple && label === 'N'));
+  const suspects = Object.keys(layoutOf(code).centers).filter((label) => !(isSimple && label === 'N'));
   const pinFaults = { 'one-pin': 1, 'two-pins': 2 }[fault as string] ?? 0;
   for (let count = 0; count < pinFaults; count++) {
     const pin = take(suspects);

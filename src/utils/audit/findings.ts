@@ -15,3 +15,10 @@ export type Finding =
   /** Each option explains the readings as well as the others. */
   | { readonly kind: 'ambiguous'; readonly options: readonly (readonly Finding[])[] }
   | { readonly kind: 'unexplained' };
+
+/** `moveMm` is the correction, a tangent vector at the pin's ideal place. */
+export type Move = { readonly pin: string; readonly moveMm: Vector };
+
+/** Empty for a finding that moves nothing. */
+export const movesOf = (finding: Finding): readonly Move[] =>
+  finding.kind === 'pin' ? [{ pin: finding.pin, moveMm: finding.moveMm }] : [];
