@@ -1,0 +1,12 @@
+import type { KeyValueStore } from '../services';
+import { PAPERS, paperOfRegion, type Paper } from '../strip/paper';
+
+const KEY = 'temari:paper';
+
+/** The paper last chosen on this device, or else the region's. Unreadable storage counts as no choice. */
+export async function loadStartingPaper(store: KeyValueStore, region: string | null): Promise<Paper> {
+  const stored = await store.get(KEY).catch(() => null);
+  return PAPERS.find((paper) => paper === stored) ?? paperOfRegion(region);
+}
+
+export const rememberPaper = (store: KeyValueStore, paper: Paper): Promise<void> => store.set(KEY, paper);
