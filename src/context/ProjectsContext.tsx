@@ -19,9 +19,6 @@ export const useStoredProject = (id: string | undefined): Project | undefined =>
 export function ProjectsProvider({ children }: { children: ReactNode }): ReactElement {
   const { store } = useServices();
   const [projectStore] = useState(() => createProjectStore(store));
-  useEffect(() => {
-    void projectStore.reload();
-    return projectStore.watch();
-  }, [projectStore]);
+  useEffect(() => projectStore.start(), [projectStore]);
   return <ProjectsContext value={projectStore}>{children}</ProjectsContext>;
 }

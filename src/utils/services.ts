@@ -1,11 +1,13 @@
 /** What the app needs from a device. `src/utils/platform` provides these, and tests provide fakes. */
 export type Services = {
   readonly store: KeyValueStore;
+  /** Only where the system may erase the store unasked. */
+  readonly isStoragePersistent?: () => Promise<boolean>;
   readonly print: (pdf: Uint8Array) => Promise<Outcome>;
   readonly share: (file: OutgoingFile, anchor?: Anchor) => Promise<Outcome>;
   /** Only where the share sheet may offer no local target. */
   readonly saveToFolder?: (file: OutgoingFile) => Promise<Outcome>;
-  /** Gives null on cancel. In a browser a cancel may never be reported. */
+  /** Gives null on cancel, or if a picker is open already. In a browser a cancel may never be reported. */
   readonly pickFile: () => Promise<PickedFile | null>;
   readonly tick: (kind: 'complete' | 'outlier') => void;
   readonly loadFont: FontLoader;
@@ -20,8 +22,8 @@ export type KeyValueStore = {
   readonly get: (key: string) => Promise<string | null>;
   readonly set: (key: string, value: string) => Promise<void>;
   readonly remove: (keys: readonly string[]) => Promise<void>;
-  /** Waits until no other window is writing. */
-  readonly takeTurn?: () => Promise<void>;
+  /** Runs a task while no other window writes. */
+  readonly withLock?: <Result>(task: () => Promise<Result>) => Promise<Result>;
   /** Reports writes made by another window. Returns the way to stop. */
   readonly watch?: (onChange: (key: string | null) => void) => () => void;
 };

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { sum } from '../collections';
-import { checkProject, firstViolation, type FieldPath, type Violation } from '../project/checkProject';
+import { checkProject, firstViolation, valueAt, type Violation } from '../project/checkProject';
 import * as fields from '../project/fields';
 import { MAX_BACKUP_BYTES, MAX_NAME_CHARACTERS, MAX_PROJECT_BYTES } from '../project/limits';
 import type { Project } from '../project/schema';
@@ -24,9 +24,6 @@ const PROJECT_DEPTH = 5;
 /** No entry of a list is stored in fewer bytes than this. */
 const MIN_ENTRY_BYTES = 30;
 const QUOTED_CHARACTERS = 45;
-
-const valueAt = (source: unknown, path: FieldPath): unknown =>
-  path.reduce((value, part) => (value as Record<PropertyKey, unknown> | null)?.[part], source);
 
 /** Cheap, so that a huge project is refused before each of its fields is checked. */
 function isPlainlyOversized(source: unknown): boolean {

@@ -17,7 +17,18 @@ function withProjectIds(project: Project): object {
   };
 }
 
-export function writeBackup(projects: readonly Project[], exportedAt: string): OutgoingFile {
+/** The day on the maker's own calendar. */
+function localDay(iso: string): string {
+  const date = new Date(iso);
+  const parts = [date.getFullYear(), date.getMonth() + 1, date.getDate()];
+  return parts.map((part) => String(part).padStart(2, '0')).join('-');
+}
+
+export function writeBackup(
+  projects: readonly Project[],
+  exportedAt: string,
+  title = 'backup',
+): OutgoingFile {
   const oldestFirst = [...projects].sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
   const backup = {
     format: BACKUP_FORMAT,
@@ -28,5 +39,5 @@ export function writeBackup(projects: readonly Project[], exportedAt: string): O
   const bytes = utf8Bytes(`${JSON.stringify(backup, null, 2)}\n`);
   // A file that Import would refuse is no backup.
   if (bytes.length > MAX_BACKUP_BYTES) throw new BackupRefusal({ code: 'exportTooLarge' });
-  return { name: `temari-backup-${exportedAt.slice(0, 10)}.json`, mimeType: 'application/json', bytes };
+  return { name: `temari-${title}-${localDay(exportedAt)}.json`, mimeType: 'application/json', bytes };
 }

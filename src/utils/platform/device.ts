@@ -40,9 +40,15 @@ const saveToFolder: Services['saveToFolder'] = async ({ name, mimeType, bytes })
   return 'done';
 };
 
+/** A second call while the picker is open would throw. */
+let isPicking = false;
+
 /** Android greys out JSON files under a JSON filter, so any file can be picked. */
 const pickFile: Services['pickFile'] = async () => {
-  const [asset] = (await getDocumentAsync({ type: '*/*' })).assets ?? [];
+  if (isPicking) return null;
+  isPicking = true;
+  const picked = await getDocumentAsync({ type: '*/*' }).finally(() => (isPicking = false));
+  const [asset] = picked.assets ?? [];
   return asset ? { size: asset.size ?? null, read: () => new File(asset.uri).bytes() } : null;
 };
 

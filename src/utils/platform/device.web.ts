@@ -1,22 +1,15 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import type { KeyValueStore, Outcome, Services } from '../services';
-import { asyncStore } from './asyncStore';
+import type { Outcome, Services } from '../services';
+import { browserStore } from './browserStore.web';
 import { commonServices } from './commonServices';
 import { fontAsset } from './fontAssets';
 import { keepOffline } from './offline.web';
-import { takeWriteLease } from './writeLease.web';
 
 const DOWNLOAD_LIFETIME_MS = 60_000;
 const PRINT_LOAD_TIMEOUT_MS = 10_000;
 
 const urlOf = (bytes: Uint8Array, type: string): string =>
   URL.createObjectURL(new Blob([bytes as BlobPart], { type }));
-
-const watch: KeyValueStore['watch'] = (onChange) => {
-  const listener = (event: StorageEvent): void => onChange(event.key);
-  addEventListener('storage', listener);
-  return () => removeEventListener('storage', listener);
-};
 
 /** The frame has to outlive the dialog, so it stays until the next print. */
 let printFrame: HTMLIFrameElement | undefined;
@@ -44,7 +37,21 @@ const print: Services['print'] = (pdf) =>
     document.body.append(frame);
   });
 
+/** Only Safari has this flag. */
+const isAppleHomeScreenApp = (): boolean => (navigator as { standalone?: boolean }).standalone === true;
+
+/** Safari's seven-day rule spares a home-screen app. */
+const isStoragePersistent = async (): Promise<boolean> =>
+  isAppleHomeScreenApp() || ((await navigator.storage?.persisted?.().catch(() => false)) ?? false);
+
 const share: Services['share'] = async ({ name, mimeType, bytes }) => {
+  // In such an app a download does nothing, or opens a page with no way back.
+  if (isAppleHomeScreenApp() && navigator.share) {
+    return navigator.share({ files: [new File([bytes as BlobPart], name, { type: mimeType })] }).then(
+      (): Outcome => 'done',
+      (error): Outcome => (error?.name === 'AbortError' ? 'cancelled' : 'unavailable'),
+    );
+  }
   const link = Object.assign(document.createElement('a'), { href: urlOf(bytes, mimeType), download: name });
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_LIFETIME_MS);
@@ -62,7 +69,8 @@ export function startDevice(): Services {
   navigator.storage?.persist?.().catch(() => undefined);
   return {
     ...commonServices(),
-    store: { ...asyncStore, watch, takeTurn: takeWriteLease },
+    store: browserStore,
+    isStoragePersistent,
     print,
     share,
     pickFile,

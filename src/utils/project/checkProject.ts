@@ -69,6 +69,9 @@ export function checkProject(input: unknown): { project: Project } | { violation
   return violation ? { violation } : { project: parsed.data };
 }
 
+export const valueAt = (source: unknown, path: FieldPath): unknown =>
+  path.reduce((value, part) => (value as Record<PropertyKey, unknown> | null)?.[part], source);
+
 export const pathName = (path: FieldPath): string =>
   path
     .map((part, at) => (typeof part === 'number' ? `[${part}]` : `${at > 0 ? '.' : ''}${String(part)}`))

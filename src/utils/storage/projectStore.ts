@@ -2,79 +2,85 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Edit } from '../project/edits';
 import type { Project } from '../project/schema';
 import type { KeyValueStore } from '../services';
-import { messageOf } from '../text';
-import { slotOf } from './generations';
-import { createRepository, type Listing } from './repository';
+import { affectsListing, slotOf } from './generations';
+import { createRepository, type Listing, type Repository } from './repository';
 
 export type ProjectsState = Listing &
-  ({ readonly status: 'loading' | 'ready' } | { readonly status: 'unreadable'; readonly reason: string });
+  ({ readonly status: 'loading' | 'ready' } | { readonly status: 'unreadable'; readonly failure: unknown });
 
 /** The projects in memory. They change only after a write has succeeded. */
-export type ProjectStore = Omit<StoreApi<ProjectsState>, 'setState'> & {
-  readonly reload: () => Promise<void>;
-  /** Follows what other windows write. Returns the way to stop. */
-  readonly watch: () => () => void;
-  readonly add: (project: Project) => Promise<void>;
-  readonly edit: (id: string, edit: Edit) => Promise<void>;
-  readonly remove: (id: string) => Promise<void>;
-  readonly replaceAll: (projects: readonly Project[]) => Promise<void>;
-  readonly merge: (projects: readonly Project[]) => Promise<void>;
-};
+export type ProjectStore = Omit<StoreApi<ProjectsState>, 'setState'> &
+  Pick<Repository, 'restore' | 'replaceAll' | 'merge' | 'adoptStrays' | 'deleteStrays'> & {
+    readonly reload: () => Promise<void>;
+    /** Loads, tidies, and follows what other windows write. Returns the way to stop. */
+    readonly start: () => () => void;
+    readonly add: (project: Project) => Promise<void>;
+    readonly edit: (id: string, edit: Edit) => Promise<void>;
+    readonly remove: (id: string) => Promise<void>;
+  };
 
 /** Another window's import writes many keys at once, and one reload serves them all. */
 const RELOAD_DELAY_MS = 50;
+
+const NOTHING: Listing = { projects: [], damaged: [], newer: [], strays: [] };
 
 const without = <T extends { id: string }>(items: readonly T[], id: string): T[] =>
   items.filter((item) => item.id !== id);
 
 export function createProjectStore(store: KeyValueStore): ProjectStore {
   const repository = createRepository(store);
-  const { setState, ...reader } = createStore<ProjectsState>(() => ({
-    status: 'loading',
-    projects: [],
-    damaged: [],
-  }));
+  const { setState, ...reader } = createStore<ProjectsState>(() => ({ status: 'loading', ...NOTHING }));
   const { getState } = reader;
-  const publish = (state: ProjectsState): void => setState(state, true);
 
-  const put = (project: Project): void =>
-    publish({ ...getState(), projects: [project, ...without(getState().projects, project.id)] });
+  function put(project: Project): void {
+    const { projects } = getState();
+    if (!projects.includes(project)) setState({ projects: [project, ...without(projects, project.id)] });
+  }
 
   const reload = (): Promise<void> =>
     repository.list().then(
-      (listing) => publish({ status: 'ready', ...listing }),
-      (error) => publish({ status: 'unreadable', reason: messageOf(error), projects: [], damaged: [] }),
+      (listing) => setState({ status: 'ready', ...listing }, true),
+      (failure) => setState({ status: 'unreadable', failure, ...NOTHING }, true),
     );
+
+  function watch(): () => void {
+    let timer: ReturnType<typeof setTimeout>;
+    const stop = store.watch?.(async (key) => {
+      if (key !== null && !affectsListing(key)) return;
+      const id = slotOf(key ?? '')?.id;
+      const isKnown = getState().projects.some((project) => project.id === id);
+      const changed = id && isKnown ? await repository.get(id).catch(() => null) : null;
+      if (changed && getState().strays.length === 0) return put(changed);
+      clearTimeout(timer);
+      timer = setTimeout(reload, RELOAD_DELAY_MS);
+    });
+    return () => {
+      stop?.();
+      clearTimeout(timer);
+    };
+  }
 
   return {
     ...reader,
     reload,
-    watch: () => {
-      let timer: ReturnType<typeof setTimeout>;
-      const stop = store.watch?.(async (key) => {
-        const id = slotOf(key ?? '')?.id;
-        const isKnown = getState().projects.some((project) => project.id === id);
-        const changed = id && isKnown ? await repository.get(id).catch(() => null) : null;
-        if (changed) return put(changed);
-        clearTimeout(timer);
-        timer = setTimeout(reload, RELOAD_DELAY_MS);
-      });
-      return () => {
-        stop?.();
-        clearTimeout(timer);
-      };
+    start: () => {
+      // The listing is the same before and after tidying, and a later write tries again.
+      void reload().then(() => repository.tidy().catch(() => undefined));
+      return watch();
     },
     add: (project) => repository.save(project).then(() => put(project)),
     edit: (id, edit) => repository.update(id, edit).then(put),
     remove: async (id) => {
       await repository.delete(id);
-      publish({
-        ...getState(),
-        projects: without(getState().projects, id),
-        damaged: without(getState().damaged, id),
-      });
+      const { projects, damaged, strays } = getState();
+      // With the last project gone, strays take its place.
+      if (strays.length > 0) return reload();
+      setState({ projects: without(projects, id), damaged: without(damaged, id) });
     },
+    restore: (id, text) => repository.restore(id, text).then(reload),
     replaceAll: (projects) => repository.replaceAll(projects).then(reload),
-    merge: (projects) => repository.merge(projects).then(reload),
+    merge: (projects, copySuffix) => repository.merge(projects, copySuffix).then(reload),
+    adoptStrays: (copySuffix) => repository.adoptStrays(copySuffix).finally(reload),
+    deleteStrays: (keys) => repository.deleteStrays(keys).finally(reload),
   };
 }

@@ -1,22 +1,23 @@
-import { v4 as newId } from 'uuid';
-import type { KeyValueStore } from '../services';
-import { fromDocument, storableDocument } from './document';
-import { now, withIds, type Edit } from '../project/edits';
-import {
-  allSlots,
-  commitGeneration,
-  currentGeneration,
-  keyOf,
-  removeGenerations,
-  writableGeneration,
-  writeOrRestore,
-} from './generations';
+import { now, type Edit } from '../project/edits';
 import type { Project } from '../project/schema';
+import type { KeyValueStore } from '../services';
+import { projectsIn, readDocument, storableDocument, type StoredDocument } from './document';
+import { createDocumentReader, type KeyedDocument } from './documentReader';
+import { commitGeneration, keyOf, likelyGeneration, settle, survey, type Survey } from './generations';
+import { fitBeside } from './newcomers';
+import { StorageFailure } from './storageFailure';
+import { moveStraysIn, readContents } from './strays';
+import { readKey, removeKeys, writeOrRestore } from './writeKey';
 
-/** `text` is null when storage cannot even read the row. */
-export type DamagedProject = { readonly id: string; readonly text: string | null };
-export type Listing = { readonly projects: readonly Project[]; readonly damaged: readonly DamagedProject[] };
+export type Listing = {
+  readonly projects: readonly Project[];
+  readonly damaged: readonly StoredDocument[];
+  /** Saved by a newer release. Nothing here removes or rewrites them. */
+  readonly newer: readonly StoredDocument[];
+  readonly strays: readonly KeyedDocument[];
+};
 
+/** `copySuffix` ends the name of a project that would otherwise look like one already here. */
 export type Repository = {
   readonly list: () => Promise<Listing>;
   readonly get: (id: string) => Promise<Project | null>;
@@ -24,92 +25,137 @@ export type Repository = {
   /** Reads, edits and writes as one step, and gives the result. */
   readonly update: (id: string, edit: Edit) => Promise<Project>;
   readonly delete: (id: string) => Promise<void>;
+  /** Puts back the text of a deleted document. */
+  readonly restore: (id: string, text: string) => Promise<void>;
   readonly replaceAll: (projects: readonly Project[]) => Promise<void>;
-  /** Adds projects, with a new id wherever one is taken. All or nothing. */
-  readonly merge: (projects: readonly Project[]) => Promise<void>;
+  readonly merge: (projects: readonly Project[], copySuffix: string) => Promise<void>;
+  readonly adoptStrays: (copySuffix: string) => Promise<void>;
+  readonly deleteStrays: (keys: readonly string[]) => Promise<void>;
+  /** Frees the room taken by whatever is known to be spare. */
+  readonly tidy: () => Promise<void>;
 };
 
-type Entry = DamagedProject & { readonly project: Project | null };
-
-const documentsOf = (projects: readonly Project[]): [string, string][] =>
-  projects.map((project) => [project.id, storableDocument(project)]);
-
-const idsIn = ({ id, measurements, colorways, notes }: Project): string[] => [
-  id,
-  ...[...measurements, ...colorways, ...notes].map((child) => child.id),
-];
+const keysOf = (documents: readonly KeyedDocument[]): string[] => documents.map(({ key }) => key);
 
 export function createRepository(store: KeyValueStore): Repository {
+  const reader = createDocumentReader(store);
   let lastTask: Promise<unknown> = Promise.resolve();
-  const inTurn =
-    <Args extends unknown[], Result>(task: (...args: Args) => Promise<Result>) =>
-    (...args: Args): Promise<Result> => {
-      const result = lastTask.then(() => task(...args));
-      lastTask = result.catch(() => undefined);
-      return result;
-    };
 
-  const writing = <Args extends unknown[], Result>(task: (...args: Args) => Promise<Result>) =>
-    inTurn(async (...args: Args) => {
-      await store.takeTurn?.();
-      return task(...args);
-    });
-
-  /** One key at a time, because on Android one unreadable row fails a whole multiGet. */
-  async function readEntry(generation: number, id: string): Promise<Entry> {
-    const text = await store.get(keyOf(generation, id)).catch(() => null);
-    return { id, text, project: text === null ? null : fromDocument(text, id) };
+  function inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = lastTask.then(task);
+    lastTask = result.catch(() => undefined);
+    return result;
   }
 
-  async function readEntries(generation: number): Promise<Entry[]> {
-    const slots = (await allSlots(store)).filter((slot) => slot.generation === generation);
-    return Promise.all(slots.map((slot) => readEntry(generation, slot.id)));
+  const writing = <Result>(task: () => Promise<Result>): Promise<Result> =>
+    inTurn(() => store.withLock?.(task) ?? task());
+
+  /** Lists no keys while the head is right, so that an edit costs the same among 300 projects as among 3. */
+  async function find(id: string, search: typeof survey): Promise<KeyedDocument> {
+    const readIn = (generation: number): Promise<KeyedDocument> =>
+      reader.read({ id, key: keyOf(generation, id) });
+    const likely = await likelyGeneration(store);
+    const document = likely === null ? null : await readIn(likely);
+    return document?.text ? document : readIn((await search(store)).generation);
   }
+
+  async function put(id: string, text: string, mayReplace: (old: string) => boolean): Promise<void> {
+    const key = keyOf((await settle(store)).generation, id);
+    const old = await readKey(store, key);
+    if (old !== null && !mayReplace(old)) throw new StorageFailure({ code: 'idTaken' });
+    await writeOrRestore(store, key, text, old);
+  }
+
+  function commit(found: Survey, kept: KeyedDocument[], added: Project[]): Promise<void> {
+    const documents = new Map<string, string>();
+    for (const { id, text } of kept) {
+      if (text === null) throw new StorageFailure({ code: 'unreadableRow' });
+      documents.set(id, text);
+    }
+    for (const project of added) documents.set(project.id, storableDocument(project));
+    return commitGeneration(store, found, documents);
+  }
+
+  const importBeside =
+    (isKept: (document: StoredDocument) => boolean) =>
+    (projects: readonly Project[], copySuffix = ''): Promise<void> =>
+      writing(async () => {
+        const found = await settle(store);
+        const { current, duplicates } = await readContents(reader, found);
+        await removeKeys(store, keysOf(duplicates));
+        const kept = current.filter(isKept);
+        await commit(found, kept, fitBeside(kept, projects, copySuffix));
+      });
 
   return {
-    list: inTurn(async () => {
-      const current = await currentGeneration(store);
-      const entries = await readEntries(current);
-      // A later generation may be another window's import in progress.
-      await removeGenerations(store, (generation) => generation < current).catch(() => undefined);
-      return {
-        projects: entries.flatMap((entry) => entry.project ?? []),
-        damaged: entries.filter((entry) => !entry.project).map(({ id, text }) => ({ id, text })),
-      };
-    }),
+    list: () =>
+      inTurn(async () => {
+        const { current, strays } = await readContents(reader, await survey(store));
+        return {
+          projects: projectsIn(current),
+          damaged: current.filter(({ state }) => state === 'damaged'),
+          newer: current.filter(({ state }) => state === 'newer'),
+          strays,
+        };
+      }),
 
-    get: inTurn(async (id) => (await readEntry(await currentGeneration(store), id)).project),
+    get: (id) => inTurn(async () => projectsIn([await find(id, survey)])[0] ?? null),
 
-    save: writing(async (project) => {
-      const document = storableDocument(project);
-      const key = keyOf(await writableGeneration(store), project.id);
-      const old = await store.get(key);
-      if (old !== null && !fromDocument(old, project.id)) throw new Error('A damaged project has this id.');
-      await writeOrRestore(store, key, document, old);
-    }),
+    save: (project) =>
+      writing(async () => {
+        const { id } = project;
+        const text = storableDocument(project);
+        await put(id, text, (old) => readDocument(id, old).state === 'whole');
+        reader.remember({ id, text, state: 'whole', project });
+      }),
 
-    update: writing(async (id, edit) => {
-      const generation = await writableGeneration(store);
-      const { project, text } = await readEntry(generation, id);
-      if (!project) throw new Error('This project was deleted or can no longer be read.');
-      const edited = { ...edit(project), updatedAt: now() };
-      await writeOrRestore(store, keyOf(generation, id), storableDocument(edited), text);
-      return edited;
-    }),
+    update: (id, edit) =>
+      writing(async () => {
+        const old = await find(id, settle);
+        if (old.state !== 'whole')
+          throw new StorageFailure({ code: old.state === 'newer' ? 'newerRelease' : 'gone' });
+        const edited = edit(old.project);
+        if (edited === old.project || storableDocument(edited) === old.text) return old.project;
+        const project = { ...edited, updatedAt: now() };
+        const text = storableDocument(project);
+        await writeOrRestore(store, old.key, text, old.text);
+        reader.remember({ id, text, state: 'whole', project });
+        return project;
+      }),
 
-    delete: writing(async (id) => store.remove([keyOf(await currentGeneration(store), id)])),
+    delete: (id) =>
+      writing(async () => {
+        const { key, state } = await find(id, settle);
+        if (state === 'newer') throw new StorageFailure({ code: 'newerRelease' });
+        await removeKeys(store, [key]);
+      }),
 
-    replaceAll: writing((projects) => commitGeneration(store, new Map(documentsOf(projects)))),
+    restore: (id, text) => writing(() => put(id, text, () => false)),
+    replaceAll: importBeside(({ state }) => state === 'newer'),
+    merge: importBeside(() => true),
 
-    merge: writing(async (projects) => {
-      const entries = await readEntries(await currentGeneration(store));
-      const kept = entries.map(({ id, text }): [string, string] => {
-        if (text === null) throw new Error('A damaged project cannot be carried over. Delete it first.');
-        return [id, text];
+    adoptStrays: (copySuffix) =>
+      writing(async () => {
+        const found = await settle(store);
+        await moveStraysIn(store, found.generation, await readContents(reader, found), copySuffix);
+      }),
+
+    deleteStrays: (keys) =>
+      writing(async () => {
+        const strays = await reader.readAll((await settle(store)).strays);
+        await removeKeys(
+          store,
+          keysOf(strays.filter(({ key, state }) => keys.includes(key) && state !== 'newer')),
+        );
+      }),
+
+    tidy: async () => {
+      const { hasImportRecord, isHeadRight, current, strays } = await inTurn(() => survey(store));
+      if (!hasImportRecord && strays.length === 0 && (isHeadRight || current.length === 0)) return;
+      await writing(async () => {
+        const { duplicates } = await readContents(reader, await settle(store));
+        await removeKeys(store, keysOf(duplicates));
       });
-      const taken = new Set(entries.flatMap(({ id, project }) => (project ? idsIn(project) : [id])));
-      const added = projects.map((project) => withIds(project, (id) => (taken.has(id) ? newId() : id)));
-      await commitGeneration(store, new Map([...kept, ...documentsOf(added)]));
-    }),
+    },
   };
 }
