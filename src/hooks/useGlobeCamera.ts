@@ -1,10 +1,19 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import type { Vector } from '../utils/geometry/vector';
 import { createGlobeCamera, type GlobeCamera } from '../utils/globe/camera';
 
-/** The view lives outside React state, so that a drag renders the globe and nothing else. */
-export function useGlobeCamera(): GlobeCamera {
-  const [camera] = useState(createGlobeCamera);
+/**
+ * The view lives outside React state, so that a drag renders the globe and nothing else.
+ * Given a viewpoint, the ball starts there, and turns whenever it changes.
+ */
+export function useGlobeCamera(viewpoint?: Vector): GlobeCamera {
+  const [camera] = useState(() => createGlobeCamera(viewpoint));
+  const [x, y, z] = viewpoint ?? [0, 0, 0];
+  const isFollowing = viewpoint !== undefined;
+  useEffect(() => {
+    if (isFollowing) camera.face([x, y, z]);
+  }, [camera, isFollowing, x, y, z]);
   useEffect(() => {
     void AccessibilityInfo.isReduceMotionEnabled().then(camera.setReducedMotion);
     const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', camera.setReducedMotion);

@@ -1,38 +1,97 @@
-import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { CheckRow } from '../../../components/CheckRow';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { layout } from '../../../components/Layout';
 import { ScrollPane } from '../../../components/ScrollPane';
-import { Text } from '../../../components/Text';
-import { useDivision, useOpenEdit, useOpenProject } from '../../hooks/useProject';
-import { checklistOf } from '../../utils/divisions/steps';
-import { setStep } from '../../utils/project/edits';
+import { colors } from '../../../components/theme';
+import { useChecklist } from '../../hooks/useChecklist';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
+import { useDivision, useOpenProject } from '../../hooks/useProject';
+import type { StepLink } from '../../utils/divisions/definition';
+import { useGlobeLayout } from '../globe/useGlobeLayout';
+import type { TabProps } from '../routes';
+import { OldTicksNotice } from './OldTicksNotice';
+import { Progress } from './Progress';
+import { StepGlobe } from './StepGlobe';
+import { StepRow } from './StepRow';
 
-export function ChecklistTab(): ReactElement {
-  const project = useOpenProject((open) => open);
+function BallChecklist({ circumferenceMm }: { circumferenceMm: number }): ReactElement {
+  const navigation = useNavigation<TabProps<'checklist'>['navigation']>();
   const division = useDivision();
-  const edit = useOpenEdit();
-  const steps = useMemo(
-    () => checklistOf(division, project.circumferenceMm),
-    [division, project.circumferenceMm],
-  );
-  const isDone = (key: string): boolean =>
-    project.checklist.some((step) => step.stepKey === key && step.done);
+  const { states, focus, hasMovedOn, show, tick, keepOldTicks, dropOldTicks } = useChecklist();
+  const { isBeside, isCramped } = useGlobeLayout();
+  const oldTicks = states.filter(({ oldSizeMm }) => oldSizeMm !== undefined).length;
+  const open = ({ tab, ...params }: StepLink): void =>
+    navigation.navigate(tab, { fromChecklist: true, ...params });
   return (
-    <ScrollPane>
-      <Text
-        variant="heading"
-        aria-live="polite"
-      >{`${steps.filter((step) => isDone(step.key)).length} of ${steps.length} steps done`}</Text>
-      <View>
-        {steps.map(({ key, text }, at) => (
-          <CheckRow
-            key={key}
-            label={`${at + 1}. ${text}`}
-            isChecked={isDone(key)}
-            onChange={(done) => edit(setStep(key, done))}
-          />
-        ))}
+    <View style={[layout.fill, isBeside && styles.sideBySide]}>
+      <View style={isBeside ? layout.fill : styles.above}>
+        <StepGlobe
+          division={division}
+          circumferenceMm={circumferenceMm}
+          focus={focus}
+          isCramped={isCramped}
+        />
       </View>
-    </ScrollPane>
+      <View style={[styles.panel, isBeside ? styles.side : styles.below]}>
+        <Progress
+          done={states.filter(({ isDone }) => isDone).length}
+          total={states.length}
+          isCramped={isCramped}
+        />
+        <ScrollPane isTight style={layout.fill}>
+          {oldTicks > 0 && (
+            <OldTicksNotice
+              count={oldTicks}
+              circumferenceMm={circumferenceMm}
+              onKeep={keepOldTicks}
+              onUntick={dropOldTicks}
+            />
+          )}
+          <View>
+            {states.map((state) => {
+              const isInHand = state.step === focus?.step;
+              return (
+                <StepRow
+                  key={state.step.key}
+                  {...state}
+                  division={division}
+                  circumferenceMm={circumferenceMm}
+                  isInHand={isInHand}
+                  wrapShown={isInHand ? focus.wrap : null}
+                  // The notice stays in sight until the maker answers it or goes on.
+                  staysInSight={isInHand && (oldTicks === 0 || hasMovedOn)}
+                  onTick={tick}
+                  onShow={show}
+                  onOpen={open}
+                />
+              );
+            })}
+          </View>
+        </ScrollPane>
+      </View>
+    </View>
   );
 }
+
+/** Another division or size starts afresh, from the top of the list. */
+export function ChecklistTab(): ReactElement {
+  useKeepAwake();
+  const { code } = useDivision();
+  const circumferenceMm = useOpenProject((project) => project.circumferenceMm);
+  return (
+    <BallChecklist
+      key={`${code} ${circumferenceMm}`}
+
+      circumferenceMm={circumferenceMm}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row' },
+  above: { height: '40%' },
+  panel: { backgroundColor: colors.panel, borderColor: colors.hairline },
+  side: { width: 480, maxWidth: '60%', borderLeftWidth: 1 },
+  below: { flex: 1, borderTopWidth: 1 },
+});

@@ -1,10 +1,10 @@
-import { memo, useId, type ReactElement } from 'react';
+import { useId, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 import type { Size } from '../../utils/globe/projection';
 
 /** The shading does not turn with the ball, so it has an SVG of its own that a drag never redraws. */
-export const Ball = memo(function Ball({ width, height, radius }: Size & { radius: number }): ReactElement {
+export function Ball({ width, height, radius }: Size & { radius: number }): ReactElement {
   const id = useId().replace(/\W/g, '');
   return (
     <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
@@ -35,4 +35,4 @@ export const Ball = memo(function Ball({ width, height, radius }: Size & { radiu
       />
     </Svg>
   );
-});
+}

@@ -1,31 +1,29 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg from 'react-native-svg';
 import { clamp } from '../../utils/collections';
-import { ballRadiusOf, type Size } from '../../utils/globe/projection';
-import { drawScene } from '../../utils/globe/drawScene';
 import type { GlobeCamera } from '../../utils/globe/camera';
+import { drawScene } from '../../utils/globe/drawScene';
+import type { WrittenTag } from '../../utils/globe/labels';
 import { PATH_UNITS_PER_PX } from '../../utils/globe/paths';
+import { ballRadiusOf, type ScreenPoint, type Size } from '../../utils/globe/projection';
 import type { Scene } from '../../utils/globe/scene';
 import { Ball } from './Ball';
 import { PinHead } from './PinHead';
 import { Stroke } from './Stroke';
+import { TagLabel } from './TagLabel';
 
 /** The radius at which lines reach their full width. */
 const FULL_RADIUS = 220;
 
+type Props = { scene: Scene; tags: readonly WrittenTag[]; camera: GlobeCamera; size: Size };
+
+const at = ({ x, y }: ScreenPoint): ViewStyle => ({ transform: [{ translateX: x }, { translateY: y }] });
+
 /** The only part that renders while the ball turns. */
-export function Drawing({
-  scene,
-  camera,
-  size,
-}: {
-  scene: Scene;
-  camera: GlobeCamera;
-  size: Size;
-}): ReactElement {
+export function Drawing({ scene, tags, camera, size }: Props): ReactElement {
   const view = useSyncExternalStore(camera.subscribe, camera.getView);
-  const { layers, markers } = drawScene(scene, view, size);
+  const { layers, markers, tags: placedTags } = drawScene(scene, tags, view, size);
   const radius = ballRadiusOf(size, view.zoom);
   const weight = clamp(radius / FULL_RADIUS, 0.6, 1);
   return (
@@ -43,15 +41,14 @@ export function Drawing({
           <Stroke key={style} path={near} style={style} weight={weight} />
         ))}
       </Svg>
-      {markers.map(({ marker, x, y, radius: pinRadius, isBehind, labelBox }) => (
-        <View
-          key={marker.label}
-          style={[
-            labelBox ? styles.labelled : styles.bare,
-            { transform: [{ translateX: x }, { translateY: y }] },
-          ]}
-        >
-          <PinHead {...marker} radius={pinRadius} isBehind={isBehind} hasLabel={labelBox !== null} />
+      {markers.map(({ marker, x, y, ...placing }) => (
+        <View key={marker.label} style={[placing.hasLabel ? styles.labelled : styles.bare, at({ x, y })]}>
+          <PinHead {...marker} {...placing} />
+        </View>
+      ))}
+      {placedTags.map((tag) => (
+        <View key={tag.order} style={[styles.labelled, at(tag)]}>
+          <TagLabel {...tag} />
         </View>
       ))}
     </View>

@@ -1,15 +1,16 @@
-import { useCallback, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { layout } from '../../../components/Layout';
 import { useSize } from '../../../components/useSize';
-import { useGlobeGestures } from '../../hooks/useGlobeGestures';
+import { useWords } from '../../context/WordsContext';
 import { useWheelAndKeys } from '../../hooks/useWheelAndKeys';
-import type { ScreenPoint } from '../../utils/globe/projection';
-import { drawScene, pinAt } from '../../utils/globe/drawScene';
 import type { GlobeCamera } from '../../utils/globe/camera';
+import { drawScene } from '../../utils/globe/drawScene';
+import { pinAt, writeTags } from '../../utils/globe/labels';
 import type { Scene } from '../../utils/globe/scene';
 import { Drawing } from './Drawing';
+import { globeGestures } from './globeGestures';
 
 type Props = {
   scene: Scene;
@@ -23,11 +24,11 @@ type Props = {
 export function Globe({ scene, camera, description, testID, onTapPin }: Props): ReactElement {
   const [size, onLayout] = useSize();
   const surface = useRef<View>(null);
-  const onTap = useCallback(
-    (point: ScreenPoint) => onTapPin?.(pinAt(drawScene(scene, camera.getView(), size), point)),
-    [onTapPin, scene, camera, size],
+  const { length } = useWords();
+  const tags = writeTags(scene.tags, length);
+  const gesture = globeGestures(camera, size, (point) =>
+    onTapPin?.(pinAt(drawScene(scene, [], camera.getView(), size).markers, point)),
   );
-  const gesture = useGlobeGestures(camera, size, onTap);
   useWheelAndKeys(surface, camera);
   return (
     <GestureHandlerRootView style={layout.fill}>
@@ -43,7 +44,9 @@ export function Globe({ scene, camera, description, testID, onTapPin }: Props): 
           onLayout={onLayout}
           style={styles.surface}
         >
-          {size.width > 0 && size.height > 0 && <Drawing scene={scene} camera={camera} size={size} />}
+          {size.width > 0 && size.height > 0 && (
+            <Drawing scene={scene} tags={tags} camera={camera} size={size} />
+          )}
         </View>
       </GestureDetector>
     </GestureHandlerRootView>

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import Svg from 'react-native-svg';
 import { Row, Stack } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
@@ -10,7 +10,7 @@ export type LegendEntry = readonly [style: LineStyle, text: string];
 const sampleOf = (style: LineStyle): string =>
   style === 'sixWay' || style === 'fourWay' ? 'M140 80h1' : 'M30 80H250';
 
-export const Legend = memo(function Legend({
+export function Legend({
   entries,
   isInline,
 }: {
@@ -32,4 +32,4 @@ export const Legend = memo(function Legend({
   ) : (
     <Stack gap="xs">{lines}</Stack>
   );
-});
+}

@@ -1,74 +1,55 @@
-import { memo, type ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
-import { colors, fonts } from '../../../components/theme';
-import { CAPTION_CHARACTER_WIDTH, CAPTION_HEIGHT } from '../../utils/globe/drawScene';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, CORNER } from '../../../components/theme';
+import type { Size } from '../../utils/globe/projection';
 import type { Marker } from '../../utils/globe/scene';
 import { PIN_COLORS } from '../pinColors';
+import { pill, PillText } from './pill';
 
-type Props = Omit<Marker, 'label' | 'point'> & { radius: number; isBehind: boolean; hasLabel: boolean };
+type Props = Pick<Marker, 'label' | 'color' | 'isGhost' | 'isHighlighted' | 'selection'> &
+  Size & { isBehind: boolean; hasLabel: boolean };
 
-const UNLABELLED_RADIUS = 4;
-const HALO = 4;
-
-const disc = (radius: number) =>
-  ({
-    position: 'absolute',
-    left: -radius,
-    top: -radius,
-    width: 2 * radius,
-    height: 2 * radius,
-    borderRadius: radius,
-  }) as const;
+const UNLABELLED = 9;
+const HALO = 5;
+const FRAME = 7;
+/** The alpha, in hex, at which any head is pale enough for dark letters. */
+const TINT = '40';
 
 /** Drawn about its parent's origin, so that a turn of the ball only moves the parent. */
-export const PinHead = memo(function PinHead(props: Props): ReactElement {
-  const { look, text, caption, isEmphasised, radius, isBehind, hasLabel } = props;
-  const color = look === 'line' ? colors.indigo : PIN_COLORS[props.color].head;
-  const isSolid = look === 'pin' && !isBehind;
-  const outline = {
-    backgroundColor: isSolid ? color : colors.panel,
-    borderColor: isSolid ? colors.panel : color,
-    borderWidth: look === 'line' ? 0 : 1.5,
-    borderStyle: look === 'ghost' || isBehind ? 'dashed' : 'solid',
-  } as const;
-  if (!hasLabel) return <View style={[disc(look === 'line' ? 0 : UNLABELLED_RADIUS), outline]} />;
-  const captionWidth = (caption?.length ?? 0) * CAPTION_CHARACTER_WIDTH;
+export function PinHead(props: Props): ReactElement {
+  const { label, color, isGhost, isHighlighted, selection, width, height, isBehind, hasLabel } = props;
+  const { head, ink } = PIN_COLORS[color];
+  const isSolid = !isGhost && !isBehind;
+  const surface = isSolid
+    ? { backgroundColor: head, borderColor: ink }
+    : [styles.faint, isBehind && styles.behind, { backgroundColor: head + TINT }];
+  if (!hasLabel) return <View style={[pill(UNLABELLED, UNLABELLED), styles.bare, surface]} />;
   return (
     <>
-      {isEmphasised && !isBehind && <View style={[disc(radius + HALO), styles.halo]} />}
-      <View style={[disc(radius), outline, styles.centered]}>
-        <Text
-          allowFontScaling={false}
-          style={[
-            styles.text,
-            { color: isSolid ? PIN_COLORS[props.color].ink : color, fontSize: Math.max(11, radius * 0.85) },
-          ]}
-        >
-          {text}
-        </Text>
-      </View>
-      {caption !== undefined && (
-        <Text
-          allowFontScaling={false}
-          style={[styles.text, styles.caption, { top: radius, left: -captionWidth / 2, width: captionWidth }]}
-        >
-          {caption}
-        </Text>
+      {selection && (
+        <View style={[pill(width + 2 * FRAME, height + 2 * FRAME), styles.frame, styles[selection]]} />
       )}
+      {isHighlighted && (
+        <View style={[pill(width + 2 * HALO, height + 2 * HALO), styles.halo, isBehind && styles.farHalo]} />
+      )}
+      {!isSolid && <View style={[pill(width, height), styles.backing]} />}
+      <View style={[pill(width, height), styles.head, surface]}>
+        <PillText text={label} height={height} color={isSolid ? ink : colors.ink} />
+      </View>
     </>
   );
-});
+}
 
+// Selection is a square and a highlight is round, so the two differ in more than colour.
 const styles = StyleSheet.create({
-  halo: { backgroundColor: colors.highlight },
-  centered: { alignItems: 'center', justifyContent: 'center' },
-  text: { fontFamily: fonts.strong, textAlign: 'center', userSelect: 'none' },
-  caption: {
-    position: 'absolute',
-    fontSize: 12,
-    lineHeight: CAPTION_HEIGHT,
-    color: colors.ink,
-    backgroundColor: colors.panel,
-    borderRadius: 4,
-  },
+  head: { borderWidth: 1.5 },
+  bare: { borderWidth: 1 },
+  backing: { backgroundColor: colors.panel },
+  faint: { borderColor: colors.ink, borderStyle: 'dashed' },
+  behind: { borderColor: colors.muted, borderStyle: 'dotted' },
+  halo: { backgroundColor: colors.highlight, borderWidth: 1, borderColor: colors.gold },
+  farHalo: { opacity: 0.4 },
+  frame: { borderRadius: CORNER, borderColor: colors.indigo },
+  chosen: { borderWidth: 3, backgroundColor: colors.indigoWash },
+  opposite: { borderWidth: 1.5, borderStyle: 'dashed' },
 });

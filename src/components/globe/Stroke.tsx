@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import { colors } from '../../../components/theme';
 import { PATH_UNITS_PER_PX } from '../../utils/globe/paths';
@@ -11,12 +11,15 @@ const FAR_MAX_WIDTH = 2.5;
 type Props = { path: string; style: LineStyle; weight?: number; isFar?: boolean };
 
 /** Draws in path units. An empty path is left out, because Android crashes on one. */
-export const Stroke = memo(function Stroke({ path, style, weight = 1, isFar }: Props): ReactElement | null {
+export function Stroke({ path, style, weight = 1, isFar }: Props): ReactElement | null {
   if (path === '') return null;
-  const { color, width, dash, core } = LINE_STYLES[style];
+  const { color, width, dash, core, casing } = LINE_STYLES[style];
   const unit = PATH_UNITS_PER_PX * weight;
   return (
     <>
+      {casing !== undefined && !isFar && (
+        <Path d={path} fill="none" stroke={colors.failWash} strokeWidth={casing * unit} />
+      )}
       <Path
         d={path}
         fill="none"
@@ -31,4 +34,4 @@ export const Stroke = memo(function Stroke({ path, style, weight = 1, isFar }: P
       )}
     </>
   );
-});
+}

@@ -1,76 +1,67 @@
-import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { layout } from '../../../components/Layout';
 import { ScrollPane } from '../../../components/ScrollPane';
 import { Segmented } from '../../../components/Segmented';
 import { colors, space } from '../../../components/theme';
-import { useWidthClass } from '../../../components/useWidthClass';
 import { useWords } from '../../context/WordsContext';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useMap } from '../../hooks/useMap';
 import { useDivision, useOpenProject } from '../../hooks/useProject';
 import { mapScene } from '../../utils/globe/mapScene';
 import { divisionName } from '../../utils/words/names';
 import { Globe } from '../globe/Globe';
-import { CenterDetails } from './CenterDetails';
-import { CenterList } from './CenterList';
-import { GlobeControls } from './GlobeControls';
-import { MapLegend } from './MapLegend';
+import { GlobeControls } from '../globe/GlobeControls';
+import { useGlobeLayout } from '../globe/useGlobeLayout';
+import { MapPanel } from './MapPanel';
 import { WrapStepper } from './WrapStepper';
 
-const MODES = [
-  { value: 'base', label: 'Base setup', testID: 'map-base' },
-  { value: 'final', label: 'Final map', testID: 'map-final' },
-] as const;
+const MODES = ['base', 'final'] as const;
 
 export function MapTab(): ReactElement {
-  const project = useOpenProject((open) => open);
+  useKeepAwake();
+  const words = useWords();
+  const { t } = words;
   const division = useDivision();
-  const { circumferenceMm } = project;
-  const { camera, stage, showStage, selected, select, turnTo } = useMap();
-  const widthClass = useWidthClass();
-  const { width, height } = useWindowDimensions();
-  // A phone on its side has no height to spare for a panel below the ball.
-  const isWide = widthClass === 'wide' || width > height;
-  const scene = useMemo(
-    () => mapScene(division, stage, circumferenceMm, selected),
-    [division, stage, circumferenceMm, selected],
-  );
+  const circumferenceMm = useOpenProject((project) => project.circumferenceMm);
+  const { camera, stage, showStage, selection, tapPin, turnTo } = useMap();
+  const { isBeside, isCramped } = useGlobeLayout();
   return (
-    <View style={[layout.fill, isWide && styles.sideBySide]}>
-      <View style={styles.ball}>
+    <View style={[layout.fill, isBeside && styles.sideBySide]}>
+      <View style={layout.fill}>
         {division.isCombination && (
           <Segmented
-            label="Map"
-            options={MODES}
+            label={t('map.modes')}
+            options={MODES.map((mode) => ({ value: mode, label: t(`map.${mode}`), testID: `map-${mode}` }))}
             value={typeof stage === 'number' ? null : stage}
             onChange={showStage}
-            style={styles.switch}
+            style={[styles.switch, isCramped && styles.snug]}
           />
         )}
         <View style={layout.fill}>
           <Globe
             testID="globe"
-            scene={scene}
+            scene={mapScene(division, stage, circumferenceMm, selection?.pin ?? null)}
             camera={camera}
-            description={`${divisionName(division, useWords())} ball. Drag or use the arrow keys to turn it.`}
-            onTapPin={select}
+            description={t('map.globe', { division: divisionName(division, words) })}
+            onTapPin={tapPin}
           />
-          <GlobeControls camera={camera} hasZoom={widthClass !== 'compact'} />
+          <GlobeControls camera={camera} hasZoom={!(isCramped && isBeside)} />
         </View>
       </View>
-      <View style={[styles.panel, isWide ? styles.side : styles.below]}>
-        {division.isCombination && <WrapStepper division={division} stage={stage} onChange={showStage} />}
-        <ScrollPane>
-          {selected && (
-            <CenterDetails
-              pin={selected}
-              division={division}
-              circumferenceMm={circumferenceMm}
-              onTurnTo={turnTo}
-            />
-          )}
-          <MapLegend division={division} stage={stage} circumferenceMm={circumferenceMm} />
-          <CenterList division={division} selected={selected} onSelect={turnTo} />
+      <View style={[styles.panel, isBeside ? styles.side : styles.below]}>
+        {division.isCombination && (
+          <WrapStepper wraps={division.addedWraps} stage={stage} onChange={showStage} />
+        )}
+        <ScrollPane isTight style={isBeside ? layout.fill : isCramped ? styles.shortPane : styles.tallPane}>
+          <MapPanel
+            division={division}
+            circumferenceMm={circumferenceMm}
+            stage={stage}
+            selection={selection}
+            turnTo={turnTo}
+            isCramped={isCramped}
+          />
         </ScrollPane>
       </View>
     </View>
@@ -79,9 +70,12 @@ export function MapTab(): ReactElement {
 
 const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },
-  ball: { flex: 1 },
   switch: { alignSelf: 'center', width: 340, maxWidth: '92%', marginTop: space.sm },
+  snug: { marginTop: space.xs },
   panel: { backgroundColor: colors.panel, borderColor: colors.hairline },
-  side: { width: 340, maxWidth: '45%', borderLeftWidth: 1 },
-  below: { height: '34%', borderTopWidth: 1 },
+  side: { width: 340, maxWidth: '54%', borderLeftWidth: 1 },
+  below: { maxHeight: '50%', borderTopWidth: 1 },
+  // The list's one line and a pin's details, whole.
+  shortPane: { height: 184 },
+  tallPane: { height: 400 },
 });

@@ -1,55 +1,66 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { announce } from '../../../components/announce';
 import { Button } from '../../../components/Button';
-import { Row } from '../../../components/Layout';
+import { layout, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { colors, space } from '../../../components/theme';
-import type { Division } from '../../utils/divisions/table';
+import { useWords } from '../../context/WordsContext';
+import type { Wrap } from '../../utils/divisions/definition';
 import { routeName } from '../../utils/divisions/wraps';
 import type { MapStage } from '../../utils/globe/mapScene';
+import { WrapRoute } from '../globe/WrapRoute';
 
-type Props = { division: Division; stage: MapStage; onChange: (stage: MapStage) => void };
+type Props = { wraps: readonly Wrap[]; stage: MapStage; onChange: (stage: MapStage) => void };
 
-export function WrapStepper({ division, stage, onChange }: Props): ReactElement {
-  const { addedWraps } = division;
-  const count = addedWraps.length;
-  const hasLongNames = division.code === 'C8';
-  const describe = (shown: MapStage): string =>
-    typeof shown === 'number'
-      ? `Wrap ${shown + 1} of ${count}:${hasLongNames ? ' ' : '\n'}${routeName(addedWraps[shown])}`
-      : `Step through the\n${count} added wraps`;
+export function WrapStepper({ wraps, stage, onChange }: Props): ReactElement {
+  const { t } = useWords();
+  const count = wraps.length;
   const go = (to: MapStage): void => {
-    if (typeof to === 'number') announce(describe(to));
+    if (typeof to === 'number') announce(spoken(to));
     onChange(to);
   };
+  function spoken(at: number): string {
+    return t('map.wrapWithRoute', { number: at + 1, wraps: count, route: routeName(wraps[at]) });
+  }
   // From either end, Next starts at the first wrap.
   const next = typeof stage !== 'number' ? 0 : stage + 1 < count ? stage + 1 : 'final';
   const previous = typeof stage !== 'number' ? count - 1 : stage > 0 ? stage - 1 : 'base';
   return (
-    <Row style={styles.stepper}>
+    <Row gap="xs" style={styles.stepper}>
       <Button
-        label="Previous wrap"
+        label={t('map.previousWrap')}
         icon="chevron-back"
         iconOnly
         disabled={stage === 'base'}
         onPress={() => go(previous)}
       />
-      <Text
-        testID="wrap-step"
-        aria-live="polite"
-        variant={hasLongNames && typeof stage === 'number' ? 'label' : 'strong'}
-        isFixed
-        style={styles.text}
-      >
-        {describe(stage)}
-      </Text>
-      <Button label="Next wrap" icon="chevron-forward" iconOnly kind="primary" onPress={() => go(next)} />
+      <View testID="wrap-step" aria-live="polite" style={layout.fill}>
+        {typeof stage === 'number' ? (
+          <View accessible role="img" aria-label={spoken(stage)}>
+            <Text variant="strong" isFixed style={styles.text}>
+              {t('map.wrapNumber', { number: stage + 1, wraps: count })}
+            </Text>
+            <WrapRoute wrap={wraps[stage]} isFixed />
+          </View>
+        ) : (
+          <Text variant="label" isFixed style={styles.text}>
+            {t('map.stepThrough', { wraps: count })}
+          </Text>
+        )}
+      </View>
+      <Button
+        label={t('map.nextWrap')}
+        icon="chevron-forward"
+        iconOnly
+        kind="primary"
+        onPress={() => go(next)}
+      />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  stepper: { minHeight: 66, padding: space.sm, borderBottomWidth: 1, borderColor: colors.hairline },
-  text: { flex: 1, textAlign: 'center' },
+  stepper: { padding: space.xs, borderBottomWidth: 1, borderColor: colors.hairline },
+  text: { textAlign: 'center' },
 });

@@ -1,8 +1,9 @@
-import { fromSpherical, NORTH, TURN } from '../geometry/vector';
+import { dot, fromSpherical, NORTH, TURN } from '../geometry/vector';
 import type { Share } from '../length/share';
-import type { DivisionDef, Pin, PinPair } from './definition';
+import type { DivisionDef, Marking, Pin, PinPair, Step } from './definition';
 import { fromNorth, N, obiPinsOf, oppositeOf, partnersOf, ringOf, S, toSouth } from './pins';
-import { baseRows, edgeRows } from './rows';
+import { baseRows, edgeRows, rowsOfKind } from './rows';
+import { auditCenters, baseSteps, closingSteps, setting, step, wrapping } from './steps';
 import { meridiansOf, wrapsThrough } from './wraps';
 
 /** Neighbouring vertices of an icosahedron are arctan 2 apart. */
@@ -17,6 +18,43 @@ function centerOn({ color }: Pin, line: number): Pin {
     point: fromSpherical(isUpper ? EDGE_ANGLE : Math.PI - EDGE_ANGLE, (TURN * line) / 10),
     color,
   };
+}
+
+/** The obi pins whose centers lie round `pole` slide there. */
+function sliding(pole: Pin, { obiPins, nextPins }: Marking): Partial<Step> {
+  const slides = obiPins
+    .map((pin, line): PinPair => [pin, nextPins[line]])
+    .filter(([, center]) => dot(center.point, pole.point) > 0);
+  const centers = slides.map(([, center]) => center);
+  return {
+    ...setting(centers),
+    removes: slides.map(([pin]) => pin),
+    listing: 'slides',
+    tapes: [{ path: [pole, centers[0]], share: EDGE }],
+    traces: slides,
+    guides: [NORTH],
+  };
+}
+
+function stepsOf(marking: Marking): Step[] {
+  const { centers, nextPins, addedWraps } = marking;
+  const starts = [...new Set(addedWraps.map(({ route }) => route[0]))];
+  return [
+    ...baseSteps(marking),
+    step('move-upper', 'moveUpper', sliding(N, marking)),
+    step('move-lower', 'moveLower', sliding(S, marking)),
+    step('remove-obi', 'removeObi', { traces: [rowsOfKind(marking, 'girth')[0].path], guides: [NORTH] }),
+    auditCenters(marking),
+    ...starts.map((start) =>
+      step(
+        `wrap-${start.label}`,
+        'wrapThrough',
+        wrapping(addedWraps.filter(({ route }) => route[0] === start)),
+      ),
+    ),
+    step('count-spokes', 'countSpokes', { pins: centers }),
+    ...closingSteps(marking, nextPins),
+  ];
 }
 
 /** The centers are an icosahedron's vertices, which stand on the lines of a Simple 10. */
@@ -35,7 +73,7 @@ export function c10(): DivisionDef {
   ];
   const oppositePairs = [N, ...upper].map((pin): PinPair => [pin, oppositeOf(pin, centers)]);
   const keptCircles = meridiansOf(obiPins);
-  return {
+  const marking: Marking = {
     wording: 'c10',
     isCombination: true,
     segments: obiPins.length,
@@ -54,4 +92,5 @@ export function c10(): DivisionDef {
     gaugeMark: { sets: 'center', share: EDGE },
     rows: [...baseRows(obiPins), ...edgeRows(edges, EDGE)],
   };
+  return { ...marking, steps: stepsOf(marking) };
 }

@@ -6,7 +6,7 @@ export type PinColor = 'white' | 'black' | 'yellow' | 'blue' | 'orange' | 'purpl
 export type Pin = { readonly label: string; readonly point: Vector; readonly color: PinColor };
 export type PinPair = readonly [Pin, Pin];
 
-/** A great circle added to the base, with the four pins that the thread passes, in order. */
+/** A great circle of thread, with the four pins that it passes, in order. The obi names none. */
 export type Wrap = { readonly normal: Vector; readonly route: readonly Pin[] };
 
 /** In the order of work, which is the order of entry. */
@@ -37,6 +37,64 @@ export type AuditRow = {
 /** A mark on the pole gauge, besides the obi's. It sets the division's `nextPins`. */
 export type GaugeMark = { readonly sets: 'middle' | 'center'; readonly share: Share };
 
+/** A length that is laid on the ball. */
+export type Tape = Pick<AuditRow, 'path' | 'share'>;
+
+/** Chooses a step's sentences in the catalog. */
+export type StepCode =
+  | 'supplies'
+  | 'round'
+  | 'printStrip'
+  | 'north'
+  | 'south'
+  | 'obi'
+  | 'obiSpacing'
+  | 'auditBase'
+  | 'anchor'
+  | 'wrapLines'
+  | 'tackPoles'
+  | 'wrapObi'
+  | 'measureAgain'
+  | 'tackCrossings'
+  | 'moveUpper'
+  | 'moveLower'
+  | 'removeObi'
+  | 'auditCenters'
+  | 'pinMiddles'
+  | 'wrapPoles'
+  | 'wrapDiagonals'
+  | 'wrapThrough'
+  | 'countSpokes'
+  | 'tackCenters'
+  | 'closeCrossings'
+  | 'removePins';
+
+export type StepLink = { readonly tab: 'strip' } | { readonly tab: 'audit'; readonly section: RowKind };
+
+/** One step of the checklist. The ball at any step follows from the steps up to it. */
+export type Step = {
+  /** Ticks are stored by it, so it never changes. */
+  readonly key: string;
+  readonly code: StepCode;
+  /** The pins that it is about. */
+  readonly pins: readonly Pin[];
+  /** What the maker must know of each: how many of a colour, its colour, its place on the obi, or its old name. */
+  readonly listing: 'tally' | 'colors' | 'positions' | 'slides' | null;
+  readonly sets: readonly Pin[];
+  /** In a step that also sets pins, each of these slides to become the one at its place in `sets`. */
+  readonly removes: readonly Pin[];
+  readonly wraps: readonly Wrap[];
+  /** The crossings without a pin that it tacks. */
+  readonly crossings: readonly Vector[];
+  /** The first is the length that its sentences give. */
+  readonly tapes: readonly Tape[];
+  /** Other paths that the hand follows. */
+  readonly traces: readonly AuditRow['path'][];
+  /** Circles that have no thread yet, and help to find the place. */
+  readonly guides: readonly Vector[];
+  readonly opens: StepLink | null;
+};
+
 export type DivisionDef = {
   /** Chooses the sentences about this division in the catalog. */
   readonly wording: 'simple' | 'c8' | 'c10';
@@ -61,4 +119,8 @@ export type DivisionDef = {
   readonly addedWraps: readonly Wrap[];
   readonly gaugeMark: GaugeMark | null;
   readonly rows: readonly AuditRow[];
+  readonly steps: readonly Step[];
 };
+
+/** What a division's steps are made from. */
+export type Marking = Omit<DivisionDef, 'steps'>;

@@ -1,6 +1,6 @@
 import { range } from '../collections';
-import { antipode, fromSpherical, isSamePoint, NORTH, TURN } from '../geometry/vector';
-import type { DivisionDef, Pin, PinColor, PinPair } from './definition';
+import { antipode, fromSpherical, isSamePoint, midpoint, NORTH, TURN } from '../geometry/vector';
+import type { DivisionDef, Marking, Pin, PinColor, PinPair } from './definition';
 
 export const N: Pin = { label: 'N', point: NORTH, color: 'white' };
 export const S: Pin = { label: 'S', point: [0, 0, -1], color: 'black' };
@@ -35,16 +35,25 @@ export const pairName = (pins: readonly Pin[]): string => pins.map((pin) => pin.
 export const partnersOf = (pin: Pin, links: readonly PinPair[]): Pin[] =>
   links.filter((link) => link.includes(pin)).map(([a, b]) => (a === pin ? b : a));
 
-/** The pins one edge away or, where a pin has no edges, one stretch of base line away. */
+/** The pins one edge away, the ends of the edge that a pin halves, or else those one stretch of base line away. */
 export function neighboursOf(pin: Pin, { edges, obiPins }: DivisionDef): Pin[] {
   const alongEdges = partnersOf(pin, edges);
-  return alongEdges.length > 0 ? alongEdges : partnersOf(pin, baseLinks(obiPins));
+  if (alongEdges.length > 0) return alongEdges;
+  if (obiPins.includes(pin) || edges.length === 0) return partnersOf(pin, baseLinks(obiPins));
+  return edges.filter(([a, b]) => isSamePoint(midpoint(a.point, b.point), pin.point)).flat();
 }
 
 /** Every pin that is ever set, temporary ones included. */
 export const allPins = ({ centers, obiPins, nextPins }: DivisionDef): Pin[] => [
   ...new Set([...centers, ...obiPins, ...nextPins]),
 ];
+
+/** The pins between the centers: a C8's edge middles. */
+export const middlesOf = ({ centers, nextPins }: Marking): Pin[] =>
+  nextPins.filter((pin) => !centers.includes(pin));
+
+/** The pins that stand in the finished ball, which are all that the maker needs to have. */
+export const finalPinsOf = (marking: Marking): Pin[] => [...marking.centers, ...middlesOf(marking)];
 
 export const pinNamed = (label: string, division: DivisionDef): Pin =>
   allPins(division).find((pin) => pin.label === label) as Pin;

@@ -1,7 +1,7 @@
 import { range } from '../collections';
 import { antipode, fromSpherical, NORTH, TURN, type Vector } from '../geometry/vector';
 import type { Share } from '../length/share';
-import type { AuditRow, DivisionDef, Pin, PinPair, RowKind, Waypoint } from './definition';
+import type { AuditRow, DivisionDef, Marking, Pin, PinPair, RowKind, Waypoint } from './definition';
 import { fromNorth, N, ringOf, S } from './pins';
 
 type Track = Pick<AuditRow, 'path'> & Partial<Pick<AuditRow, 'over'>>;
@@ -68,7 +68,7 @@ export const heightRows = (obiPins: readonly Pin[]): AuditRow[] =>
 export const edgeRows = (edges: readonly PinPair[], share: Share): AuditRow[] =>
   rowsAlong('edge', straight(edges), { share, stage: 'centers' });
 
-export const rowsOfKind = ({ rows }: DivisionDef, kind: RowKind): AuditRow[] =>
+export const rowsOfKind = ({ rows }: Marking, kind: RowKind): AuditRow[] =>
   rows.filter((row) => row.kind === kind);
 
 export const rowAt = ({ rows }: DivisionDef, kind: RowKind, index: number): AuditRow =>

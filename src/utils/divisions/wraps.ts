@@ -1,7 +1,7 @@
 import { memoize } from '../collections';
 import { circleThrough, findCrossings } from '../geometry/circles';
 import { isSameAxis, NORTH, type Vector } from '../geometry/vector';
-import type { DivisionDef, Pin, PinPair, Wrap } from './definition';
+import type { DivisionDef, Marking, Pin, PinPair, Wrap } from './definition';
 import { oppositeOf } from './pins';
 
 /** The circles through both poles, one for each pair of opposite obi pins. */
@@ -34,14 +34,14 @@ export const baseCirclesOf = ({ keptCircles, temporaryCircles }: DivisionDef): V
   ...temporaryCircles,
 ];
 
-export const finalCirclesOf = ({ keptCircles, addedWraps }: DivisionDef): Vector[] => [
+export const finalCirclesOf = ({ keptCircles, addedWraps }: Marking): Vector[] => [
   ...keptCircles,
   ...addedWraps.map((wrap) => wrap.normal),
 ];
 
-export const crossingsOf = memoize((division: DivisionDef) => findCrossings(finalCirclesOf(division)));
+export const crossingsOf = memoize((division: Marking) => findCrossings(finalCirclesOf(division)));
 
-export const crossingsWith = (spokes: number, division: DivisionDef): Vector[] =>
+export const crossingsWith = (spokes: number, division: Marking): Vector[] =>
   crossingsOf(division).flatMap((crossing) => (crossing.spokes === spokes ? [crossing.point] : []));
 
 export const routeName = (wrap: Wrap): string => wrap.route.map((pin) => pin.label).join(' → ');

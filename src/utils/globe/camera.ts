@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { clamp } from '../collections';
 import type { Vector } from '../geometry/vector';
-import { blend, facing, HOME, turned } from './orientation';
+import { blend, facing, HOME, HOME_POINT, turned } from './orientation';
 import { dragged, MAX_ZOOM, MIN_ZOOM, type GlobeView, type ScreenPoint, type Size } from './projection';
 
 /** A moving view that tells its listeners at most once a frame. */
@@ -12,6 +12,7 @@ export type GlobeCamera = {
   readonly zoomBy: (factor: number) => void;
   /** One step across the screen; each of the two is −1, 0 or 1. */
   readonly nudge: (right: number, down: number) => void;
+  /** Also zooms out until the whole ball is in sight. */
   readonly face: (point: Vector) => void;
   readonly reset: () => void;
   readonly stop: () => void;
@@ -22,9 +23,9 @@ const HOME_VIEW: GlobeView = { orientation: HOME, zoom: 1 };
 const GLIDE_MS = 320;
 const NUDGE_ANGLE = Math.PI / 9;
 
-export function createGlobeCamera(): GlobeCamera {
-  const shown = createStore(() => HOME_VIEW);
-  let target = HOME_VIEW;
+export function createGlobeCamera(viewpoint: Vector = HOME_POINT): GlobeCamera {
+  let target: GlobeView = { orientation: facing(viewpoint), zoom: 1 };
+  const shown = createStore(() => target);
   let glide: { from: GlobeView; startedAt: number } | null = null;
   let frame: number | null = null;
   let isMotionReduced = false;
@@ -62,7 +63,7 @@ export function createGlobeCamera(): GlobeCamera {
       moveTo({ ...held(), zoom: clamp(held().zoom * (factor || 1), MIN_ZOOM, MAX_ZOOM) }, false),
     nudge: (right, down) =>
       moveTo({ ...target, orientation: turned(target.orientation, [down, right, 0], NUDGE_ANGLE) }, true),
-    face: (point) => moveTo({ ...target, orientation: facing(point) }, true),
+    face: (point) => moveTo({ orientation: facing(point), zoom: Math.min(target.zoom, 1) }, true),
     reset: () => moveTo(HOME_VIEW, true),
     stop: () => {
       if (frame !== null) cancelAnimationFrame(frame);

@@ -1,23 +1,19 @@
-import type { Pin, Wrap } from '../divisions/definition';
-import { allPins, oppositeOf } from '../divisions/pins';
-import type { Division } from '../divisions/table';
-import { crossingsWith } from '../divisions/wraps';
-import { EPSILON } from '../geometry/precision';
-import {
-  anyPerpendicular,
-  cross,
-  fromSpherical,
-  isPerpendicular,
-  midpoint,
-  mix,
-  normalize,
-  scale,
-  TURN,
-  type Vector,
-} from '../geometry/vector';
-import { formatLength } from '../length/formatLength';
+import type { DivisionDef, Pin } from '../divisions/definition';
+import { allPins, finalPinsOf } from '../divisions/pins';
+import { crossingsWith, finalCirclesOf } from '../divisions/wraps';
+import { isPerpendicular, mix, NORTH } from '../geometry/vector';
 import { lengthOf } from '../length/share';
-import { pinMarker, type Arc, type Layer, type Marker, type Scene } from './scene';
+import {
+  arcsAlong,
+  markersOf,
+  threadLayers,
+  type Arc,
+  type Emphasis,
+  type Layer,
+  type Marker,
+  type Scene,
+  type Tag,
+} from './scene';
 
 /** The base, the finished ball, or the ball as a wrap (counted from 0) goes on. */
 export type MapStage = 'base' | 'final' | number;
@@ -25,96 +21,58 @@ export type MapStage = 'base' | 'final' | number;
 /** How far down from N the line numbers stand, in radians: clear of every ghost pin. */
 const LINE_NUMBER_POLAR = 0.48;
 
-const ghostMarker = (pin: Pin, division: Division, emphasised: readonly Pin[]): Marker => ({
-  ...pinMarker(pin, emphasised),
-  look: 'ghost',
-  text: division.centers.includes(pin) ? pin.label : '',
-});
+/** The pins that a stage shows, ghosts included. */
+export const pinsAtStage = (division: DivisionDef, stage: MapStage): Pin[] =>
+  stage === 'base' ? allPins(division) : finalPinsOf(division);
 
-function baseScene(division: Division, circumferenceMm: number, emphasised: readonly Pin[]): Scene {
-  const { keptCircles, temporaryCircles, nextPins } = division;
-  const caption = formatLength(lengthOf((division.gaugeMark ?? { share: [1, 4] }).share, circumferenceMm));
-  const lineNumbers = division.obiPins.map((_, line): Marker => {
-    const point = fromSpherical(LINE_NUMBER_POLAR, (TURN * line) / division.segments);
-    return {
-      label: `line ${line + 1}`,
-      point,
-      look: 'line',
-      text: `${line + 1}`,
-      color: 'blue',
-      isEmphasised: false,
-    };
-  });
-  return {
-    layers: [
-      { style: 'temporary', circles: temporaryCircles },
-      { style: 'kept', circles: keptCircles },
-    ],
-    markers: [
-      ...[...division.poles, ...division.obiPins].map((pin) => pinMarker(pin, emphasised)),
-      ...nextPins.map((pin) => ({ ...ghostMarker(pin, division, emphasised), caption })),
-      ...lineNumbers,
-    ],
-  };
+function baseTags({ obiPins, nextPins, gaugeMark }: DivisionDef, circumferenceMm: number): Tag[] {
+  const lengths = gaugeMark
+    ? nextPins.map(({ point }) => ({ point, lengthMm: lengthOf(gaugeMark.share, circumferenceMm) }))
+    : [];
+  const lineNumbers = obiPins.map(({ point }, at) => ({
+    point: mix(NORTH, Math.cos(LINE_NUMBER_POLAR), point, Math.sin(LINE_NUMBER_POLAR)),
+    line: at + 1,
+  }));
+  return [...lengths, ...lineNumbers];
 }
 
-function wrapScene(division: Division, step: number, selected: readonly Pin[]): Scene {
-  const { keptCircles, addedWraps, nextPins } = division;
-  const { normal, route } = addedWraps[step];
-  const emphasised = [...route, ...selected];
-  const middles = nextPins.filter((pin) => !division.centers.includes(pin));
-  return {
-    layers: [
-      { style: 'kept', circles: keptCircles },
-      { style: 'added', circles: addedWraps.slice(0, step).map((wrap) => wrap.normal) },
-      { style: 'wrap', circles: [normal] },
-    ],
-    markers: [
-      ...division.centers.map((pin) => pinMarker(pin, emphasised)),
-      ...middles.map((pin) => ({ ...pinMarker(pin, emphasised), text: '' })),
-    ],
-  };
-}
-
-function finalScene(division: Division, emphasised: readonly Pin[]): Scene {
-  const edges = division.edges.map(([a, b]): Arc => [a.point, b.point]);
+function finalLayers(division: DivisionDef): Layer[] {
+  const threads = threadLayers(finalCirclesOf(division), division);
+  if (!division.isCombination) return threads;
+  const edges = division.edges.flatMap(arcsAlong);
   const isKept = (arc: Arc): boolean =>
     division.keptCircles.some((circle) => arc.every((end) => isPerpendicular(circle, end)));
-  const combinationLayers: Layer[] = [
+  return [
+    ...threads,
     { style: 'addedEdge', arcs: edges.filter((arc) => !isKept(arc)) },
     { style: 'keptEdge', arcs: edges.filter(isKept) },
     { style: 'sixWay', dots: crossingsWith(6, division) },
     { style: 'fourWay', dots: crossingsWith(4, division) },
   ];
-  return {
-    layers: [
-      { style: 'added', circles: division.addedWraps.map((wrap) => wrap.normal) },
-      { style: 'kept', circles: division.keptCircles },
-      ...(division.isCombination ? combinationLayers : []),
-    ],
-    markers: division.centers.map((pin) => pinMarker(pin, emphasised)),
-  };
 }
 
 export function mapScene(
-  division: Division,
+  division: DivisionDef,
   stage: MapStage,
   circumferenceMm: number,
   selected: Pin | null,
 ): Scene {
-  const emphasised = selected ? [selected, oppositeOf(selected, allPins(division))] : [];
-  if (stage === 'base') return baseScene(division, circumferenceMm, emphasised);
-  return stage === 'final' ? finalScene(division, emphasised) : wrapScene(division, stage, emphasised);
-}
-
-/** Shows the wrap's first two pins in front, and its circle as an open ellipse. */
-export function viewpointOfWrap({ route, normal }: Wrap): Vector {
-  const above = scale(normal, normal[2] < -EPSILON ? -1 : 1);
-  return normalize(mix(midpoint(route[0].point, route[1].point), 1, above, 0.75));
-}
-
-/** A little to one side of a pin, so that its opposite shows through the ball beside it. */
-export function viewpointOfPin({ point }: Pin): Vector {
-  const east = anyPerpendicular(point);
-  return normalize(mix(point, 1, mix(east, 1, cross(point, east), 1), 0.22));
+  const { keptCircles, temporaryCircles, addedWraps, nextPins } = division;
+  const markers = (emphasis: Emphasis): Marker[] =>
+    markersOf(pinsAtStage(division, stage), division, { ...emphasis, selected });
+  if (stage === 'final') return { layers: finalLayers(division), markers: markers({}), tags: [] };
+  if (stage === 'base') {
+    return {
+      layers: [{ style: 'temporary', circles: temporaryCircles }, ...threadLayers(keptCircles, division)],
+      markers: markers({ ghosts: nextPins }),
+      tags: baseTags(division, circumferenceMm),
+    };
+  }
+  const { normal, route } = addedWraps[stage];
+  const wrapped = [...keptCircles, ...addedWraps.slice(0, stage).map((wrap) => wrap.normal)];
+  return {
+    layers: [...threadLayers(wrapped, division), { style: 'wrap', circles: [normal] }],
+    markers: markers({ highlighted: route }),
+    tags: [],
+  };
 }

@@ -27,7 +27,8 @@ export function facing([x, y, z]: Vector): Orientation {
 }
 
 /** From a little above the obi and beside line 1, so that no line is edge-on. */
-export const HOME = facing(fromSpherical(1.1, 0.42));
+export const HOME_POINT = fromSpherical(1.1, 0.42);
+export const HOME = facing(HOME_POINT);
 
 /** Part of the shorter way from one orientation to another. */
 export function blend(from: Orientation, to: Orientation, share: number): Orientation {

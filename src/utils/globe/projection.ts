@@ -1,5 +1,5 @@
-import { axesOf, turned, type Orientation } from './orientation';
 import { angleBetween, cross, normalize, type Vector } from '../geometry/vector';
+import { axesOf, turned, type Orientation } from './orientation';
 
 export type Size = { readonly width: number; readonly height: number };
 export type ScreenPoint = { readonly x: number; readonly y: number };
@@ -18,11 +18,11 @@ export type Projection = {
 };
 
 /** Pin heads shrink on a small globe, but not below what their label needs. */
-export const pinRadiusOf = ({ width, height }: Size): number => (Math.min(width, height) < 260 ? 12 : 16);
+export const pinRadiusOf = ({ width, height }: Size): number => (Math.min(width, height) < 320 ? 12 : 16);
 
-/** Leaves room for a pin head on the rim. */
+/** Leaves room for a pin head and its halo on the rim. */
 export const ballRadiusOf = (size: Size, zoom: number): number =>
-  Math.max(0, Math.min(size.width, size.height) / 2 - pinRadiusOf(size) * 1.3) * zoom;
+  Math.max(0, Math.min(size.width, size.height) / 2 - pinRadiusOf(size) * 1.4) * zoom;
 
 export function projectionOf({ orientation, zoom }: GlobeView, size: Size): Projection {
   const [[a, b, c], [d, e, f], [g, h, i]] = axesOf(orientation);

@@ -1,5 +1,7 @@
-import type { Pin } from '../divisions/definition';
-import type { Vector } from '../geometry/vector';
+import type { DivisionDef, Pin, Waypoint } from '../divisions/definition';
+import { middlesOf, oppositeOf } from '../divisions/pins';
+import { isSameAxis, type Vector } from '../geometry/vector';
+import type { Millimetres } from '../length/decimal';
 
 export type LineStyle =
   | 'guide'
@@ -9,9 +11,12 @@ export type LineStyle =
   | 'keptEdge'
   | 'addedEdge'
   | 'highlight'
+  | 'spot'
+  | 'tape'
   | 'wrap'
   | 'unmeasured'
   | 'pass'
+  | 'longFail'
   | 'fail'
   | 'sixWay'
   | 'fourWay'
@@ -29,20 +34,67 @@ export type Layer = {
 };
 
 export type Marker = Pin & {
-  /** A pin that is set, a ghost of one to come, or the number of a line. */
-  readonly look: 'pin' | 'ghost' | 'line';
-  readonly text: string;
-  readonly caption?: string;
-  /** It has first claim on space, and stays marked when it is behind the ball. */
-  readonly isEmphasised: boolean;
+  /** It is still to be set. */
+  readonly isGhost: boolean;
+  /** It is no center, so it is smaller and gives way. */
+  readonly isMinor: boolean;
+  /** It belongs to the wrap, step or row in hand. */
+  readonly isHighlighted: boolean;
+  readonly selection: 'chosen' | 'opposite' | null;
+  /** It stays marked when it is behind the ball. */
+  readonly showsThrough: boolean;
 };
 
-/** What a globe shows, in the ball's own frame. Layers run from bottom to top. */
-export type Scene = { readonly layers: readonly Layer[]; readonly markers: readonly Marker[] };
+/** A figure written on the ball: a length, or the number of a line. */
+export type Tag = { readonly point: Vector } & (
+  { readonly lengthMm: Millimetres } | { readonly line: number }
+);
 
-export const pinMarker = (pin: Pin, emphasised: readonly Pin[]): Marker => ({
-  ...pin,
-  look: 'pin',
-  text: pin.label,
-  isEmphasised: emphasised.includes(pin),
-});
+/** What a globe shows, in the ball's own frame. Layers run from bottom to top. */
+export type Scene = {
+  readonly layers: readonly Layer[];
+  readonly markers: readonly Marker[];
+  readonly tags: readonly Tag[];
+};
+
+export type Emphasis = {
+  readonly highlighted?: readonly Pin[];
+  readonly ghosts?: readonly Pin[];
+  readonly selected?: Pin | null;
+};
+
+/** A wrap's four pins. More than that, seen through the ball, would be taken for those in front. */
+const MOST_SEEN_THROUGH = 4;
+
+export function markersOf(
+  pins: readonly Pin[],
+  division: DivisionDef,
+  { highlighted = [], ghosts = [], selected = null }: Emphasis,
+): Marker[] {
+  const opposite = selected && oppositeOf(selected, pins);
+  const middles = middlesOf(division);
+  return pins.map((pin) => {
+    const isHighlighted = highlighted.includes(pin);
+    const selection = pin === selected ? 'chosen' : pin === opposite ? 'opposite' : null;
+    return {
+      ...pin,
+      isGhost: ghosts.includes(pin),
+      isMinor: middles.includes(pin),
+      isHighlighted,
+      selection,
+      showsThrough: selection !== null || (isHighlighted && highlighted.length <= MOST_SEEN_THROUGH),
+    };
+  });
+}
+
+export const arcsAlong = (path: readonly Waypoint[]): Arc[] =>
+  path.slice(1).map((to, at) => [path[at].point, to.point]);
+
+/** Threads that are on the ball, in the colours of the base and of the added wraps. */
+export const threadLayers = (circles: readonly Vector[], { keptCircles }: DivisionDef): Layer[] => {
+  const isKept = (circle: Vector): boolean => keptCircles.some((kept) => isSameAxis(kept, circle));
+  return [
+    { style: 'added', circles: circles.filter((circle) => !isKept(circle)) },
+    { style: 'kept', circles: circles.filter(isKept) },
+  ];
+};

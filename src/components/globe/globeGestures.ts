@@ -1,17 +1,22 @@
-import { useMemo } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
-import type { ScreenPoint, Size } from '../utils/globe/projection';
-import type { GlobeCamera } from '../utils/globe/camera';
+import type { GlobeCamera } from '../../utils/globe/camera';
+import type { ScreenPoint, Size } from '../../utils/globe/projection';
 
-const DRAG_THRESHOLD = 4;
+/** A finger that stays this near is tapping, however long it rests. */
+const TAP_SLOP = 12;
+const LONGEST_TAP_MS = 60_000;
 
-function gesturesFor(camera: GlobeCamera, size: Size, onTap: (point: ScreenPoint) => void): ComposedGesture {
+export function globeGestures(
+  camera: GlobeCamera,
+  size: Size,
+  onTap: (point: ScreenPoint) => void,
+): ComposedGesture {
   // One object, because the worklets Babel plugin gives each gesture callback its own copy of a plain variable.
   const last = { point: null as ScreenPoint | null, scale: 1 };
   const pan = Gesture.Pan()
     .withTestId('globe-pan')
     .runOnJS(true)
-    .minDistance(DRAG_THRESHOLD)
+    .minDistance(TAP_SLOP)
     .maxPointers(1)
     .onBegin(({ x, y }) => (last.point = { x, y }))
     .onUpdate(({ x, y, numberOfPointers }) => {
@@ -30,12 +35,7 @@ function gesturesFor(camera: GlobeCamera, size: Size, onTap: (point: ScreenPoint
   const tap = Gesture.Tap()
     .withTestId('globe-tap')
     .runOnJS(true)
+    .maxDuration(LONGEST_TAP_MS)
     .onEnd(({ x, y }, isSuccess) => isSuccess && onTap({ x, y }));
   return Gesture.Race(Gesture.Simultaneous(pan, pinch), tap);
 }
-
-export const useGlobeGestures = (
-  camera: GlobeCamera,
-  size: Size,
-  onTap: (point: ScreenPoint) => void,
-): ComposedGesture => useMemo(() => gesturesFor(camera, size, onTap), [camera, size, onTap]);

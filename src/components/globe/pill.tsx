@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text as NativeText, type ViewStyle } from 'react-native';
+import { fonts } from '../../../components/theme';
+import { fontSizeOf } from '../../utils/globe/labels';
+
+/** A round-ended box, centered on its parent's origin. */
+export const pill = (width: number, height: number): ViewStyle => ({
+  position: 'absolute',
+  left: -width / 2,
+  top: -height / 2,
+  width,
+  height,
+  borderRadius: height / 2,
+  alignItems: 'center',
+  justifyContent: 'center',
+});
+
+type Props = { text: string; height: number; color: string };
+
+/** Its room is worked out beforehand, so it does not follow the system's text size. */
+export const PillText = ({ text, height, color }: Props): ReactElement => (
+  <NativeText allowFontScaling={false} style={[styles.text, { color, fontSize: fontSizeOf(height) }]}>
+    {text}
+  </NativeText>
+);
+
+const styles = StyleSheet.create({
+  text: { fontFamily: fonts.strong, textAlign: 'center', userSelect: 'none' },
+});

@@ -1,0 +1,72 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Stack } from '../../../components/Layout';
+import { useReveal } from '../../../components/ScrollPane';
+import { Text } from '../../../components/Text';
+import { space } from '../../../components/theme';
+import { useWords } from '../../context/WordsContext';
+import type { MapState } from '../../hooks/useMap';
+import type { Division } from '../../utils/divisions/table';
+import { explainMap } from '../../utils/words/mapLegend';
+import { Legend } from '../globe/Legend';
+import { PinDetails } from './PinDetails';
+import { PinList } from './PinList';
+
+type Props = Pick<MapState, 'stage' | 'selection' | 'turnTo'> & {
+  division: Division;
+  circumferenceMm: number;
+  isCramped: boolean;
+};
+
+/** The list comes first, so that nothing that opens or closes can move it under the finger. */
+export function MapPanel({
+  division,
+  circumferenceMm,
+  stage,
+  selection,
+  turnTo,
+  isCramped,
+}: Props): ReactElement {
+  const { title, entries, note } = explainMap(division, stage, circumferenceMm, useWords());
+  const pins = useRef<View>(null);
+  const reveal = useReveal();
+  useEffect(() => {
+    if (!selection?.isFromGlobe) return;
+    reveal(pins.current);
+    return () => reveal(null);
+  }, [selection, reveal]);
+
+  return (
+    <View style={[styles.columns, isCramped && styles.cramped]}>
+      <View ref={pins} collapsable={false} style={[styles.column, !isCramped && styles.airy]}>
+        <PinList
+          division={division}
+          stage={stage}
+          selected={selection?.pin ?? null}
+          isOneLine={isCramped}
+          onSelect={turnTo}
+        />
+        {selection && (
+          <PinDetails
+            pin={selection.pin}
+            division={division}
+            circumferenceMm={circumferenceMm}
+            onTurnTo={turnTo}
+          />
+        )}
+      </View>
+      <Stack testID="map-legend" gap="xs" style={styles.column}>
+        <Text variant="heading">{title}</Text>
+        <Legend entries={entries} />
+        {note !== undefined && <Text variant="small">{note}</Text>}
+      </Stack>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: space.lg, padding: space.lg },
+  cramped: { gap: space.sm, paddingVertical: space.sm, paddingHorizontal: space.md },
+  column: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
+  airy: { gap: space.sm },
+});

@@ -1,0 +1,105 @@
+import { maxBy } from '../collections';
+import type { Vector } from '../geometry/vector';
+import type { Millimetres } from '../length/decimal';
+import { toScreen, type Projection, type ScreenPoint, type Size } from './projection';
+import type { Marker, Tag } from './scene';
+
+// Where pin heads and tags stand on screen, so that no label covers another.
+
+export type Box = ScreenPoint & Size;
+
+export type PlacedMarker = Box & {
+  readonly marker: Marker;
+  readonly isBehind: boolean;
+  /** False where a label with a better claim has its room. */
+  readonly hasLabel: boolean;
+};
+
+export type WrittenTag = { readonly point: Vector; readonly text: string; readonly isLength: boolean };
+export type PlacedTag = Box & WrittenTag & { readonly order: number };
+
+/** A pin exactly on the rim counts as visible. */
+const RIM = -1e-6;
+const TAP_REACH = 32;
+const MINOR_RADIUS = 12;
+/** Of the font's size, at which figures and capitals fit with a little to spare. */
+const CHARACTER_WIDTH = 0.64;
+
+/** For a head or tag of this height. */
+export const fontSizeOf = (height: number): number => Math.max(12, height * 0.44);
+
+const widthOf = (text: string, height: number): number =>
+  Math.max(height, text.length * fontSizeOf(height) * CHARACTER_WIDTH + 8);
+
+export const overlaps = (a: Box, b: Box): boolean =>
+  2 * Math.abs(a.x - b.x) < a.width + b.width && 2 * Math.abs(a.y - b.y) < a.height + b.height;
+
+export const writeTags = (tags: readonly Tag[], write: (lengthMm: Millimetres) => string): WrittenTag[] =>
+  tags.map((tag) =>
+    'line' in tag
+      ? { point: tag.point, text: `${tag.line}`, isLength: false }
+      : { point: tag.point, text: write(tag.lengthMm), isLength: true },
+  );
+
+const claimOf = ({ selection, isHighlighted, isGhost, isMinor }: Marker, depth: number): number =>
+  depth + (selection ? 16 : 0) + (isHighlighted ? 8 : 0) + (isGhost || isMinor ? 0 : 0.5);
+
+/** In the scene's order, which spares the view from reshuffling on every frame. */
+export function placeMarkers(
+  projection: Projection,
+  markers: readonly Marker[],
+  pinRadius: number,
+): PlacedMarker[] {
+  const taken: Box[] = [];
+  return markers
+    .map((marker, order) => ({ marker, order, inView: projection.toView(marker.point) }))
+    .filter(({ marker, inView }) => inView[2] > RIM || marker.showsThrough)
+    .sort((a, b) => claimOf(b.marker, b.inView[2]) - claimOf(a.marker, a.inView[2]))
+    .map(({ marker, order, inView }) => {
+      const height = 2 * (marker.isMinor ? MINOR_RADIUS : pinRadius);
+      const box = { ...toScreen(projection, inView), width: widthOf(marker.label, height), height };
+      const hasLabel = !taken.some((other) => overlaps(box, other));
+      if (hasLabel) taken.push(box);
+      return { ...box, marker, order, isBehind: inView[2] <= RIM, hasLabel };
+    })
+    .sort((a, b) => a.order - b.order);
+}
+
+/** A length steps aside from the pins. A tag that finds no room is left out. */
+export function placeTags(
+  projection: Projection,
+  tags: readonly WrittenTag[],
+  markers: readonly PlacedMarker[],
+  pinRadius: number,
+): PlacedTag[] {
+  const taken: Box[] = markers.filter(({ hasLabel }) => hasLabel);
+  return tags.flatMap((tag, order) => {
+    const inView = projection.toView(tag.point);
+    if (inView[2] <= 0) return [];
+    const { x, y } = toScreen(projection, inView);
+    const height = tag.isLength ? 2 * pinRadius - 4 : 18;
+    const width = widthOf(tag.text, height);
+    const [across, down] = [pinRadius + width / 2 + 2, pinRadius + height / 2 + 2];
+    const asides = [
+      [0, down],
+      [0, -down],
+      [across, 0],
+      [-across, 0],
+      [0, 1.5 * down],
+      [0, -1.5 * down],
+    ];
+    const box = [[0, 0], ...(tag.isLength ? asides : [])]
+      .map(([right, below]) => ({ x: x + right, y: y + below, width, height }))
+      .find((spot) => !taken.some((other) => overlaps(spot, other)));
+    if (!box) return [];
+    taken.push(box);
+    return { ...tag, ...box, order };
+  });
+}
+
+/** The label of the nearest drawn pin within a finger's reach. */
+export function pinAt(markers: readonly PlacedMarker[], tap: ScreenPoint): string | null {
+  const distanceOf = (placed: ScreenPoint): number => Math.hypot(placed.x - tap.x, placed.y - tap.y);
+  const near = markers.filter((placed) => distanceOf(placed) <= TAP_REACH);
+  return near.length > 0 ? maxBy(near, (placed) => -distanceOf(placed)).marker.label : null;
+}
