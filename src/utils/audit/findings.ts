@@ -1,24 +1,68 @@
 import type { RowKind } from '../divisions/definition';
 import type { Vector } from '../geometry/vector';
 
+export type RowKey = { readonly row: RowKind; readonly index: number };
+
+/** How far a pin should be from another once it is moved. */
+export type Tape = { readonly from: string; readonly lengthMm: number };
+
+/** How to find a pin's place with a tape. */
+export type Target =
+  | { readonly by: 'two-pins'; readonly tapes: readonly [Tape, Tape] }
+  /** The pin slides along its line or along the obi, so one length is enough. S is set by its routes from N. */
+  | { readonly by: 'line' | 'obi' | 'routes'; readonly tapes: readonly [Tape] };
+
+export type Move = {
+  readonly pin: string;
+  /** The correction, a tangent vector at the pin's ideal place. */
+  readonly moveMm: Vector;
+  readonly target: Target;
+};
+
+/** What may be wrong, where the readings cannot yet tell. */
+export type Suspicion =
+  | { readonly kind: 'pin'; readonly pin: string }
+  | { readonly kind: 'reading' | 'circumference' | 'roundness' | 'tape-zero' | 'chords' }
+  | { readonly kind: 'ring' | 'obi-height' | 'drift' };
+
+export type PinFinding = Move & {
+  readonly kind: 'pin';
+  /** Only for S: whether the pins that were set from it share its error. */
+  readonly followers?: 'followed' | 'stayed' | 'unchecked';
+  /** S first and then its followers, when they have to move too. */
+  readonly moves?: readonly Move[];
+};
+
 export type Finding =
-  /** `moveMm` is the correction, a tangent vector in the ball's frame. */
-  | { readonly kind: 'pin'; readonly pin: string; readonly moveMm: Vector }
-  | { readonly kind: 'reading'; readonly row: RowKind; readonly index: number }
+  | PinFinding
+  /** A ring of pins is at the wrong distance from its pole, and has to go `awayMm` farther from it on average. */
+  | { readonly kind: 'ring'; readonly moves: readonly Move[]; readonly awayMm: number }
+  /** Small errors add up along the obi. */
+  | { readonly kind: 'drift'; readonly moves: readonly Move[] }
+  /** A `stray` reading fits nothing around it. A `borderline` one is flagged though no pin is worth moving. */
+  | ({ readonly kind: 'reading'; readonly reason: 'stray' | 'borderline' } & RowKey)
   | { readonly kind: 'circumference'; readonly impliedMm: number }
+  /** `girths` names the longest and shortest girth rows, unless the bulge lies between them. */
+  | {
+      readonly kind: 'roundness';
+      readonly spreadMm: number;
+      readonly girths: { readonly longest: number; readonly shortest: number } | null;
+    }
+  /** The rows of these kinds were read straight across. */
+  | { readonly kind: 'chords'; readonly rows: readonly RowKind[] }
   /** Every reading is `offsetMm` too long, whatever its length. */
   | { readonly kind: 'tape-zero'; readonly offsetMm: number }
-  /** Each of `pins` has to move `awayMm` farther from its pole. */
-  | { readonly kind: 'ring'; readonly pins: readonly string[]; readonly awayMm: number }
-  /** Small segment errors add up, and leave `pin` `pastMm` beyond its place, counting from E1. */
-  | { readonly kind: 'drift'; readonly pin: string; readonly pastMm: number }
-  /** Each option explains the readings as well as the others. */
-  | { readonly kind: 'ambiguous'; readonly options: readonly (readonly Finding[])[] }
+  /** The blank rows in `measure` would tell. With none left, the flagged rows are to be read again. */
+  | {
+      readonly kind: 'ambiguous';
+      readonly suspects: readonly Suspicion[];
+      readonly measure: readonly RowKey[];
+    }
+  /** The readings disagree with each other by more than a steady tape would. */
   | { readonly kind: 'unexplained' };
 
-/** `moveMm` is the correction, a tangent vector at the pin's ideal place. */
-export type Move = { readonly pin: string; readonly moveMm: Vector };
-
 /** Empty for a finding that moves nothing. */
-export const movesOf = (finding: Finding): readonly Move[] =>
-  finding.kind === 'pin' ? [{ pin: finding.pin, moveMm: finding.moveMm }] : [];
+export function movesOf(finding: Finding): readonly Move[] {
+  if (finding.kind === 'pin') return finding.moves ?? [finding];
+  return 'moves' in finding ? finding.moves : [];
+}

@@ -6,6 +6,8 @@ export type Readings = {
   readonly division: DivisionCode;
   readonly circumferenceMm: number;
   readonly toleranceMm: number;
+  /** The finest mark on the tape. 0.5 mm unless given. */
+  readonly tapeStepMm?: number;
 } & Readonly<Partial<Record<RowKind, readonly (number | null)[]>>>;
 
 export const readingOf = (row: AuditRow, readings: Readings): number | null =>

@@ -1,102 +1,114 @@
-import type { Finding } from '../audit/findings';
-import { headingOf } from '../audit/heading';
+import type { Assessment } from '../audit/assess';
+import type { AuditStatus } from '../audit/evaluate';
+import { movesOf, type Finding } from '../audit/findings';
 import type { Readings } from '../audit/readings';
-import { pairName, pinNamed } from '../divisions/pins';
 import { rowAt } from '../divisions/rows';
-import { divisionOf, type Division } from '../divisions/table';
-import { magnitude, NORTH, poleOf } from '../geometry/vector';
-import { toHalfMm } from '../length/decimal';
-import { formatLength } from '../length/formatLength';
+import { divisionOf } from '../divisions/table';
+import { ambiguityText, hasBlanks, rereadingText, sectionNames } from './adviceMeasuring';
+import { moveAdvice } from './adviceMoves';
+import { twoSentences, type Advice, type AdviceText } from './adviceText';
+import { rowName } from './names';
+import type { Words } from './words';
 
-export type Advice = { readonly headline: string; readonly detail: string };
+export type Conclusion = { readonly text: string; readonly tone: 'pass' | 'caution' | 'neutral' };
 
-const MAX_OPTIONS_NAMED = 3;
-const ROW_NOUNS = { girth: 'girth', height: 'height', pole: 'route', segment: 'segment', edge: 'edge' };
-
-const about = (lengthMm: number): string => `about ${formatLength(Math.abs(lengthMm))}`;
-
-function nameOf(finding: Finding, division: Division): string {
-  switch (finding.kind) {
-    case 'pin':
-      return `${finding.pin} is misplaced`;
-    case 'reading':
-      return `${ROW_NOUNS[finding.row]} ${pairName(rowAt(division, finding.row, finding.index).pins)} was misread`;
-    case 'circumference':
-      return 'the circumference is off';
-    case 'tape-zero':
-      return 'the tape’s zero is off';
-    case 'ring':
-      return 'a whole ring of pins is off';
-    default:
-      return 'small errors add up along the obi';
-  }
-}
-
-function ringAdvice(pins: readonly string[], awayMm: number, division: Division): Advice {
-  const way = awayMm > 0 ? 'away from' : 'toward';
-  if (pins.length === 10) {
-    return {
-      headline: `Move all ten ring pins ${about(awayMm)} ${way} their pole.`,
-      detail: `${awayMm > 0 ? 'Pinning at C/6 puts them too close. ' : ''}Keep each on its line, then measure the edges again.`,
-    };
-  }
-  const pole = poleOf(pinNamed(pins[0], division).point) === NORTH ? 'N' : 'S';
+function roundnessText(
+  { spreadMm: spread, girths }: Finding & { kind: 'roundness' },
+  readings: Readings,
+  words: Words,
+): AdviceText {
+  const { t } = words;
+  const nameOf = (index: number): string =>
+    rowName(rowAt(divisionOf(readings.division), 'girth', index), words);
+  const where = girths
+    ? t('advice.roundness.which', { longest: nameOf(girths.longest), shortest: nameOf(girths.shortest) })
+    : t('advice.roundness.slanted');
+  const next = t(
+    girths && hasBlanks('girth', readings) ? 'advice.roundness.confirm' : 'advice.roundness.reshape',
+  );
   return {
-    headline: `Move ${pins.join(', ')} each ${about(awayMm)} ${way} ${pole}.`,
-    detail: 'The whole ring is off by the same amount. Then measure its edges again.',
+    headline: t(girths ? 'advice.roundness.headline' : 'advice.roundness.slantedHeadline', { spread }),
+    detail: twoSentences(where, next, words),
   };
 }
 
-/** A finding in bench words. */
-export function adviceFor(finding: Finding, readings: Readings): Advice {
-  const division = divisionOf(readings.division);
+function textOf(
+  finding: Exclude<Finding, { kind: 'pin' | 'ring' | 'drift' }>,
+  readings: Readings,
+  words: Words,
+): AdviceText {
+  const { t } = words;
   switch (finding.kind) {
-    case 'pin': {
-      const heading = headingOf(pinNamed(finding.pin, division), finding.moveMm, division);
-      return {
-        headline: `Move ${finding.pin} ${about(magnitude(finding.moveMm))}, ${heading}.`,
-        detail: `Then measure the rows that name ${finding.pin} again.`,
-      };
-    }
-    case 'reading': {
-      const name = pairName(rowAt(division, finding.row, finding.index).pins);
-      const noun = ROW_NOUNS[finding.row];
-      return {
-        headline: `Measure ${name} again; the ${noun}s around it agree.`,
-        detail: `No misplaced pin explains this ${noun}.`,
-      };
-    }
+    case 'reading':
+      return rereadingText(finding, readings, words);
+    case 'ambiguous':
+      return ambiguityText(finding, readings, words);
+    case 'roundness':
+      return roundnessText(finding, readings, words);
     case 'circumference':
       return {
-        headline: `These readings fit a ${toHalfMm(finding.impliedMm)} mm ball.`,
-        detail: `The project says ${readings.circumferenceMm} mm. Measure around the ball again.`,
+        headline: t('advice.circumference.headline', { implied: finding.impliedMm }),
+        detail: t('advice.circumference.detail', { entered: readings.circumferenceMm }),
+      };
+    case 'chords':
+      return {
+        headline: t('advice.chords.headline'),
+        detail: t('advice.chords.detail', { sections: sectionNames(finding.rows, words) }),
       };
     case 'tape-zero':
       return {
-        headline: 'Check where the tape’s zero is.',
-        detail: `Every reading, long or short, is ${about(finding.offsetMm)} ${finding.offsetMm > 0 ? 'over' : 'under'}.`,
+        headline: t('advice.tapeZero.headline'),
+        detail: t(finding.offsetMm > 0 ? 'advice.tapeZero.over' : 'advice.tapeZero.under', {
+          length: Math.abs(finding.offsetMm),
+        }),
       };
-    case 'ring':
-      return ringAdvice(finding.pins, finding.awayMm, division);
-    case 'drift':
-      return {
-        headline: `The errors add up: ${finding.pin} is ${about(finding.pastMm)} ${finding.pastMm > 0 ? 'past' : 'short of'} its place.`,
-        detail: 'Set the obi pins again, each measured from E1 and not from its neighbour.',
-      };
-    case 'ambiguous': {
-      const names = finding.options.map((option) =>
-        option.map((part) => nameOf(part, division)).join(' and '),
-      );
-      const more = names.length > MAX_OPTIONS_NAMED ? ', or something else' : '';
-      return {
-        headline: 'More than one cause fits equally well.',
-        detail: `Either ${names.slice(0, MAX_OPTIONS_NAMED).join(', or ')}${more}. Measure more before you move a pin.`,
-      };
-    }
     case 'unexplained':
-      return {
-        headline: 'No simple cause fits these readings.',
-        detail: 'Measure the flagged rows again, and check that the ball is round.',
-      };
+      return { headline: t('advice.unexplained.headline'), detail: t('advice.unexplained.detail') };
   }
+}
+
+/** A finding in bench words. */
+export function adviceFor(finding: Finding, readings: Readings, status: AuditStatus, words: Words): Advice {
+  if (finding.kind === 'pin' || finding.kind === 'ring' || finding.kind === 'drift')
+    return moveAdvice(finding, readings, status, words);
+  return { ...textOf(finding, readings, words), steps: [], isOptional: false };
+}
+
+/** The worst that the readings show, if they show anything that has to be dealt with. */
+function troubleIn(
+  { findings, pinBeyondTolerance: beyond, hasOutliers }: Assessment,
+  { t }: Words,
+): string | undefined {
+  if (beyond) {
+    const key = hasOutliers ? 'advice.conclusion.beyond' : 'advice.conclusion.beyondThoughPassing';
+    return t(key, { pin: beyond.pin, length: beyond.offMm });
+  }
+  if (hasOutliers) return t('advice.conclusion.flagged');
+  return findings.some((finding) => movesOf(finding).length === 0)
+    ? t('advice.conclusion.faultThoughPassing')
+    : undefined;
+}
+
+/** The lead of the summary and of the stage prompt, in one or two sentences. */
+export function conclusionOf(assessment: Assessment, status: AuditStatus, words: Words): Conclusion {
+  const { t } = words;
+  const { findings, withinMm, isObiUnchecked } = assessment;
+  const unchecked = isObiUnchecked ? t('advice.conclusion.obiUnchecked') : undefined;
+  const within = withinMm === null ? undefined : t('advice.conclusion.within', { length: withinMm });
+  const trouble = troubleIn(assessment, words);
+  if (trouble) {
+    const more = unchecked ?? (assessment.pinBeyondTolerance ? undefined : within);
+    return { text: twoSentences(trouble, more, words), tone: 'caution' };
+  }
+
+  const isComplete = status === 'Complete';
+  if (within) {
+    const next = t(findings.length > 0 ? 'advice.conclusion.touchUp' : 'advice.conclusion.nothing');
+    return { text: twoSentences(within, isComplete ? next : undefined, words), tone: 'pass' };
+  }
+  if (isComplete || findings.length > 0)
+    return { text: twoSentences(t('advice.conclusion.passing'), unchecked, words), tone: 'neutral' };
+  const waiting = t('advice.conclusion.waiting');
+  const [first, second] = unchecked ? [waiting, unchecked] : [t('advice.conclusion.nothingSoFar'), waiting];
+  return { text: twoSentences(first, second, words), tone: 'neutral' };
 }

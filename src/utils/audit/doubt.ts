@@ -1,0 +1,65 @@
+import { ROW_KINDS, type AuditRow } from '../divisions/definition';
+import { rowsToCome, type Evidence } from './evidence';
+import type { Finding, Suspicion } from './findings';
+import type { Fit } from './fit/fit';
+import type { Suspect } from './fit/problem';
+import { rivalWithout } from './fit/search';
+import type { Cause } from './model/cause';
+
+/** A story is a serious rival unless it costs this much more, which makes it a seventh as likely. */
+const RIVAL_MARGIN = 4;
+
+export function suspicionOf(cause: Cause): Suspicion {
+  return cause.kind === 'pin' || cause.kind === 'carried'
+    ? { kind: 'pin', pin: cause.pin.label }
+    : { kind: cause.kind };
+}
+
+const isSame = (a: Suspicion, b: Suspicion): boolean => JSON.stringify(a) === JSON.stringify(b);
+
+/** What else could have done what this blamed cause is thought to have done. Empty if nothing comes close. */
+export function rivalsOf(fit: Fit, suspect: Suspect): Suspicion[] {
+  const rival = rivalWithout(fit, suspect);
+  if (rival.cost > fit.cost + RIVAL_MARGIN) return [];
+  return rival.blamed
+    .filter((other) => !fit.blamed.includes(other))
+    .map(({ cause }) => suspicionOf(cause))
+    .filter((other) => !isSame(other, suspicionOf(suspect.cause)));
+}
+
+/** The next rows in the order of work: the rest of the first required section that has blanks, or else the optional ones. */
+export function rowsThatTell(evidence: Evidence): AuditRow[] {
+  const rows = rowsToCome(evidence);
+  const required = rows.find((row) => row.isRequired);
+  const lastRead = evidence.observations[evidence.observations.length - 1].row;
+  const isAhead = (row: AuditRow): boolean => ROW_KINDS.indexOf(row.kind) >= ROW_KINDS.indexOf(lastRead.kind);
+  const next = required && (rows.find(isAhead) ?? required);
+  return next ? rows.filter(({ kind }) => kind === next.kind) : rows;
+}
+
+export const ambiguity = (suspects: readonly Suspicion[], measure: readonly AuditRow[]): Finding => ({
+  kind: 'ambiguous',
+  suspects: suspects.filter((suspect, at) => suspects.findIndex((other) => isSame(other, suspect)) === at),
+  measure: [...new Set(measure)].map(({ kind, index }) => ({ row: kind, index })),
+});
+
+const WHOLE_BALL: readonly Cause['kind'][] = [
+  'circumference',
+  'roundness',
+  'tape-zero',
+  'chords',
+  'obi-height',
+];
+
+/** Says what to measure when a slip that concerns the whole ball is suspected, but blank rows could still overturn it. */
+export function doubtAboutBall(fit: Fit, evidence: Evidence): Finding | undefined {
+  const measure = rowsThatTell(evidence);
+  if (measure.length === 0) return undefined;
+  for (const suspect of fit.blamed.filter(({ cause }) => WHOLE_BALL.includes(cause.kind))) {
+    const rivals = rivalsOf(fit, suspect);
+    // No row says whether an unseen obi is high or low.
+    if (rivals.length > 0 || suspect.cause.kind === 'obi-height')
+      return ambiguity([suspicionOf(suspect.cause), ...rivals], measure);
+  }
+  return undefined;
+}

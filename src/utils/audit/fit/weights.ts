@@ -1,0 +1,45 @@
+import { memoize } from '../../collections';
+import { addDense, sparseDot, sparseOf, zeros, type Sparse } from '../model/sparse';
+
+/** The inverse of the rows' covariance on a ball without slips. Rows that share a pin err together. */
+export type Weights = {
+  /** The matrix times an effect. Do not change the result: it is kept for the next call. */
+  readonly weigh: (effect: Sparse) => readonly number[];
+  /** aᵀWb. */
+  readonly overlap: (a: Sparse, b: Sparse) => number;
+  /** Of the covariance. */
+  readonly logDeterminant: number;
+};
+
+function times(matrix: readonly number[][], { at, by }: Sparse): number[] {
+  const product = zeros(matrix.length);
+  for (let k = 0; k < at.length; k++) addDense(product, matrix[at[k]], by[k]);
+  return product;
+}
+
+/** Starts from independent readings, and takes in each effect of scatter by the Sherman–Morrison formula. */
+export function weightsOf(rowCount: number, readingVariance: number, scatter: readonly Sparse[]): Weights {
+  const matrix = zeros(rowCount).map(() => zeros(rowCount));
+  matrix.forEach((row, at) => (row[at] = 1 / readingVariance));
+  let logDeterminant = rowCount * Math.log(readingVariance);
+  for (const effect of scatter) {
+    const weighed = times(matrix, effect);
+    const growth = 1 + sparseDot(effect, weighed);
+    logDeterminant += Math.log(growth);
+    const { at, by } = sparseOf(weighed);
+    for (let i = 0; i < at.length; i++) {
+      const [row, factor] = [at[i], by[i] / growth];
+      const entries = matrix[row];
+      for (let j = 0; j <= i; j++) matrix[at[j]][row] = entries[at[j]] -= factor * by[j];
+    }
+  }
+  const weigh = memoize((effect: Sparse) => times(matrix, effect));
+  const overlap = (a: Sparse, b: Sparse): number => {
+    // An effect on most rows is likely to be asked for again, so its whole product is worth keeping.
+    if (b.at.length > rowCount / 2) return sparseDot(a, weigh(b));
+    let total = 0;
+    for (let k = 0; k < a.at.length; k++) total += a.by[k] * sparseDot(b, matrix[a.at[k]]);
+    return total;
+  };
+  return { weigh, overlap, logDeterminant };
+}

@@ -1,0 +1,41 @@
+import type { Evidence } from '../evidence';
+import { auditedPins, SHAPE, SIZE, slotOf } from './ball';
+import { slotTerm, type Term } from './cause';
+
+/** A maker's everyday scatter, as standard deviations. The readings choose among these. */
+export type Hand = {
+  readonly name: 'ordinary' | 'shaky' | 'rough';
+  /** Of a pin, in each direction. */
+  readonly pinMm: number;
+  /** Of a reading, before it is rounded to the tape's marks. */
+  readonly readingMm: number;
+  /** How unusual such a maker is, in the units of a cause's charge. */
+  readonly charge: number;
+};
+
+export const ORDINARY: Hand = { name: 'ordinary', pinMm: 0.55, readingMm: 0.4, charge: 0 };
+/** Pins as well as anyone, but lets the tape wander. */
+export const SHAKY: Hand = { name: 'shaky', pinMm: 0.55, readingMm: 0.95, charge: 3 };
+/** Reads as well as anyone, but set the pins by eye. */
+export const ROUGH: Hand = { name: 'rough', pinMm: 2.5, readingMm: 0.4, charge: 8 };
+
+/** The circumference was itself read from a tape. */
+const SIZE_MM = 0.5;
+/** Of each term of shape, as a share of C. The girths of a well-wound ball differ by up to 0.6%. */
+const SHAPE_SHARE = 0.0025;
+
+/** Rounding to a step adds a twelfth of its square. */
+export const readingVarianceOf = ({ readingMm }: Hand, { tapeStepMm }: Evidence): number =>
+  readingMm ** 2 + tapeStepMm ** 2 / 12;
+
+/** All that is a little off on any ball. N has no part in it, since it is what the rest is measured against. */
+export function scatterOf({ pinMm }: Hand, { division, circumferenceMm }: Evidence): Term[] {
+  const slots = auditedPins(division)
+    .filter((pin) => pin !== division.poles[0])
+    .map((pin) => slotOf(pin, division));
+  return [
+    ...slots.flatMap((slot) => [slotTerm(slot, pinMm), slotTerm(slot + 1, pinMm)]),
+    slotTerm(SIZE, SIZE_MM),
+    ...SHAPE.map((slot) => slotTerm(slot, SHAPE_SHARE * circumferenceMm)),
+  ];
+}

@@ -1,0 +1,53 @@
+import { maxBy, sum } from '../../collections';
+import type { AuditRow, Pin } from '../../divisions/definition';
+import { dot, magnitude, tangentToward } from '../../geometry/vector';
+import type { Evidence, Observation } from '../evidence';
+import type { Offsets } from './offsets';
+
+/** Pins are brought within this share of the tolerance, which leaves room for the error of the estimate. */
+const MOVE_SHARE = 0.75;
+/** No hand makes a shorter move well. */
+const SHORTEST_MOVE_MM = 0.75;
+/** A flagged row is the pins' doing, and would be flagged again, if they account for this share of its limit. */
+const PINS_SHARE_OF_ROW = 0.7;
+
+export const moveLimitOf = ({ toleranceMm }: Evidence): number =>
+  Math.max(SHORTEST_MOVE_MM, MOVE_SHARE * toleranceMm);
+
+/** How much a pin's offset lengthens a row that ends at it. */
+function stretchBy(pin: Pin, { path }: AuditRow, offsets: Offsets): number {
+  const ahead = path[0] === pin ? path[1] : path[path.length - 2];
+  const offset = offsets.get(pin);
+  return offset ? -dot(offset, tangentToward(pin.point, ahead.point)) : 0;
+}
+
+/** The pin to move for the sake of a flagged row, if reading it again is unlikely to clear it. */
+function culpritOf({ row, deviationMm, limitMm }: Observation, offsets: Offsets): Pin | undefined {
+  const blameOf = (pin: Pin): number => Math.sign(deviationMm) * stretchBy(pin, row, offsets);
+  if (sum(row.pins.map(blameOf)) < PINS_SHARE_OF_ROW * limitMm) return undefined;
+  const pin = maxBy(row.pins, blameOf);
+  return magnitude(offsets.get(pin) ?? [0, 0, 0]) >= SHORTEST_MOVE_MM ? pin : undefined;
+}
+
+/** The fewest pins that put the ball right, the worst first: those that are well off, then one for each row left flagged. */
+export function pinsToMove(offsets: Offsets, flagged: readonly Observation[], evidence: Evidence): Pin[] {
+  const chosen = [...offsets]
+    .map(([pin, offset]) => ({ pin, offMm: magnitude(offset) }))
+    .filter(({ offMm }) => offMm > moveLimitOf(evidence))
+    .sort((a, b) => b.offMm - a.offMm)
+    .map(({ pin }) => pin);
+  for (const observation of flagged) {
+    if (observation.row.pins.some((pin) => chosen.includes(pin))) continue;
+    const culprit = culpritOf(observation, offsets);
+    if (culprit) chosen.push(culprit);
+  }
+  return chosen;
+}
+
+/** The rows still to be read before a pin may be moved: none, once it has all of its required rows at either stage. */
+export function rowsAwaited(pin: Pin, { division, blankRows, stage }: Evidence): AuditRow[] {
+  const own = division.rows.filter((row) => row.isRequired && row.pins.includes(pin));
+  const blank = own.filter((row) => blankRows.includes(row));
+  const isFixed = own.some((row) => blank.every((other) => other.stage !== row.stage));
+  return isFixed ? [] : blank.filter((row) => row.stage === stage);
+}

@@ -1,0 +1,67 @@
+import type { AuditRow } from '../divisions/definition';
+import { methodFinding, roundnessFinding, sizeFinding } from './ballFindings';
+import { ambiguity, doubtAboutBall, rowsThatTell } from './doubt';
+import type { Evidence, Observation } from './evidence';
+import type { Finding } from './findings';
+import { causesOf, isBlamed, type Explanation } from './fit/explain';
+import { SIZE } from './model/ball';
+import { moveFindings } from './plan/group';
+import type { Offsets } from './plan/offsets';
+import { planMoves, type MovePlan } from './plan/plan';
+
+/** `offsets` is left out when something has to be put right before pins can be judged. */
+export type Report = { readonly findings: readonly Finding[]; readonly offsets?: Offsets };
+
+/** More stray readings than this are no longer single slips, and the rest cannot be trusted either. */
+const MOST_STRAYS = 3;
+
+const rereading = ({ kind, index }: AuditRow, reason: 'stray' | 'borderline'): Finding => ({
+  kind: 'reading',
+  row: kind,
+  index,
+  reason,
+});
+
+function waitingFindings({ waiting, awaited }: MovePlan, evidence: Evidence): Finding[] {
+  if (waiting.length === 0) return [];
+  const suspects = waiting.map(({ label }) => ({ kind: 'pin' as const, pin: label }));
+  return [ambiguity(suspects, awaited.length > 0 ? awaited : rowsThatTell(evidence))];
+}
+
+/** Gives every flagged row a way forward: a move of one of its pins, more rows to read, or a second reading. */
+function reportOnPins(explanation: Explanation, flagged: readonly Observation[], evidence: Evidence): Report {
+  const plan = planMoves(explanation, flagged, evidence);
+  const suspected = [...plan.pins, ...plan.waiting];
+  const leftOver = flagged.filter(({ row }) => !row.pins.some((pin) => suspected.includes(pin)));
+  const rereadings: Finding[] =
+    explanation.hand.name === 'shaky' && leftOver.length > 0
+      ? [{ kind: 'unexplained' }]
+      : leftOver.map(({ row }) => rereading(row, 'borderline'));
+  const moves = moveFindings(plan, causesOf(explanation), evidence);
+  return { findings: [...moves, ...waitingFindings(plan, evidence), ...rereadings], offsets: plan.offsets };
+}
+
+/** Turns the story of a ball into advice. The tape comes before the ball, and the ball before its pins. */
+export function report(explanation: Explanation, evidence: Evidence): Report {
+  const misread = causesOf(explanation).flatMap((cause) => (cause.kind === 'reading' ? [cause.row] : []));
+  const outliers = evidence.observations.filter(({ isOutlier }) => isOutlier);
+  const strays = outliers
+    .filter(({ row }) => misread.includes(row))
+    .map(({ row }) => rereading(row, 'stray'));
+  if (strays.length > MOST_STRAYS) return { findings: [{ kind: 'unexplained' }] };
+
+  const size = sizeFinding(explanation, evidence);
+  const obstacle = methodFinding(explanation) ?? roundnessFinding(explanation, evidence);
+  const concernsBall = size || obstacle || isBlamed(explanation, 'obi-height');
+  const doubt = concernsBall && doubtAboutBall(explanation.fit, evidence);
+  if (doubt) return { findings: [...strays, doubt] };
+  if (obstacle) return { findings: [...strays, obstacle] };
+
+  const extraMm = size ? explanation.ball[SIZE] : 0;
+  const flagged = outliers.filter(
+    ({ row, deviationMm, limitMm }) =>
+      !misread.includes(row) && Math.abs(deviationMm - (extraMm * row.share[0]) / row.share[1]) > limitMm,
+  );
+  const { findings, offsets } = reportOnPins(explanation, flagged, evidence);
+  return { findings: [...strays, ...(size ? [size] : []), ...findings], offsets };
+}
