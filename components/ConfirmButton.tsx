@@ -5,7 +5,7 @@ import { Dialog } from './Dialog';
 
 type Props = Omit<ComponentProps<typeof Button>, 'onPress'> & {
   question: string;
-  consequence: string;
+  consequence?: string;
   onConfirm: () => void;
 };
 

@@ -1,13 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { createContext, useContext, useId, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from './Button';
+import { KeyboardAvoider } from './KeyboardAvoider';
 import { useKitLabels } from './KitLabels';
 import { Row } from './Layout';
+import { useOverlays } from './Overlays';
 import { ScrollPane } from './ScrollPane';
 import { Text } from './Text';
 import { colors, CORNER, space } from './theme';
-import { ToastOutlet } from './Toast';
 
 type Props = {
   title: string;
@@ -20,51 +21,71 @@ type Props = {
   onCancel: () => void;
 };
 
-const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'] as const;
+/** A dialog is drawn above the screen that opens it. This puts that screen's providers round it again. */
+export const DialogScopeContext = createContext<(content: ReactNode) => ReactNode>((content) => content);
 
-/** Open for as long as it is rendered. */
-export function Dialog(props: Props): ReactElement {
-  const { title, message, children, confirmLabel, cancelLabel, isDestructive, onConfirm, onCancel } = props;
+function DialogSheet({
+  title,
+  message,
+  children,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  onConfirm,
+  onCancel,
+}: Props): ReactElement {
   const labels = useKitLabels();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      aria-label={title}
-      supportedOrientations={[...ORIENTATIONS]}
-      onRequestClose={onCancel}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <SafeAreaView style={styles.centered}>
-          <View style={styles.sheet}>
-            <ScrollPane>
-              <Text variant="heading">{title}</Text>
-              {message !== undefined && <Text>{message}</Text>}
-              {children}
-            </ScrollPane>
-            <Row wraps style={styles.actions}>
+    <KeyboardAvoider style={styles.scrim}>
+      <SafeAreaView style={styles.centered}>
+        <View style={styles.sheet}>
+          <ScrollPane>
+            <Text variant="heading">{title}</Text>
+            {message !== undefined && <Text>{message}</Text>}
+            {children}
+          </ScrollPane>
+          <Row wraps style={styles.actions}>
+            <Button testID="dialog-cancel" label={cancelLabel ?? labels.cancel} isFixed onPress={onCancel} />
+            {onConfirm && confirmLabel !== undefined && (
               <Button
-                testID="dialog-cancel"
-                label={cancelLabel ?? labels.cancel}
+                testID="dialog-confirm"
+                label={confirmLabel}
+                kind={isDestructive ? 'danger' : 'primary'}
                 isFixed
-                onPress={onCancel}
+                onPress={onConfirm}
               />
-              {onConfirm && confirmLabel !== undefined && (
-                <Button
-                  testID="dialog-confirm"
-                  label={confirmLabel}
-                  kind={isDestructive ? 'danger' : 'primary'}
-                  isFixed
-                  onPress={onConfirm}
-                />
-              )}
-            </Row>
-          </View>
-        </SafeAreaView>
-        <ToastOutlet isInDialog />
-      </KeyboardAvoidingView>
-    </Modal>
+            )}
+          </Row>
+        </View>
+      </SafeAreaView>
+    </KeyboardAvoider>
   );
+}
+
+/** Open for as long as it is rendered, once the dialogs before it have closed. */
+export function Dialog(props: Props): null {
+  const overlays = useOverlays();
+  const inScope = useContext(DialogScopeContext);
+  const id = useId();
+  useLayoutEffect(() => {
+    const hosted = {
+      id,
+      title: props.title,
+      onCancel: props.onCancel,
+      content: inScope(<DialogSheet {...props} />),
+    };
+    overlays.setState(({ dialogs }) => ({
+      dialogs: dialogs.some((dialog) => dialog.id === id)
+        ? dialogs.map((dialog) => (dialog.id === id ? hosted : dialog))
+        : [...dialogs, hosted],
+    }));
+  });
+  useLayoutEffect(
+    () => () =>
+      overlays.setState(({ dialogs }) => ({ dialogs: dialogs.filter((dialog) => dialog.id !== id) })),
+    [overlays, id],
+  );
+  return null;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,8 @@
-import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useReveal } from './ScrollPane';
 import { colors, CORNER, fonts, space, textSize, TOUCH_TARGET } from './theme';
+import { useSelectOnFocus } from './useSelectOnFocus';
 
 export type InputProps = TextInputProps & {
   isInvalid?: boolean;
@@ -10,43 +11,80 @@ export type InputProps = TextInputProps & {
   ref?: Ref<TextInput>;
 };
 
+const BORDER = 1;
 const isWeb = Platform.OS === 'web';
-const NO_SUGGESTIONS = { autoComplete: 'off', autoCorrect: false, spellCheck: false } as const;
+
+/** An iPad's decimal pad floats, and may land anywhere. */
+const numberProps = (): TextInputProps => ({
+  autoComplete: 'off',
+  autoCorrect: false,
+  spellCheck: false,
+  ...(Platform.OS === 'ios' &&
+    Platform.isPad && { inputMode: undefined, keyboardType: 'numbers-and-punctuation' }),
+});
+
+/** A dialog's `value` arrives one render after the keystroke. A tablet would put the old text back meanwhile. */
+function useShownText(value: string | undefined): [string | undefined, (text: string) => void] {
+  const [shown, setShown] = useState({ value, text: value });
+  if (shown.value !== value) setShown({ value, text: value });
+  return [shown.text, (text) => setShown({ value, text })];
+}
 
 /** A bare text box that keeps itself clear of the keyboard. */
-export function Input({
-  isInvalid,
-  keepsKeyboard,
-  selectTextOnFocus,
-  style,
-  ref,
-  onFocus,
-  onBlur,
-  ...rest
-}: InputProps): ReactElement {
+export function Input(props: InputProps): ReactElement {
+  const {
+    isInvalid,
+    keepsKeyboard,
+    selectTextOnFocus,
+    value,
+    style,
+    ref,
+    onChangeText,
+    onFocus,
+    onBlur,
+    ...rest
+  } = props;
   const input = useRef<TextInput>(null);
   const reveal = useReveal();
+  const selection = useSelectOnFocus(input);
+  const [text, setText] = useShownText(value);
+  const [textHeight, setTextHeight] = useState<number>();
   useImperativeHandle(ref, () => input.current as TextInput, []);
+  // A tablet's box grows with its text by itself.
+  const growToText: TextInputProps['onContentSizeChange'] = ({ nativeEvent }) =>
+    setTextHeight(nativeEvent.contentSize.height + 2 * BORDER);
   return (
     <TextInput
       ref={input}
-      selectTextOnFocus={selectTextOnFocus && !isWeb}
+      value={text}
       aria-invalid={isInvalid}
       placeholderTextColor={colors.muted}
-      style={[styles.input, rest.multiline && styles.multiline, isInvalid && styles.invalid, style]}
+      style={[
+        styles.input,
+        rest.multiline && [styles.multiline, { height: textHeight }],
+        isInvalid && styles.invalid,
+        style,
+      ]}
+      onChangeText={(typed) => {
+        setText(typed);
+        onChangeText?.(typed);
+      }}
       onFocus={(event) => {
-        // react-native-web selects on a timer, which would swallow a first digit typed right after Next.
-        if (selectTextOnFocus && isWeb) (event.target as unknown as HTMLInputElement).select();
+        if (selectTextOnFocus) selection.select(text?.length ?? 0);
         reveal(input.current);
         onFocus?.(event);
       }}
       onBlur={(event) => {
+        // A browser also blurs the box when its window loses focus, but the maker has not left it.
+        if (isWeb && document.activeElement === (event.target as unknown)) return;
         reveal(null);
         onBlur?.(event);
       }}
-      {...(rest.inputMode === 'decimal' && NO_SUGGESTIONS)}
-      {...(keepsKeyboard && (isWeb ? { blurOnSubmit: false } : { submitBehavior: 'submit' }))}
       {...rest}
+      {...(selectTextOnFocus && selection.props)}
+      {...(rest.multiline && isWeb && { onContentSizeChange: growToText })}
+      {...(rest.inputMode === 'decimal' && numberProps())}
+      {...(keepsKeyboard && (isWeb ? { blurOnSubmit: false } : { submitBehavior: 'submit' }))}
     />
   );
 }
@@ -60,7 +98,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.white,
     fontFamily: fonts.regular,
     fontSize: textSize(19),
-    borderWidth: 1,
+    borderWidth: BORDER,
     borderColor: colors.outline,
     borderRadius: CORNER,
   },

@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { colors, CORNER, READING_WIDTH, space } from './theme';
 
-type Props = ViewProps & { gap?: keyof typeof space };
+type Props = ViewProps & { ref?: Ref<View>; gap?: keyof typeof space };
 
 export const Stack = ({ gap = 'sm', style, ...rest }: Props): ReactElement => (
   <View style={[{ gap: space[gap] }, style]} {...rest} />

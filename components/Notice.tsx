@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
+import { useAlert } from './announce';
 import { Icon, TONE_ICONS } from './Icon';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
@@ -17,6 +18,7 @@ export function Notice({
   ...rest
 }: Props): ReactElement {
   const { color, wash } = tones[tone];
+  useAlert(rest.role === 'alert' ? [title, message].filter(Boolean).join('\n') : undefined);
   return (
     <Stack gap="xs" style={[styles.notice, { backgroundColor: wash }, style]} {...rest}>
       <Row>

@@ -1,8 +1,7 @@
-import { createContext, useContext, useEffect, useId, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { useAlert } from './announce';
 import { Button } from './Button';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -13,52 +12,51 @@ export type ToastContent = {
   readonly action?: { label: string; onPress: () => void };
 };
 
-type Toasts = {
-  readonly toast: ToastContent | null;
-  /** The places that could show it. The last is the one in front. */
-  readonly outlets: readonly string[];
+type Props = {
+  toast: ToastContent;
+  /** How much higher than usual it has to stand. */
+  lift: number;
+  isAtTop: boolean;
+  onDone: () => void;
 };
 
-export type ToastStore = StoreApi<Toasts>;
-
-export const createToastStore = (): ToastStore => createStore<Toasts>(() => ({ toast: null, outlets: [] }));
-
-export const ToastStoreContext = createContext(createToastStore());
+const SHOWN_FOR_MS = 7000;
+/** Time to notice a slip, put the ball down and reach for Undo. */
+const SHOWN_WITH_ACTION_MS = 12000;
 
 /** Above the tab bar and the buttons that sit on it. */
 const CLEARANCE = 132;
 
-/** The app has one outlet and each dialog another, because a dialog is a window that covers the app's. */
-export function ToastOutlet({ isInDialog }: { isInDialog?: boolean }): ReactElement | null {
-  const store = useContext(ToastStoreContext);
-  const id = useId();
-  const insets = useSafeAreaInsets();
-  const toast = useStore(store, (state) => (state.outlets.at(-1) === id ? state.toast : null));
-  useEffect(() => {
-    store.setState(({ outlets }) => ({ outlets: [...outlets, id] }));
-    return () => store.setState(({ outlets }) => ({ outlets: outlets.filter((outlet) => outlet !== id) }));
-  }, [store, id]);
-  if (!toast) return null;
-
+export function Toast({ toast, lift, isAtTop, onDone }: Props): ReactElement {
   const { message, action } = toast;
-  const act = (): void => {
-    store.setState({ toast: null });
-    action?.onPress();
-  };
+  const insets = useSafeAreaInsets();
+  const bottom = insets.bottom + CLEARANCE + lift;
+  const hasRoom = useWindowDimensions().height > 2 * bottom;
+  const expire = useEffectEvent(onDone);
+  useAlert(message);
+  useEffect(() => {
+    const timer = setTimeout(expire, toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_FOR_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
   return (
-    <View
-      style={[
-        styles.holder,
-        isInDialog ? { top: insets.top + space.sm } : { bottom: insets.bottom + CLEARANCE },
-      ]}
-    >
+    <View style={[styles.holder, isAtTop || !hasRoom ? { top: insets.top + space.xs } : { bottom }]}>
       <Row testID="toast" role="alert" gap="md" style={styles.toast}>
         <View style={styles.message}>
           <Text color={colors.white} isFixed>
             {message}
           </Text>
         </View>
-        {action && <Button key={message} label={action.label} isFixed onPress={act} />}
+        {action && (
+          <Button
+            key={message}
+            label={action.label}
+            isFixed
+            onPress={() => {
+              onDone();
+              action.onPress();
+            }}
+          />
+        )}
       </Row>
     </View>
   );

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { KeyboardAvoidingView, StatusBar } from 'react-native';
+import { StatusBar } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { KeyboardAvoider } from '../../components/KeyboardAvoider';
 import { layout } from '../../components/Layout';
+import { Overlays } from '../../components/Overlays';
 import { ProjectsProvider } from '../context/ProjectsContext';
 import { ServicesContext } from '../context/ServicesContext';
-import { ToastProvider } from '../context/ToastContext';
 import { WordsProvider } from '../context/WordsContext';
 import type { Services } from '../utils/services';
 import { Navigator } from './Navigator';
@@ -18,14 +19,13 @@ export function Root({ services }: { services: Services }): ReactElement {
         <ProjectsProvider>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <StatusBar barStyle="dark-content" />
-            {/* Android 15 draws edge to edge and no longer resizes the window for the keyboard. */}
-            <KeyboardAvoidingView behavior="padding" style={layout.fill}>
-              <ToastProvider>
+            <KeyboardAvoider style={layout.fill}>
+              <Overlays>
                 <ErrorBoundary FallbackComponent={CrashScreen}>
                   <Navigator />
                 </ErrorBoundary>
-              </ToastProvider>
-            </KeyboardAvoidingView>
+              </Overlays>
+            </KeyboardAvoider>
           </SafeAreaProvider>
         </ProjectsProvider>
       </WordsProvider>

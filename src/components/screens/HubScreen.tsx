@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { Page } from '../../../components/Page';
-import { OpenProjectIdContext } from '../../context/OpenProjectContext';
-import { useProjectsState } from '../../context/ProjectsContext';
+import { OpenProjectProvider } from '../../context/OpenProjectContext';
 import { useWords } from '../../context/WordsContext';
 import { useOpenProject } from '../../hooks/useProject';
 import { HubTabs } from '../hub/HubTabs';
@@ -46,11 +45,9 @@ function Hub({ onBack, onEdit }: { onBack: () => void; onEdit: () => void }): Re
 
 export function HubScreen({ navigation, route }: ScreenProps<'Hub'>): ReactElement {
   const { projectId } = route.params;
-  const isStored = useProjectsState((state) => state.projects.some((project) => project.id === projectId));
-  if (!isStored) return <MissingProject onBack={navigation.goBack} />;
   return (
-    <OpenProjectIdContext value={projectId}>
+    <OpenProjectProvider id={projectId} whenMissing={<MissingProject onBack={navigation.goBack} />}>
       <Hub onBack={navigation.goBack} onEdit={() => navigation.navigate('Form', { projectId })} />
-    </OpenProjectIdContext>
+    </OpenProjectProvider>
   );
 }

@@ -1,0 +1,11 @@
+import { useEffect } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import type { KeyboardAvoider as NativeAvoider } from './KeyboardAvoider';
+
+/** Safari lays the keyboard over the page. The window's size here is the visual viewport's, which leaves it out. */
+export const KeyboardAvoider: typeof NativeAvoider = ({ style, ...rest }) => {
+  const { height } = useWindowDimensions();
+  // Safari also slides the page up to show the box, which the shorter page no longer needs.
+  useEffect(() => scrollTo(0, 0), [height]);
+  return <View style={[style, { maxHeight: height }]} {...rest} />;
+};
