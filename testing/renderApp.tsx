@@ -53,10 +53,14 @@ export async function type(testId: string, text: string): Promise<void> {
   await settle();
 }
 
+export async function submit(testId: string): Promise<void> {
+  fireEvent(screen.getByTestId(testId), 'submitEditing');
+  await settle();
+}
+
 export async function enterReading(row: string, text: string): Promise<void> {
   await type(`audit-input-${row}`, text);
-  fireEvent(screen.getByTestId(`audit-input-${row}`), 'submitEditing');
-  await settle();
+  await submit(`audit-input-${row}`);
 }
 
 export async function createProject(division: string, circumference: string): Promise<void> {

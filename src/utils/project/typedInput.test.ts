@@ -1,6 +1,10 @@
 import * as fc from 'fast-check';
+import { english } from '../../../testing/words';
 import { parseLength } from '../length/parseLength';
+import { describeInputProblem } from '../words/inputProblem';
 import { readCircumference, readHex, readName, readNote, readReading } from './typedInput';
+
+const errorOf = ({ problem }) => problem && describeInputProblem(problem, english);
 
 test.each([
   '70.5',
@@ -31,7 +35,7 @@ test.each([
   '1,000',
   '9'.repeat(100000),
 ])('bad reading %# gets an error', (text) =>
-  expect(readReading(text)).toEqual({ error: expect.stringMatching(/\.$/) }),
+  expect(errorOf(readReading(text))).toMatch(/^(Enter a length|A reading must|1,000 could).*\.$/),
 );
 
 test('an emptied reading is missing, not zero', () => expect(readReading('  ')).toEqual({ value: null }));
@@ -63,16 +67,17 @@ test('a circumference runs from 100 to 1000 with one decimal, and 23 is probably
     { value: 1000 },
     { value: 327.5 },
   ]);
-  expect(readCircumference('23')).toEqual({ error: 'Did you mean 23 cm (230 mm)?' });
+  expect(errorOf(readCircumference('23'))).toBe('Did you mean 23 cm (230 mm)?');
   for (const text of ['23 mm', '5', '1000.1', '327.25'])
-    expect(readCircumference(text).error).toContain('100 to 1000 mm');
+    expect(errorOf(readCircumference(text))).toContain('100 to 1000 mm');
 });
 
 test('names and notes are counted in characters', () => {
   expect(readName(` ${'🌸'.repeat(60)} `)).toEqual({ value: '🌸'.repeat(60) });
-  for (const text of [' ', 'x'.repeat(61)]) expect(readName(text).error).toContain('1 to 60');
-  expect(readNote('🌸'.repeat(5000)).error).toBeUndefined();
-  expect(readNote('x'.repeat(5001)).error).toContain('5000');
+  for (const text of [' ', '\u200B', '\u2060\u3164 \uFE0F', 'x'.repeat(61)])
+    expect(errorOf(readName(text))).toContain('1 to 60');
+  expect(errorOf(readNote('🌸'.repeat(5000)))).toBeUndefined();
+  expect(errorOf(readNote('x'.repeat(5001)))).toContain('5000');
 });
 
 test('a colour is read in either case, with or without #', () => {
@@ -81,5 +86,5 @@ test('a colour is read in either case, with or without #', () => {
     '#1F2F54',
     '#FFAA00',
   ]);
-  expect(readHex('#12345').error).toContain('#1F2F54');
+  expect(errorOf(readHex('#12345'))).toContain('#1F2F54');
 });

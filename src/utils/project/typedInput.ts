@@ -56,3 +56,5 @@ export function readReading(text: string): Typed<number | null> {
   if (parsed.kind === 'empty') return { value: null };
   return parsed.kind === 'invalid' ? { problem: parsed.problem } : check('reading', parsed.valueMm);
 }
+
+export const isReading = (valueMm: number): boolean => fields.reading.safeParse(valueMm).success;

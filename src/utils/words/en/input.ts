@@ -9,6 +9,8 @@ export const input = {
   name: 'The name must be 1 to {{nameLength, plain}} characters long.',
   noteText: 'A note must be at most {{noteLength, plain}} characters long.',
   emptyNote: 'Write something first.',
+  refused: '{{reason}} “{{typed}}” is not saved.',
+  kept: '{{problem}} The saved value is still {{saved}}.',
   notSaved: 'This could not be saved.',
   hex: 'This must be a colour such as #1F2F54.',
 } as const;

@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import { useContext, useEffect, useState, type RefObject } from 'react';
+import { useForm, type Control, type UseFormReturn } from 'react-hook-form';
+import { AppState, Keyboard } from 'react-native';
+import { TypingContext } from '../context/OpenProjectContext';
+import { useWords } from '../context/WordsContext';
+import { beginLengthEdit, type LengthEdit, type LengthField } from '../utils/project/lengthEdit';
+import { describeRefusedText } from '../utils/words/inputProblem';
+import type { Words } from '../utils/words/words';
+import { useLatest } from './useLatest';
+
+/** A pause this long saves a value that looks whole, so that the last row needs no Next. */
+const PAUSE_MS = 900;
+
+/** The text of each box that shows something other than its stored value. */
+type Drafts = Record<string, string | undefined>;
+
+type Typing = {
+  readonly name: string;
+  readonly edit: LengthEdit;
+  timer?: ReturnType<typeof setTimeout>;
+};
+
+/** Boxes for lengths that save themselves. One is typed in at a time. */
+export type LengthForm = {
+  readonly control: Control<Drafts>;
+  readonly type: <T extends number | null>(name: string, field: LengthField<T>, text: string) => void;
+  readonly pause: () => void;
+  readonly finish: () => void;
+  /** Drops the drafts and errors of one box, or of all. */
+  readonly forget: (name?: string) => void;
+};
+
+function createLengthForm(
+  form: UseFormReturn<Drafts>,
+  words: RefObject<Words>,
+  setTyping: (isTyping: boolean) => void,
+): LengthForm {
+  const { control, getValues, setValue, setError, clearErrors, getFieldState } = form;
+  let typing: Typing | null = null;
+
+  function forget(name?: string): void {
+    for (const box of name ? [name] : Object.keys(getValues())) {
+      if (getValues(box) != null) setValue(box, undefined);
+      if (getFieldState(box).error) clearErrors(box);
+    }
+  }
+
+  async function settle(how: 'pause' | 'finish'): Promise<void> {
+    if (!typing) return;
+    const { name, edit, timer } = typing;
+    const text = getValues(name) ?? '';
+    clearTimeout(timer);
+    if (how === 'finish') typing = null;
+    const outcome = await edit[how]();
+    setTyping(typing !== null);
+    if (getValues(name) !== text) return;
+    // Text that storage refused to write stays, so that Next can try again.
+    if (outcome.kind !== 'failed' && typing?.name !== name) forget(name);
+    if (outcome.kind === 'failed') setError(name, { message: words.current.t('input.notSaved') });
+    if (outcome.kind === 'refused')
+      setError(name, { message: describeRefusedText(text, outcome.problem, words.current) });
+  }
+
+  return {
+    control,
+    type: (name, field, text) => {
+      if (typing?.name !== name) void settle('finish');
+      typing ??= { name, edit: beginLengthEdit(field) };
+      setTyping(true);
+      setValue(name, text);
+      if (getFieldState(name).error) clearErrors(name);
+      typing.edit.change(text);
+      clearTimeout(typing.timer);
+      typing.timer = setTimeout(() => settle('pause'), PAUSE_MS);
+    },
+    pause: () => void settle('pause'),
+    finish: () => void settle('finish'),
+    forget,
+  };
+}
+
+export function useLengthForm(): LengthForm {
+  const form = useForm<Drafts>();
+  const words = useLatest(useWords());
+  const setTyping = useContext(TypingContext);
+  const navigation = useNavigation();
+  const [lengths] = useState(() => createLengthForm(form, words, setTyping));
+
+  useEffect(() => {
+    const appState = AppState.addEventListener('change', lengths.pause);
+    // Android's Back hides the keyboard and leaves the box focused.
+    const keyboard = Keyboard.addListener(
+      'keyboardDidHide',
+      () => AppState.currentState !== 'background' && lengths.finish(),
+    );
+    const stopBlur = navigation.addListener('blur', lengths.finish);
+    // The project form may have set what an old error is about.
+    const stopReturn = navigation.getParent()?.addListener('focus', () => lengths.forget());
+    return () => {
+      appState.remove();
+      keyboard.remove();
+      stopBlur();
+      stopReturn?.();
+      lengths.finish();
+    };
+  }, [lengths, navigation]);
+
+  return lengths;
+}
