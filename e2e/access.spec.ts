@@ -10,6 +10,7 @@ import {
   createProject,
   enterReading,
   enterReadings,
+  inOrderOfEntry,
   openFromMenu,
   pickBackup,
   tap,
@@ -75,6 +76,9 @@ for (const [name, viewport] of Object.entries(VIEWPORTS)) {
         await check('map');
         await page.getByTestId('tab-measurements').tap();
         await check('measurements');
+        await page.getByTestId('tab-audit').tap();
+        await page.getByTestId('tape-key').first().waitFor();
+        await check('tape keys');
         await enterReadings(page, readings);
         await enterReading(page, 'edge-3', '70');
         await expect(page.getByTestId('audit-input-edge-4')).toBeInViewport({ ratio: 1 });
@@ -137,9 +141,8 @@ for (const [name, viewport] of Object.entries(VIEWPORTS)) {
     await tabTo('project-save', 'Enter');
     await tabTo('tab-audit', 'Enter');
     await page.getByTestId('audit-input-edge-29').waitFor();
-    await tabTo('audit-input-pole-0');
-    for (const value of [...readings.pole, ...readings.segment, ...readings.edge])
-      await page.keyboard.type(`${value.toFixed(1)}\n`);
+    await tabTo('audit-input-girth-0');
+    for (const value of inOrderOfEntry(readings)) await page.keyboard.type(`${value}\n`);
     await expect(page.getByTestId('audit-pair-0')).toBeFocused();
     for (let pair = 0; pair < 6; pair++) await tabTo(`audit-pair-${pair}`, 'Space');
     await tabTo('dialog-confirm', 'Enter');

@@ -1,5 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from '@playwright/test';
+import { DOUBLE_TAP_MS } from '../components/doubleTap';
+import { ROW_KINDS } from '../src/utils/divisions/definition';
+import { toHalfMm } from '../src/utils/length/decimal';
 import type { SimulatedReadings } from '../testing/simulateBall';
 
 // The things a maker does, shared by the browser tests, the benchmarks and the pictures.
@@ -9,7 +12,6 @@ export const VIEWPORTS = {
   portrait: { width: 820, height: 1180 },
   phone: { width: 375, height: 667 },
 };
-export const TABS = ['map', 'measurements', 'audit', 'strip', 'checklist', 'palette', 'notes'] as const;
 
 export const tap = (page: Page, testId: string): Promise<void> => page.getByTestId(testId).click();
 
@@ -30,17 +32,36 @@ export async function createProject(
   await page.getByTestId('globe').waitFor();
 }
 
+/** Long enough for the next tap on the same spot not to be the second of a double tap. */
+export const hesitate = (page: Page): Promise<void> => page.waitForTimeout(DOUBLE_TAP_MS + 50);
+
+export const inOrderOfEntry = (readings: SimulatedReadings): string[] =>
+  ROW_KINDS.flatMap((kind) => readings[kind]).map((value) => String(toHalfMm(value)));
+
 /** Types every reading with nothing but digits and Next. */
-export async function enterReadings(page: Page, { pole, segment, edge }: SimulatedReadings): Promise<void> {
+export async function enterReadings(page: Page, readings: SimulatedReadings): Promise<void> {
+  const values = inOrderOfEntry(readings);
   await tap(page, 'tab-audit');
   await page
-    .getByTestId(edge.length > 0 ? `audit-input-edge-${edge.length - 1}` : 'audit-input-pole-0')
+    .getByTestId(/^audit-input/)
+    .nth(values.length - 1)
     .waitFor();
-  await tap(page, 'audit-input-pole-0');
-  for (const value of [...pole, ...segment, ...edge]) {
-    await page.keyboard.insertText(String(Math.round(value * 2) / 2));
+  await tap(page, 'audit-input-girth-0');
+  for (const value of values) {
+    await page.keyboard.insertText(value);
     await page.keyboard.press('Enter');
   }
+}
+
+export const tapeKey = (page: Page, value: string): Locator =>
+  page.getByTestId('tape-key').filter({ has: page.getByText(value, { exact: true }) });
+
+/** Confirms a destructive action, whose button may be where the dialog's comes up. */
+export async function confirm(page: Page, control: Locator): Promise<void> {
+  await control.click();
+  await hesitate(page);
+  await tap(page, 'dialog-confirm');
+  await hesitate(page);
 }
 
 export async function enterReading(page: Page, row: string, text: string): Promise<void> {

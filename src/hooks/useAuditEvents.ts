@@ -1,18 +1,18 @@
 import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../context/ServicesContext';
-import { STAGES } from '../utils/project/enums';
+import { isBefore } from '../utils/project/edits';
 import { auditOf } from '../utils/project/projectAudit';
-import type { Project } from '../utils/project/schema';
+import { useOpenProject } from './useProject';
 
 /** Ticks on Complete and on a new outlier, and offers the Audited stage when an edit completes the audit. */
-export function useAuditEvents(project: Project): { isOffering: boolean; endOffer: () => void } {
+export function useAuditEvents(): { isOffering: boolean; endOffer: () => void } {
   const { tick } = useServices();
-  const audit = auditOf(project);
+  const audit = useOpenProject(auditOf);
+  const isEarly = useOpenProject((project) => isBefore(project.stage, 'Audited'));
   const [offer, setOffer] = useState({ status: audit.status, isOpen: false });
-  if (offer.status !== audit.status) {
-    const isEarlier = STAGES.indexOf(project.stage) < STAGES.indexOf('Audited');
-    setOffer({ status: audit.status, isOpen: audit.status === 'Complete' && isEarlier });
-  }
+  if (offer.status !== audit.status)
+    setOffer({ status: audit.status, isOpen: audit.status === 'Complete' && isEarly });
+  else if (offer.isOpen && !isEarly) setOffer({ ...offer, isOpen: false });
 
   const previous = useRef(audit);
   useEffect(() => {

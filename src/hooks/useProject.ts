@@ -4,6 +4,7 @@ import { useProjectsState, useProjectStore } from '../context/ProjectsContext';
 import { divisionOf, type Division } from '../utils/divisions/table';
 import type { Edit } from '../utils/project/edits';
 import type { Project } from '../utils/project/schema';
+import type { ProjectsState } from '../utils/storage/projectStore';
 import { useAttempt } from './useAttempt';
 
 /** What to say once an edit is saved. `undo` makes, from the project as it was, the edit that takes it back. */
@@ -26,12 +27,20 @@ export function useEdit(projectId: string): ApplyEdit {
   };
 }
 
+const projectIn = ({ projects }: ProjectsState, id: string): Project =>
+  projects.find((project) => project.id === id) as Project;
+
 /** One part of the project that the hub has open. It renders again only when that part changes. */
 export function useOpenProject<T>(select: (project: Project) => T): T {
   const id = useOpenProjectId();
-  return useProjectsState(
-    useShallow((state) => select(state.projects.find((project) => project.id === id) as Project)),
-  );
+  return useProjectsState(useShallow((state) => select(projectIn(state, id))));
+}
+
+/** For a handler that needs the project as it is at that moment. It causes no render. */
+export function useOpenProjectReader(): () => Project {
+  const projectStore = useProjectStore();
+  const id = useOpenProjectId();
+  return () => projectIn(projectStore.getState(), id);
 }
 
 export const useDivision = (): Division => divisionOf(useOpenProject((project) => project.division));

@@ -3,36 +3,38 @@ import { announce } from '../../../components/announce';
 import { Row, Stack } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { colors } from '../../../components/theme';
-import type { Audit } from '../../utils/audit/evaluate';
-import { plural } from '../../utils/text';
+import { useWords } from '../../context/WordsContext';
+import { useOpenProject } from '../../hooks/useProject';
+import { auditOf } from '../../utils/project/projectAudit';
 import { StatusBadge } from './StatusBadge';
 
-export const formatSpread = (spreadMm: number | null): string =>
-  spreadMm === null ? '–' : `${spreadMm.toFixed(1)} mm`;
-
-export function AuditSummary({ audit, toleranceMm }: { audit: Audit; toleranceMm: number }): ReactElement {
-  const { status, missing, outliers, largestSpreadMm } = audit;
+export function AuditSummary(): ReactElement {
+  const { t } = useWords();
+  const { status, missing, outliers, largestSpreadMm, readings } = useOpenProject(auditOf);
   const announced = useRef(status);
   useEffect(() => {
-    if (announced.current !== status) announce(`Audit ${status}`);
+    if (announced.current !== status)
+      announce(t('audit.announcement', { status: t(`audit.status.${status}`) }));
     announced.current = status;
-  }, [status]);
+  }, [status, t]);
   return (
     <Stack testID="audit-summary" gap="xs">
       <Row wraps aria-live="polite">
         <StatusBadge testID="audit-status" status={status} />
-        <Text variant="small" color={colors.muted} isFixed>{`±${toleranceMm} mm`}</Text>
+        <Text variant="small" color={colors.muted} isFixed>
+          {t('audit.tolerance', { toleranceMm: readings.toleranceMm })}
+        </Text>
       </Row>
       <Text variant="small" isFixed>
-        {`${missing} missing · `}
+        {`${t('audit.missing', { count: missing })} · `}
         <Text
           variant={outliers > 0 ? 'label' : 'small'}
           color={outliers > 0 ? colors.fail : colors.ink}
           isFixed
         >
-          {plural(outliers, 'outlier')}
+          {t('audit.outliers', { count: outliers })}
         </Text>
-        {` · largest\u00A0spread\u00A0${formatSpread(largestSpreadMm).replace(' ', '\u00A0')}`}
+        {largestSpreadMm !== null && ` · ${t('audit.largestSpread', { spreadMm: largestSpreadMm })}`}
       </Text>
     </Stack>
   );

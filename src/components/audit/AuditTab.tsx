@@ -1,101 +1,110 @@
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRoute } from '@react-navigation/native';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
 import { layout, Stack } from '../../../components/Layout';
-import { ScrollPane } from '../../../components/ScrollPane';
-import { colors, space } from '../../../components/theme';
+import { ScrollPane, useRevealWhen } from '../../../components/ScrollPane';
+import { useKeyboardShown } from '../../../components/useKeyboardShown';
 import { useWidthClass } from '../../../components/useWidthClass';
-import { useAudit } from '../../hooks/useAudit';
-import { useGlobeCamera } from '../../hooks/useGlobeCamera';
-import { useDivision, useOpenProject } from '../../hooks/useProject';
-import { auditScene, viewpointOf, type Focus } from '../../utils/globe/auditScene';
-import { Globe } from '../globe/Globe';
-import { Legend, type LegendEntry } from '../globe/Legend';
+import { useWords } from '../../context/WordsContext';
+import { findingsOf, useAdvice, type AdviceState } from '../../hooks/useAdvice';
+import { useAuditDesk, type AuditDesk } from '../../hooks/useAuditDesk';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
+import { useDivision } from '../../hooks/useProject';
+import { Legend } from '../globe/Legend';
+import type { TabParams, TabProps } from '../routes';
+import { ARRANGEMENTS, OVERVIEW } from './arrangements';
 import { AuditForm } from './AuditForm';
+import { AuditGlobe } from './AuditGlobe';
 import { AuditSummary } from './AuditSummary';
 import { Findings } from './Findings';
 import { FindingsButton } from './FindingsButton';
+import { TapeKeys } from './TapeKeys';
 
-const LEGEND: LegendEntry[] = [
-  ['pass', 'OK'],
-  ['fail', 'Outlier'],
-  ['unmeasured', 'Not measured'],
-];
+/** Below this height a window is a phone on its side, or one with the keyboard up. */
+const SHORT_HEIGHT = 480;
 
-function DivisionAudit(): ReactElement {
-  const project = useOpenProject((open) => open);
-  const division = useDivision();
-  const view = useAudit();
-  const { audit, findings } = view;
-  const camera = useGlobeCamera();
-  const [focus, setFocus] = useState<Focus | null>(null);
-  const show = useCallback(
-    (next: Focus) => {
-      setFocus(next);
-      camera.face(viewpointOf(next, division));
-    },
-    [camera, division],
-  );
-  const scene = useMemo(
-    () => auditScene(division, audit.verdicts, findings, focus),
-    [division, audit, findings, focus],
-  );
+function useArrangement(): { arrangement: keyof typeof ARRANGEMENTS; isShort: boolean } {
   const widthClass = useWidthClass();
-  const isCompact = widthClass === 'compact';
-  const pane = PANES[widthClass];
+  const isShort = useWindowDimensions().height < SHORT_HEIGHT;
+  return { arrangement: isShort && widthClass !== 'compact' ? 'short' : widthClass, isShort };
+}
+
+function Keys({ desk }: { desk: AuditDesk }): ReactElement | null {
+  const { arrangement, isShort } = useArrangement();
+  const isTyping = useStore(desk.state, (state) => state.isTyping);
+  // A browser shows its keyboard only by getting shorter.
+  if (useKeyboardShown() || (isTyping && isShort)) return null;
+  return <TapeKeys desk={desk} grid={ARRANGEMENTS[arrangement].grid} />;
+}
+
+function FindingsAfterRows({ advice, desk }: { advice: AdviceState; desk: AuditDesk }): ReactElement {
+  const isIdle = useStore(desk.state, (state) => state.inHand === null);
+  const view = useRevealWhen(isIdle && advice.kind !== 'waiting');
+  return (
+    <View ref={view} collapsable={false}>
+      <Findings advice={advice} desk={desk} />
+    </View>
+  );
+}
+
+function DivisionAudit({ params }: { params: TabParams | undefined }): ReactElement {
+  const { t } = useWords();
+  const desk = useAuditDesk();
+  const advice = useAdvice();
+  const { arrangement } = useArrangement();
+  const { panes, hasFindingsPane } = ARRANGEMENTS[arrangement];
+  const isWide = arrangement === 'wide';
+  useKeepAwake();
+  const openAt = useEffectEvent(desk.takeFirst);
+  useEffect(() => {
+    if (params?.section) openAt(params.section);
+  }, [params]);
 
   return (
-    <View style={[layout.fill, widthClass === 'wide' && styles.sideBySide]}>
-      <View style={[styles.overview, pane.overview]}>
-        <View style={pane.globe}>
-          <Globe
-            testID="audit-globe"
-            scene={scene}
-            camera={camera}
-            description="The ball, turned to the row in hand"
-          />
+    <View style={layout.fill}>
+      <View style={[layout.fill, panes.both]}>
+        <View style={[OVERVIEW, panes.overview]}>
+          <View style={panes.globe}>
+            <AuditGlobe desk={desk} findings={findingsOf(advice)} />
+          </View>
+          <Stack gap={hasFindingsPane ? 'sm' : 'xs'} style={panes.words}>
+            {isWide && (
+              <Legend
+                entries={[
+                  ['pass', t('audit.ok')],
+                  ['fail', t('audit.outlier')],
+                  ['unmeasured', t('audit.unmeasured')],
+                ]}
+                isInline
+              />
+            )}
+            <AuditSummary />
+            {hasFindingsPane ? (
+              <ScrollPane label={t('audit.findings.title')} isTight>
+                <Findings advice={advice} desk={desk} />
+              </ScrollPane>
+            ) : (
+              <FindingsButton advice={advice} desk={desk} />
+            )}
+          </Stack>
         </View>
-        <Stack gap={isCompact ? 'xs' : 'sm'} style={pane.words}>
-          {widthClass === 'wide' && <Legend entries={LEGEND} isInline />}
-          <AuditSummary audit={audit} toleranceMm={project.toleranceMm} />
-          {isCompact ? (
-            <FindingsButton {...view} onShow={show} />
-          ) : (
-            <ScrollPane label="Findings" isTight>
-              <Findings {...view} onShow={show} />
-            </ScrollPane>
-          )}
-        </Stack>
+        <View style={layout.fill}>
+          <ScrollPane style={layout.fill}>
+            <AuditForm desk={desk} />
+            {!hasFindingsPane && <FindingsAfterRows advice={advice} desk={desk} />}
+          </ScrollPane>
+          {isWide && <Keys desk={desk} />}
+        </View>
       </View>
-      <ScrollPane style={layout.fill}>
-        <AuditForm audit={audit} focus={focus} onFocus={show} />
-        {isCompact && <Findings {...view} onShow={show} />}
-      </ScrollPane>
+      {!isWide && <Keys desk={desk} />}
     </View>
   );
 }
 
 /** Another division has other rows and pins, so it starts afresh. */
-export const AuditTab = (): ReactElement => <DivisionAudit key={useDivision().code} />;
-
-const styles = StyleSheet.create({
-  sideBySide: { flexDirection: 'row-reverse' },
-  overview: { backgroundColor: colors.panel, borderColor: colors.hairline },
-});
-
-const PANES = {
-  compact: StyleSheet.create({
-    overview: { flexDirection: 'row', borderBottomWidth: 1 },
-    globe: { width: '38%', minHeight: 140 },
-    words: { flex: 1, padding: space.xs, justifyContent: 'center' },
-  }),
-  medium: StyleSheet.create({
-    overview: { flexDirection: 'row', height: '30%', minHeight: 140, borderBottomWidth: 1 },
-    globe: { width: '44%' },
-    words: { flex: 1, padding: space.md },
-  }),
-  wide: StyleSheet.create({
-    overview: { width: '46%', borderLeftWidth: 1 },
-    globe: { height: '56%' },
-    words: { flex: 1, paddingHorizontal: space.lg, paddingBottom: space.sm },
-  }),
-};
+export function AuditTab(): ReactElement {
+  const route = useRoute<TabProps<'audit'>['route']>();
+  const { code } = useDivision();
+  return <DivisionAudit key={code} params={route.params} />;
+}

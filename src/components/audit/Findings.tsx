@@ -1,56 +1,95 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
-import { layout, Stack } from '../../../components/Layout';
+import { layout, Row, Stack } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
-import { colors } from '../../../components/theme';
-import type { AuditView } from '../../hooks/useAudit';
-import { useDivision, useOpenEdit } from '../../hooks/useProject';
-import { focusOf, type Focus } from '../../utils/globe/auditScene';
-import { toHalfMm } from '../../utils/length/decimal';
-import { setFields } from '../../utils/project/edits';
-import { isCircumference } from '../../utils/project/typedInput';
-import { adviceFor } from '../../utils/words/advice';
+import { colors, tones } from '../../../components/theme';
+import { useWords } from '../../context/WordsContext';
+import type { AdviceState } from '../../hooks/useAdvice';
+import type { AuditDesk } from '../../hooks/useAuditDesk';
+import { useOpenEdit } from '../../hooks/useProject';
+import { movesOf } from '../../utils/audit/findings';
+import { denyMove, pinsMovedBy, stopWaiting } from '../../utils/project/repair';
+import { joined } from '../../utils/words/names';
+import type { Words } from '../../utils/words/words';
+import { FindingCard } from './FindingCard';
 
-type Props = AuditView & { onShow: (focus: Focus) => void };
+/** `onAct` is called when the maker does something that needs the rows or the globe in sight. */
+type Props = { advice: AdviceState; desk: AuditDesk; onAct?: () => void };
 
-export function Findings({ audit, readings, findings, onShow }: Props): ReactElement {
-  const division = useDivision();
+/** The one line that stands for advice which is being held back. */
+export function holdTitle(advice: Exclude<AdviceState, { kind: 'ready' }>, words: Words): string {
+  return advice.kind === 'waiting'
+    ? words.t('audit.repair.waiting', { count: advice.count })
+    : words.t('audit.repair.question', { count: advice.pins.length, pins: joined(advice.pins, words) });
+}
+
+function Advice({ advice, desk, onAct }: Props): ReactElement {
+  const words = useWords();
+  const { t } = words;
   const edit = useOpenEdit();
+  const confirmMove = (pins: readonly string[]): void => {
+    onAct?.();
+    desk.confirmMove(pins);
+  };
+
+  if (advice.kind === 'waiting') {
+    return (
+      <Notice title={holdTitle(advice, words)} message={t('audit.repair.waitingWhy')}>
+        <Button
+          label={t('audit.repair.stopWaiting')}
+          kind="quiet"
+          style={layout.start}
+          onPress={() => edit(stopWaiting)}
+        />
+      </Notice>
+    );
+  }
+  if (advice.kind === 'question') {
+    return (
+      <Notice tone="caution" title={holdTitle(advice, words)} message={t('audit.repair.questionWhy')}>
+        <Row wraps gap="xs">
+          <Button
+            testID="finding-moved"
+            label={t('audit.repair.yes', { count: advice.pins.length })}
+            onPress={() => confirmMove(advice.pins)}
+          />
+          <Button label={t('audit.repair.no')} kind="quiet" onPress={() => edit(denyMove)} />
+        </Row>
+      </Notice>
+    );
+  }
+
+  const { audit, assessment } = advice;
+  const { findings } = assessment;
+  const { text, tone } = conclusionOf(assessment, audit.status, words);
   return (
-    <Stack testID="audit-findings" aria-live="polite">
-      {findings.length === 0 && (
-        <Text variant="small" color={colors.muted}>
-          {audit.status === 'Complete'
-            ? 'Nothing to correct.'
-            : 'Nothing to correct so far. Advice appears here as soon as the readings point to a cause.'}
+    <>
+      {text !== '' && (
+        <Text
+          variant={tone === 'neutral' ? 'small' : 'strong'}
+          color={tone === 'neutral' ? colors.muted : tones[tone].color}
+        >
+          {text}
         </Text>
       )}
-      {findings.map((finding, at) => {
-        const { headline, detail } = adviceFor(finding, readings);
-        const focus = focusOf(finding, division);
-        const circumferenceMm = finding.kind === 'circumference' ? toHalfMm(finding.impliedMm) : 0;
-        return (
-          <Notice key={at} tone="caution" title={headline} message={detail}>
-            {focus && (
-              <Button
-                label="Show on the ball"
-                icon="globe-outline"
-                kind="quiet"
-                style={layout.start}
-                onPress={() => onShow(focus)}
-              />
-            )}
-            {isCircumference(circumferenceMm) && (
-              <Button
-                label={`Use ${circumferenceMm} mm`}
-                style={layout.start}
-                onPress={() => edit(setFields({ circumferenceMm }))}
-              />
-            )}
-          </Notice>
-        );
-      })}
-    </Stack>
+      {findings.map((finding, at) => (
+        <FindingCard key={at} finding={finding} audit={audit} desk={desk} onAct={onAct} />
+      ))}
+      {findings.filter((finding) => movesOf(finding).length > 0).length > 1 && (
+        <Button
+          label={t('audit.repair.movedAll')}
+          icon="checkmark-done"
+          style={layout.start}
+          onPress={() => confirmMove(pinsMovedBy(findings))}
+        />
+      )}
+    </>
   );
 }
+
+export const Findings = (props: Props): ReactElement => (
+  <Stack testID="audit-findings" aria-live="polite">
+    <Advice {...props} />
+  </Stack>
+);

@@ -1,19 +1,32 @@
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
 import { layout } from '../../../components/Layout';
 import { colors } from '../../../components/theme';
-import { plural } from '../../utils/text';
-import { Findings } from './Findings';
+import { useWords } from '../../context/WordsContext';
+import { findingsOf, type AdviceState } from '../../hooks/useAdvice';
+import type { AuditDesk } from '../../hooks/useAuditDesk';
+import { Findings, holdTitle } from './Findings';
 
 /** On a phone the findings follow the rows. This brings them up from anywhere in the list. */
-export function FindingsButton({ onShow, ...view }: ComponentProps<typeof Findings>): ReactElement | null {
+export function FindingsButton({
+  advice,
+  desk,
+}: {
+  advice: AdviceState;
+  desk: AuditDesk;
+}): ReactElement | null {
+  const words = useWords();
+  const { t } = words;
   const [isOpen, setOpen] = useState(false);
-  if (view.findings.length === 0 && !isOpen) return null;
+  const close = (): void => setOpen(false);
+  const count = findingsOf(advice).length;
+  if (advice.kind === 'ready' && count === 0 && !isOpen) return null;
   return (
     <>
       <Button
-        label={plural(view.findings.length, 'finding')}
+        testID="findings-open"
+        label={advice.kind === 'ready' ? t('audit.findings.count', { count }) : holdTitle(advice, words)}
         icon="warning-outline"
         kind="quiet"
         isFixed
@@ -21,14 +34,8 @@ export function FindingsButton({ onShow, ...view }: ComponentProps<typeof Findin
         onPress={() => setOpen(true)}
       />
       {isOpen && (
-        <Dialog title="Findings" cancelLabel="Close" onCancel={() => setOpen(false)}>
-          <Findings
-            {...view}
-            onShow={(focus) => {
-              setOpen(false);
-              onShow(focus);
-            }}
-          />
+        <Dialog title={t('audit.findings.title')} cancelLabel={t('common.close')} onCancel={close}>
+          <Findings advice={advice} desk={desk} onAct={close} />
         </Dialog>
       )}
     </>

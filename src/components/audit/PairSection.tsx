@@ -1,59 +1,84 @@
-import { memo, type ReactElement, type Ref } from 'react';
-import { Keyboard, Platform, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { CheckRow } from '../../../components/CheckRow';
-import { Stack } from '../../../components/Layout';
-import { Swatch } from '../../../components/Swatch';
+import { Row, Stack } from '../../../components/Layout';
+import { useRevealWhen } from '../../../components/ScrollPane';
 import { Text } from '../../../components/Text';
-import { colors } from '../../../components/theme';
-import type { ApplyEdit } from '../../hooks/useProject';
+import { colors, space } from '../../../components/theme';
+import { useWords } from '../../context/WordsContext';
+import type { AuditDesk } from '../../hooks/useAuditDesk';
+import type { FocusChain } from '../../hooks/useFocusChain';
+import { useDivision, useOpenEdit, useOpenProject } from '../../hooks/useProject';
+import type { PinPair } from '../../utils/divisions/definition';
 import { baseLengths } from '../../utils/divisions/lengths';
 import { pairName } from '../../utils/divisions/pins';
-import type { Division } from '../../utils/divisions/table';
-import type { Focus } from '../../utils/globe/auditScene';
-import { formatLength } from '../../utils/length/formatLength';
 import { setPair } from '../../utils/project/edits';
-import { PIN_COLORS } from '../pinColors';
+import { auditOf } from '../../utils/project/projectAudit';
+import { joined } from '../../utils/words/names';
+import { PinDot } from '../globe/PinDot';
 
-type Props = {
-  division: Division;
-  circumferenceMm: number;
-  /** One character for each pair, 1 if confirmed. Unlike an array, it is equal when nothing has changed. */
-  confirmed: string;
-  firstPair: Ref<View>;
-  edit: ApplyEdit;
-  onFocus: (focus: Focus) => void;
-};
+type Props = { desk: AuditDesk; chain: FocusChain };
 
-export const PairSection = memo(function PairSection(props: Props): ReactElement {
-  const { division, circumferenceMm, confirmed, firstPair, edit, onFocus } = props;
-  const half = formatLength(baseLengths(division, circumferenceMm).pole);
+function PairRow({
+  pair,
+  pairIndex,
+  desk,
+  chain,
+}: Props & { pair: PinPair; pairIndex: number }): ReactElement {
+  const words = useWords();
+  const edit = useOpenEdit();
+  const isConfirmed = useOpenProject((project) => auditOf(project).pairs[pairIndex]);
+  const isInHand = useStore(desk.state, (state) => state.inHand === pairIndex);
+  const view = useRevealWhen(isInHand);
+  return (
+    <View ref={view} collapsable={false} style={[styles.row, isInHand && styles.inHand]}>
+      <CheckRow
+        ref={(box) => chain.register(pairIndex, box)}
+        testID={`audit-pair-${pairIndex}`}
+        label={pairName(pair)}
+        isChecked={isConfirmed}
+        onChange={(confirms) => {
+          // On a tablet a tap leaves the last box focused and its reading unfinished.
+          if (Platform.OS !== 'web') Keyboard.dismiss();
+          if (confirms) return desk.confirmPair(pairIndex);
+          desk.take(pairIndex);
+          void edit(setPair(pairIndex, false));
+        }}
+      >
+        <Text variant="small" color={colors.muted}>
+          {joined([...new Set(pair.map(({ color }) => words.t(`division.color.${color}`)))], words)}
+        </Text>
+        <Row gap="xs">
+          {pair.map((pin) => (
+            <PinDot key={pin.label} pin={pin} />
+          ))}
+        </Row>
+      </CheckRow>
+    </View>
+  );
+}
+
+export function PairSection(props: Props): ReactElement {
+  const { t } = useWords();
+  const division = useDivision();
+  const circumferenceMm = useOpenProject((project) => project.circumferenceMm);
   return (
     <Stack gap="xs">
-      <Text variant="heading">Opposite pairs</Text>
+      <Text variant="heading">{t('audit.pairs.title')}</Text>
       <Text variant="small" color={colors.muted}>
-        {`With the edges: confirm a pair when the tape reads ${half} in two directions at right angles.`}
+        {t('audit.pairs.how', { halfMm: baseLengths(division, circumferenceMm).pole })}
       </Text>
       <View>
         {division.oppositePairs.map((pair, pairIndex) => (
-          <CheckRow
-            key={pairIndex}
-            ref={pairIndex === 0 ? firstPair : undefined}
-            testID={`audit-pair-${pairIndex}`}
-            label={pairName(pair)}
-            isChecked={confirmed[pairIndex] === '1'}
-            onFocus={() => onFocus({ pairIndex })}
-            onChange={(isConfirmed) => {
-              // On a tablet a tap leaves the last field focused and its reading unfinished.
-              if (Platform.OS !== 'web') Keyboard.dismiss();
-              onFocus({ pairIndex });
-              void edit(setPair(pairIndex, isConfirmed));
-            }}
-          >
-            <Text variant="small" color={colors.muted}>{` ${pair[1].color} pins`}</Text>
-            <Swatch color={PIN_COLORS[pair[1].color].head} />
-          </CheckRow>
+          <PairRow key={pairIndex} pair={pair} pairIndex={pairIndex} {...props} />
         ))}
       </View>
     </Stack>
   );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: space.sm, marginHorizontal: -space.sm },
+  inHand: { backgroundColor: colors.goldWash },
 });

@@ -1,72 +1,60 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { layout, Row as Line, Stack } from '../../../components/Layout';
+import { layout, Row, Stack } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { colors } from '../../../components/theme';
-import type { Section } from '../../utils/audit/evaluate';
-import type { AuditRow, RowKind } from '../../utils/divisions/definition';
-import type { Division } from '../../utils/divisions/table';
-import { toHalfMm, toPlaces } from '../../utils/length/decimal';
-import { formatSpread } from './AuditSummary';
-import type { RowActions } from './ReadingInput';
+import { useWords } from '../../context/WordsContext';
+import type { AuditDesk } from '../../hooks/useAuditDesk';
+import type { FocusChain } from '../../hooks/useFocusChain';
+import { useDivision, useOpenProject } from '../../hooks/useProject';
+import type { RowKind } from '../../utils/divisions/definition';
+import { rowsOfKind } from '../../utils/divisions/rows';
+import { auditOf } from '../../utils/project/projectAudit';
 import { ReadingRow } from './ReadingRow';
 
-const TITLES = {
-  girth: 'Girths',
-  height: 'Obi heights',
-  pole: 'Pole routes',
-  segment: 'Base segments',
-  edge: 'Main-center edges',
-};
+type Props = { kind: RowKind; rowsShown: number; desk: AuditDesk; chain: FocusChain };
 
-function instructionFor(kind: RowKind, { code }: Division): string {
-  if (kind === 'pole') return 'Once the obi is pinned: N to S, with the tape held where the row says.';
-  if (kind === 'edge') return 'Before you add any wraps: from center to center, the shortest way.';
-  return `From each obi pin to the next, before ${code === 'C10' ? 'those pins move to the centers' : 'you wrap the lines'}.`;
+function Spread({ kind }: { kind: RowKind }): ReactElement {
+  const { t } = useWords();
+  const spreadMm = useOpenProject(
+    (project) => auditOf(project).sections.find((section) => section.kind === kind)?.spreadMm ?? null,
+  );
+  const isOptional = !rowsOfKind(useDivision(), kind)[0]?.isRequired;
+  const notes = [isOptional && t('audit.optional'), spreadMm !== null && t('audit.spread', { spreadMm })];
+  return (
+    <Text variant="small" color={colors.muted}>
+      {notes.filter(Boolean).join(' · ')}
+    </Text>
+  );
 }
 
-type Props = {
-  section: Section;
-  division: Division;
-  toleranceMm: number;
-  focusedRow: AuditRow | null;
-  rowsShown: number;
-  actions: RowActions;
-};
-
-export function ReadingSection({
-  section,
-  division,
-  toleranceMm,
-  focusedRow,
-  rowsShown,
-  actions,
-}: Props): ReactElement {
-  const { kind, verdicts, spreadMm } = section;
-  const expected = verdicts[0].expectedMm;
-  const rows = division.rows;
-  const shared = { benchMm: toHalfMm(expected), exactMm: toPlaces(expected, 3), toleranceMm, actions };
+export function ReadingSection({ kind, rowsShown, desk, chain }: Props): ReactElement {
+  const { t } = useWords();
+  const { rows, wording } = useDivision();
   return (
     <Stack gap="xs">
-      <Line wraps style={layout.spread}>
-        <Text variant="heading">{TITLES[kind]}</Text>
-        <Text variant="small" color={colors.muted}>{`Spread ${formatSpread(spreadMm)}`}</Text>
-      </Line>
+      <Row wraps style={layout.spread}>
+        <Text variant="heading">{t(`audit.section.${kind}.title`)}</Text>
+        <Spread kind={kind} />
+      </Row>
       <Text variant="small" color={colors.muted}>
-        {instructionFor(kind, division)}
+        {t([`audit.how.${kind}_${wording}` as `audit.how.${RowKind}`, `audit.how.${kind}`])}
       </Text>
       <View>
-        {verdicts
-          .filter(({ row }) => rows.indexOf(row) < rowsShown)
-          .map((verdict) => (
-            <ReadingRow
-              key={verdict.row.index}
-              {...verdict}
-              {...shared}
-              isFocused={verdict.row === focusedRow}
-              isLast={verdict.row === rows.at(-1)}
-            />
-          ))}
+        {rows
+          .slice(0, rowsShown)
+          .map(
+            (row, at) =>
+              row.kind === kind && (
+                <ReadingRow
+                  key={row.index}
+                  row={row}
+                  isLast={at === rows.length - 1}
+                  desk={desk}
+                  chain={chain}
+                />
+              ),
+          )}
       </View>
     </Stack>
   );

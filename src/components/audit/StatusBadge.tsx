@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Badge } from '../../../components/Badge';
+import { useWords } from '../../context/WordsContext';
 import type { AuditStatus } from '../../utils/audit/evaluate';
 
 const LOOKS = {
@@ -8,6 +9,7 @@ const LOOKS = {
   Complete: { tone: 'pass' },
 } as const;
 
-export const StatusBadge = ({ status, testID }: { status: AuditStatus; testID?: string }): ReactElement => (
-  <Badge testID={testID} label={status} {...LOOKS[status]} />
-);
+export function StatusBadge({ status, testID }: { status: AuditStatus; testID?: string }): ReactElement {
+  const { t } = useWords();
+  return <Badge testID={testID} label={t(`audit.status.${status}`)} {...LOOKS[status]} />;
+}

@@ -3,16 +3,42 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 import { Dialog } from '../../../components/Dialog';
+import { Text } from '../../../components/Text';
 import { TypingContext } from '../../context/OpenProjectContext';
+import { useWords } from '../../context/WordsContext';
+import { useAdvice } from '../../hooks/useAdvice';
 import { useAuditEvents } from '../../hooks/useAuditEvents';
-import { useOpenEdit, useOpenProject } from '../../hooks/useProject';
+import { useOpenEdit } from '../../hooks/useProject';
 import { setFields } from '../../utils/project/edits';
+
+function StageOffer({ onClose }: { onClose: () => void }): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const edit = useOpenEdit();
+  const advice = useAdvice();
+  const conclusion =
+    advice.kind === 'ready' ? conclusionOf(advice.assessment, advice.audit.status, words) : null;
+  const isWarning = conclusion?.tone === 'caution';
+  return (
+    <Dialog
+      title={isWarning ? conclusion.text : t('audit.prompt.title')}
+      message={isWarning ? undefined : conclusion?.text}
+      confirmLabel={t('audit.prompt.confirm')}
+      cancelLabel={t('audit.prompt.cancel')}
+      onConfirm={() => {
+        onClose();
+        void edit(setFields({ stage: 'Audited' }));
+      }}
+      onCancel={onClose}
+    >
+      <Text>{t(isWarning ? 'audit.prompt.questionDespite' : 'audit.prompt.question')}</Text>
+    </Dialog>
+  );
+}
 
 /** Offers the Audited stage, once no field among its children is being typed in. */
 export function StagePrompt({ children }: { children: ReactNode }): ReactElement {
-  const project = useOpenProject((open) => open);
-  const edit = useOpenEdit();
-  const { isOffering, endOffer } = useAuditEvents(project);
+  const { isOffering, endOffer } = useAuditEvents();
   const [typing] = useState(() => createStore(() => false));
   // Typing causes a render only while there is an offer to hold back.
   const isDue = useStore(typing, (isTyping) => isOffering && !isTyping);
@@ -20,19 +46,7 @@ export function StagePrompt({ children }: { children: ReactNode }): ReactElement
   return (
     <TypingContext value={typing.setState}>
       {children}
-      {isDue && isFocused && (
-        <Dialog
-          title="The audit is complete"
-          message="Every check passes. Set the stage to Audited?"
-          confirmLabel="Set to Audited"
-          cancelLabel="Not now"
-          onConfirm={() => {
-            endOffer();
-            void edit(setFields({ stage: 'Audited' }));
-          }}
-          onCancel={endOffer}
-        />
-      )}
+      {isDue && isFocused && <StageOffer onClose={endOffer} />}
     </TypingContext>
   );
 }

@@ -3,21 +3,25 @@ import type { Readings } from '../audit/readings';
 import type { RowKind } from '../divisions/definition';
 import type { Project } from './schema';
 
-export function readingsOf({ division, circumferenceMm, toleranceMm, measurements }: Project): Readings {
+export type ProjectAudit = Audit & { readonly readings: Readings };
+
+function readingsOf({ division, circumferenceMm, toleranceMm, measurements }: Project): Readings {
   const values: Partial<Record<RowKind, (number | null)[]>> = {};
   for (const { kind, index, valueMm } of measurements) (values[kind] ??= [])[index] = valueMm;
   return { division, circumferenceMm, toleranceMm, ...values };
 }
 
-/** A project is never changed in place, so the card, the hub and the Audit tab can share one evaluation. */
-const audits = new WeakMap<Project, Audit>();
+const AUDITED_FIELDS = ['division', 'circumferenceMm', 'toleranceMm', 'pairs'] as const;
+const audits = new WeakMap<Project['measurements'], { project: Project; audit: ProjectAudit }>();
 
-export function auditOf(project: Project): Audit {
-  const known = audits.get(project);
-  if (known) return known;
+/** The same object until something that it depends on is edited, so it can be a store's selector. */
+export function auditOf(project: Project): ProjectAudit {
+  const known = audits.get(project.measurements);
+  if (known && AUDITED_FIELDS.every((field) => known.project[field] === project[field])) return known.audit;
   const confirmed: boolean[] = [];
   for (const pair of project.pairs) confirmed[pair.pairIndex] = pair.confirmed;
-  const audit = evaluateAudit(readingsOf(project), confirmed);
-  audits.set(project, audit);
+  const readings = readingsOf(project);
+  const audit = { ...evaluateAudit(readings, confirmed), readings };
+  audits.set(project.measurements, { project, audit });
   return audit;
 }

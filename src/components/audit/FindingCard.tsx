@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../../components/Button';
+import { Row } from '../../../components/Layout';
+import { Notice } from '../../../components/Notice';
+import { Text } from '../../../components/Text';
+import { useWords } from '../../context/WordsContext';
+import type { AuditDesk } from '../../hooks/useAuditDesk';
+import { useDivision, useOpenEdit } from '../../hooks/useProject';
+import type { Finding } from '../../utils/audit/findings';
+import { pinNamed } from '../../utils/divisions/pins';
+import { focusOf } from '../../utils/globe/auditScene';
+import { toHalfMm } from '../../utils/length/decimal';
+import { setFields } from '../../utils/project/edits';
+import type { ProjectAudit } from '../../utils/project/projectAudit';
+import { pinsMovedBy } from '../../utils/project/repair';
+import { isCircumference } from '../../utils/project/typedInput';
+import { adviceFor } from '../../utils/words/advice';
+import { PinDot } from '../globe/PinDot';
+
+type Props = { finding: Finding; audit: ProjectAudit; desk: AuditDesk; onAct?: () => void };
+
+export function FindingCard({ finding, audit, desk, onAct }: Props): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const division = useDivision();
+  const edit = useOpenEdit();
+  const { headline, detail, steps, isOptional } = adviceFor(finding, audit.readings, audit.status, words);
+  const focus = focusOf(finding, division);
+  const pins = pinsMovedBy([finding]);
+  const circumferenceMm = finding.kind === 'circumference' ? toHalfMm(finding.impliedMm) : 0;
+
+  const acting = (action: () => unknown) => (): void => {
+    onAct?.();
+    action();
+  };
+  const adoptSize = (): Promise<boolean> =>
+    edit(setFields({ circumferenceMm }), {
+      message: t('audit.findings.usedSize', { circumferenceMm }),
+      undo: (before) => setFields({ circumferenceMm: before.circumferenceMm }),
+    });
+
+  return (
+    <Notice testID="finding" tone={isOptional ? 'neutral' : 'caution'} title={headline} message={detail}>
+      {steps.map(({ pin, text }) => (
+        <Row key={pin}>
+          <PinDot pin={pinNamed(pin, division)} />
+          <Text variant="label">{text}</Text>
+        </Row>
+      ))}
+      <Row wraps gap="xs">
+        {pins.length > 0 && (
+          <Button
+            testID="finding-moved"
+            label={t('audit.repair.moved', { count: pins.length })}
+            icon="checkmark"
+            isOneShot
+            onPress={acting(() => desk.confirmMove(pins))}
+          />
+        )}
+        {isCircumference(circumferenceMm) && (
+          <Button
+            label={t('audit.findings.useSize', { circumferenceMm })}
+            isOneShot
+            onPress={acting(adoptSize)}
+          />
+        )}
+        {focus && (
+          <Button
+            label={t('row' in focus ? 'audit.findings.measure' : 'audit.findings.show')}
+            icon="globe-outline"
+            kind="quiet"
+            onPress={acting(() => desk.show(focus))}
+          />
+        )}
+      </Row>
+    </Notice>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { Text } from '../../../components/Text';
+import { colors } from '../../../components/theme';
+import { Touchable } from '../../../components/Touchable';
+import { useWords } from '../../context/WordsContext';
+import { isReading } from '../../utils/project/typedInput';
+
+type Props = { valueMm: number; columns: number; onPress: () => void };
+
+export const cellStyle = (columns: number): ViewStyle => ({ width: `${Math.floor(1000 / columns) / 10}%` });
+
+/** Drawn like a mark of a tape. No key looks likelier than another, so that none sways the reading. */
+export function TapeKey({ valueMm, columns, onPress }: Props): ReactElement {
+  const { length } = useWords();
+  const isWhole = Number.isInteger(valueMm);
+  return (
+    <Touchable
+      testID="tape-key"
+      isOneShot
+      disabled={!isReading(valueMm)}
+      style={[styles.key, cellStyle(columns)]}
+      onPress={onPress}
+    >
+      <View style={[styles.tick, isWhole && styles.longTick]} />
+      <Text
+        variant={isWhole ? 'strong' : 'body'}
+        isFixed
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.figure}
+      >
+        {length(valueMm, 'tapeFigure')}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  key: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.goldWash,
+    borderWidth: 1,
+    borderColor: colors.panel,
+    borderTopColor: colors.outline,
+  },
+  tick: { position: 'absolute', top: 0, width: 1, height: 5, backgroundColor: colors.ink },
+  longTick: { width: 2, height: 10 },
+  figure: { letterSpacing: -0.3 },
+});
