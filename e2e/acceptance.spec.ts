@@ -6,6 +6,7 @@ import {
   addColorway,
   addNote,
   button,
+  confirm,
   confirmPairs,
   createProject,
   download,
@@ -39,7 +40,7 @@ test('3: a C10 shows the exact edge first, live as the circumference is typed', 
     '70.5 mm',
     /^66.5 mm.*traditional reference/,
   ]);
-  await page.reload();
+  await page.goto('./');
   await expect(page.getByTestId('project-card')).toContainText('400 mm');
 });
 
@@ -71,8 +72,6 @@ test('6: an edge 3 mm over fails at tolerance 2 and passes at 3, and a reload ke
   await tap(page, 'project-save');
   await tap(page, 'dialog-cancel');
   await page.reload();
-  await tap(page, 'project-card');
-  await tap(page, 'tab-audit');
   await expect(page.getByTestId('audit-status')).toHaveText('Complete');
   await expect(page.getByTestId('audit-input-edge-7')).toHaveValue('73.5');
   await expect(page.getByTestId('dialog-confirm')).toHaveCount(0);
@@ -97,7 +96,7 @@ test('9: a duplicate keeps notes and colorways, with an empty audit and stage Wr
   await tap(page, 'dialog-confirm');
   await button(page, 'Back').click();
   await button(page, 'Duplicate').click();
-  await page.getByText('Kiku copy').click();
+  await page.getByTestId('project-card').getByText('Kiku copy').click();
   await expect(page.getByTestId('stage-chip')).toContainText('Wrapped');
   for (const [tab, text] of [
     ['notes', '<b>Gold</b> thread'],
@@ -117,16 +116,13 @@ test('10: export, delete both, and Replace restores identical fields', async ({ 
   const file = await download(page, page.getByTestId('backup-export'));
   await button(page, 'Back').click();
   for (const left of [1, 0]) {
-    await button(page, 'Delete').first().click();
-    await tap(page, 'dialog-confirm');
+    await confirm(page, button(page, 'Delete').first());
     await expect(page.getByTestId('project-card')).toHaveCount(left);
   }
   await openFromMenu(page, 'backup');
   await pickBackup(page, file);
-  await tap(page, 'import-replace');
-  await tap(page, 'dialog-confirm');
+  await confirm(page, page.getByTestId('import-replace'));
   await page.reload();
-  await openFromMenu(page, 'backup');
   const restored = await exported(page);
   expect(restored).toHaveLength(2);
   expect(restored).toEqual(expect.arrayContaining(JSON.parse(backupV1).projects));

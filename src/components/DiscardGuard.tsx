@@ -2,9 +2,17 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useEffect, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { Dialog } from '../../components/Dialog';
+import { useWords } from '../context/WordsContext';
 
 /** Asks before Back, or closing the browser's tab, throws typed text away. */
-export function DiscardGuard({ isActive, what }: { isActive: boolean; what: string }): ReactElement | null {
+export function DiscardGuard({
+  isActive,
+  question,
+}: {
+  isActive: boolean;
+  question: string;
+}): ReactElement | null {
+  const { t } = useWords();
   const navigation = useNavigation();
   const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
   usePreventRemove(isActive, ({ data }) => setHeldAction(data.action));
@@ -17,9 +25,9 @@ export function DiscardGuard({ isActive, what }: { isActive: boolean; what: stri
   if (!heldAction) return null;
   return (
     <Dialog
-      title={`Discard ${what}?`}
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
+      title={question}
+      confirmLabel={t('common.discard')}
+      cancelLabel={t('common.keepEditing')}
       isDestructive
       onConfirm={() => {
         setHeldAction(null);

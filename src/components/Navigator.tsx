@@ -1,10 +1,10 @@
-import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ReactElement } from 'react';
-import { Platform } from 'react-native';
 import { colors } from '../../components/theme';
 import { useProjectsState } from '../context/ProjectsContext';
 import { useStorageWarning } from '../hooks/useStorageWarning';
-import { createStack } from './createStack';
+import { linking } from './linking';
 import type { Routes } from './routes';
 import { AboutScreen } from './screens/AboutScreen';
 import { BackupScreen } from './screens/BackupScreen';
@@ -12,19 +12,14 @@ import { FormScreen } from './screens/FormScreen';
 import { LazyHubScreen, preloadHub } from './screens/LazyHubScreen';
 import { ListScreen } from './screens/ListScreen';
 
-const Screens = createStack<Routes>();
+const Screens = createNativeStackNavigator<Routes>();
+
+/** On iPadOS 26 a swipe from anywhere would go back, and so would a rightward drag of the globe. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 const theme = {
   ...DefaultTheme,
   colors: { ...DefaultTheme.colors, background: colors.paper, primary: colors.indigo },
-};
-
-/** A browser's Back steps through the screens. Only the fragment changes, so any static server will do. */
-const linking: LinkingOptions<Routes> = {
-  enabled: Platform.OS === 'web',
-  prefixes: [],
-  getStateFromPath: () => undefined,
-  getPathFromState: ({ routes, index = 0 }) => `${location.pathname}#${routes[index].name.toLowerCase()}`,
 };
 
 export function Navigator(): ReactElement {
@@ -35,7 +30,7 @@ export function Navigator(): ReactElement {
   }, [hasProjects]);
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
-      <Screens.Navigator screenOptions={{ headerShown: false }}>
+      <Screens.Navigator screenOptions={SCREEN_OPTIONS}>
         {/* With Metro's inline requires, getComponent keeps a screen's code from running until it opens. */}
         <Screens.Screen name="List" component={ListScreen} />
         <Screens.Screen name="Form" getComponent={() => FormScreen} listeners={{ focus: preloadHub }} />

@@ -5,11 +5,12 @@ import { useWords } from '../context/WordsContext';
 import type { DivisionCode } from '../utils/divisions/table';
 import { createProject, setFields } from '../utils/project/edits';
 import { DEFAULT_TOLERANCE_MM } from '../utils/project/limits';
-import type { ProjectSettings } from '../utils/project/schema';
+import type { ProjectSettings, Stage } from '../utils/project/schema';
 import { readCircumference, readName } from '../utils/project/typedInput';
 import { describeInputProblem } from '../utils/words/inputProblem';
 import type { Words } from '../utils/words/words';
 import { useAttempt } from './useAttempt';
+import { useStartingPaper } from './useStartingPaper';
 
 export type FormValues = {
   name: string;
@@ -18,13 +19,20 @@ export type FormValues = {
   toleranceMm: number;
 };
 
-export type ProjectForm = {
+export type DivisionChange = {
+  readonly division: DivisionCode;
+  readonly stage: Stage;
+  readonly confirm: () => void;
+  readonly cancel: () => void;
+};
+
+export type ProjectFormState = {
   readonly form: UseFormReturn<FormValues, unknown, ProjectSettings>;
   /** Set once the project is stored. */
   readonly savedId: string | null;
   readonly submit: () => void;
   /** Set while a change of division waits for the maker's word. */
-  readonly divisionChange: { confirm: () => void; cancel: () => void } | null;
+  readonly divisionChange: DivisionChange | null;
 };
 
 const BLANK: FormValues = {
@@ -47,11 +55,12 @@ function resolve(values: FormValues, words: Words) {
   return { values: {}, errors };
 }
 
-export function useProjectForm(projectId: string | undefined): ProjectForm {
+export function useProjectForm(projectId: string | undefined): ProjectFormState {
   const projectStore = useProjectStore();
   const project = useStoredProject(projectId);
   const attempt = useAttempt();
   const words = useWords();
+  const startingPaper = useStartingPaper();
   const [savedId, setSavedId] = useState<string | null>(null);
   const [pending, setPending] = useState<ProjectSettings | null>(null);
   const stored = project && {
@@ -70,9 +79,12 @@ export function useProjectForm(projectId: string | undefined): ProjectForm {
 
   async function save(settings: ProjectSettings): Promise<void> {
     setPending(null);
-    const created = createProject(settings);
-    const write = projectId ? projectStore.edit(projectId, setFields(settings)) : projectStore.add(created);
-    if (await attempt(write)) setSavedId(projectId ?? created.id);
+    if (projectId) {
+      if (await attempt(projectStore.edit(projectId, setFields(settings)))) setSavedId(projectId);
+      return;
+    }
+    const created = createProject(settings, await startingPaper());
+    if (await attempt(projectStore.add(created))) setSavedId(created.id);
   }
 
   return {
@@ -81,6 +93,14 @@ export function useProjectForm(projectId: string | undefined): ProjectForm {
     submit: form.handleSubmit((settings) =>
       project && settings.division !== project.division ? setPending(settings) : save(settings),
     ),
-    divisionChange: pending && { confirm: () => save(pending), cancel: () => setPending(null) },
+    divisionChange:
+      pending && project
+        ? {
+            division: pending.division,
+            stage: project.stage,
+            confirm: () => save(pending),
+            cancel: () => setPending(null),
+          }
+        : null,
   };
 }

@@ -1,29 +1,31 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { layout, Stack } from '../../../components/Layout';
 import { space } from '../../../components/theme';
-import type { Project } from '../../utils/project/schema';
 import { ProjectCard } from './ProjectCard';
 import { StorageNotices } from './StorageNotices';
 
-type Props = { projects: readonly Project[]; hasNotices: boolean; onOpen: (projectId: string) => void };
+type Props = { ids: readonly string[]; onOpen: (projectId: string) => void };
 
-export function CardList({ projects, hasNotices, onOpen }: Props): ReactElement {
+export function CardList({ ids, onOpen }: Props): ReactElement {
+  const list = useRef<FlatList<string>>(null);
+  const [newest] = ids;
+  // Whatever was just added, copied or brought back is the newest, so this shows the result.
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [newest]);
   return (
     <FlatList
-      data={projects}
-      keyExtractor={(project) => project.id}
-      renderItem={({ item }) => <ProjectCard project={item} onOpen={onOpen} />}
+      ref={list}
+      data={ids}
+      keyExtractor={(id) => id}
+      renderItem={({ item }) => <ProjectCard id={item} onOpen={onOpen} />}
       initialNumToRender={5}
       maxToRenderPerBatch={4}
       windowSize={5}
       contentContainerStyle={[layout.column, styles.cards]}
       ListHeaderComponent={
-        hasNotices ? (
-          <Stack>
-            <StorageNotices />
-          </Stack>
-        ) : null
+        <Stack>
+          <StorageNotices />
+        </Stack>
       }
     />
   );

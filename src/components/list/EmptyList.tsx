@@ -4,25 +4,18 @@ import ball from '../../../assets/ball.png';
 import { Stack } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { colors, space } from '../../../components/theme';
+import { useWords } from '../../context/WordsContext';
 
-type Props = { showsArchived: boolean; hasOthers: boolean };
-
-function wordsFor({ showsArchived, hasOthers }: Props): readonly [string, string] {
-  if (showsArchived) return ['No archived projects', 'Archive a finished ball to keep it out of the way.'];
-  if (hasOthers) return ['No active projects', 'Start a new one, or look under Archived.'];
-  return ['No projects yet', 'Measure once around your wrapped ball, and see where every pin goes.'];
-}
-
-export function EmptyList(props: Props): ReactElement {
-  const [title, advice] = wordsFor(props);
+export function EmptyList({ kind }: { kind: 'none' | 'active' | 'archived' }): ReactElement {
+  const { t } = useWords();
   return (
     <Stack style={styles.empty}>
       <Image aria-hidden source={ball} style={styles.ball} />
       <Text variant="title" style={styles.centered}>
-        {title}
+        {t(`projects.empty.${kind}.title`)}
       </Text>
       <Text color={colors.muted} style={styles.centered}>
-        {advice}
+        {t(`projects.empty.${kind}.advice`)}
       </Text>
     </Stack>
   );

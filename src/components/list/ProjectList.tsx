@@ -1,5 +1,6 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { layout, Row } from '../../../components/Layout';
@@ -7,30 +8,39 @@ import { ScrollPane } from '../../../components/ScrollPane';
 import { Text } from '../../../components/Text';
 import { colors, space } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
-import { useProjectStore, useProjectsState } from '../../context/ProjectsContext';
+import { useProjectsState } from '../../context/ProjectsContext';
+import { useWords } from '../../context/WordsContext';
 import type { Project } from '../../utils/project/schema';
 import { CardList } from './CardList';
 import { EmptyList } from './EmptyList';
 import { StorageNotices } from './StorageNotices';
 
-type Props = { isLive: boolean; onOpen: (projectId: string) => void; onNew: () => void };
+type Props = { onOpen: (projectId: string) => void; onNew: () => void };
 
 const newestFirst = (a: Project, b: Project): number =>
   Number(a.updatedAt < b.updatedAt) - Number(a.updatedAt > b.updatedAt);
 
-export function ProjectList({ isLive, onOpen, onNew }: Props): ReactElement | null {
-  const projectStore = useProjectStore();
-  // Hidden behind a project, the list ignores edits, so that saving costs the same however long it is.
-  useProjectsState((state) => isLive && state);
-  const { status, projects, damaged } = projectStore.getState();
-  const [showsArchived, setShowsArchived] = useState(false);
-  const shown = useMemo(
-    () => projects.filter((project) => project.archived === showsArchived).sort(newestFirst),
-    [projects, showsArchived],
-  );
-  if (status === 'loading') return null;
+const idsOf = (projects: readonly Project[], archived: boolean): string[] =>
+  projects
+    .filter((project) => project.archived === archived)
+    .sort(newestFirst)
+    .map((project) => project.id);
 
-  const isTrulyEmpty = status === 'ready' && (damaged.length === 0 || showsArchived);
+export function ProjectList({ onOpen, onNew }: Props): ReactElement | null {
+  const { t } = useWords();
+  const [showsArchived, setShowsArchived] = useState(false);
+  const ids = useProjectsState(useShallow((state) => idsOf(state.projects, showsArchived)));
+  const isLoading = useProjectsState((state) => state.status === 'loading');
+  const hasProjects = useProjectsState((state) => state.projects.length > 0);
+  const hasHiddenData = useHasHiddenData();
+  if (isLoading) return null;
+
+  const startNew = (): void => {
+    // A new project is not archived, and should be in sight on the way back.
+    setShowsArchived(false);
+    onNew();
+  };
+  const emptiness = showsArchived ? 'archived' : hasProjects ? 'active' : 'none';
   return (
     <>
       <Row wraps style={[layout.column, styles.toolbar]}>
@@ -43,18 +53,25 @@ export function ProjectList({ isLive, onOpen, onNew }: Props): ReactElement | nu
         >
           <Icon name={showsArchived ? 'checkbox' : 'square-outline'} size={24} />
           <Text color={colors.indigo} isFixed>
-            Archived
+            {t('projects.archived')}
           </Text>
         </Touchable>
-        <Button testID="project-new" label="New project" icon="add" kind="primary" isFixed onPress={onNew} />
+        <Button
+          testID="project-new"
+          label={t('projects.new')}
+          icon="add"
+          kind="primary"
+          isFixed
+          onPress={startNew}
+        />
       </Row>
-      {shown.length === 0 ? (
-        <ScrollPane label="Projects">
+      {ids.length === 0 ? (
+        <ScrollPane label={t('projects.title')}>
           <StorageNotices />
-          {isTrulyEmpty && <EmptyList showsArchived={showsArchived} hasOthers={projects.length > 0} />}
+          {(hasProjects || !hasHiddenData) && <EmptyList kind={emptiness} />}
         </ScrollPane>
       ) : (
-        <CardList projects={shown} hasNotices={damaged.length > 0} onOpen={onOpen} />
+        <CardList ids={ids} onOpen={onOpen} />
       )}
     </>
   );

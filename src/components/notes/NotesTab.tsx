@@ -1,65 +1,49 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
-import { ConfirmButton } from '../../../components/ConfirmButton';
-import { Card, layout, Row } from '../../../components/Layout';
+import { layout } from '../../../components/Layout';
 import { ScrollPane } from '../../../components/ScrollPane';
 import { Text } from '../../../components/Text';
 import { colors } from '../../../components/theme';
-import { useOpenEdit, useOpenProject } from '../../hooks/useProject';
-import { deleteChild } from '../../utils/project/childEdits';
+import { useWords } from '../../context/WordsContext';
+import { useOpenProject } from '../../hooks/useProject';
+import { upsert } from '../../utils/collections';
 import type { Note } from '../../utils/project/schema';
-import { formatDateTime } from '../../utils/text';
+import { NoteCard } from './NoteCard';
 import { NoteEditor } from './NoteEditor';
 
+const newestFirst = (notes: readonly Note[]): Note[] =>
+  [...notes].reverse().sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+
 export function NotesTab(): ReactElement {
-  const project = useOpenProject((open) => open);
-  const edit = useOpenEdit();
+  const { t } = useWords();
+  const stored = useOpenProject((project) => project.notes);
+  const [editing, setEditing] = useState<Note | 'new' | null>(null);
+  const close = (): void => setEditing(null);
   // The editor holds its own copy of the note, so a deletion in another window cannot take the typing with it.
-  const [editing, setEditing] = useState<{ note?: Note } | null>(null);
-  const notes = [...project.notes]
-    .reverse()
-    .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+  const opened = editing === 'new' ? null : editing;
+  const notes = newestFirst(opened ? upsert(stored, { id: opened.id }, () => opened) : stored);
   return (
     <ScrollPane>
-      {editing ? (
-        <NoteEditor note={editing.note} onClose={() => setEditing(null)} />
+      {editing === 'new' ? (
+        <NoteEditor onClose={close} />
       ) : (
         <Button
-          label="Add note"
+          label={t('notes.add')}
           icon="add"
           kind="primary"
           style={layout.start}
-          onPress={() => setEditing({})}
+          disabled={editing !== null}
+          onPress={() => setEditing('new')}
         />
       )}
-      {notes.length === 0 && !editing && (
-        <Text color={colors.muted}>No notes yet. Keep threads, tensions and lessons here.</Text>
+      {notes.length === 0 && !editing && <Text color={colors.muted}>{t('notes.none')}</Text>}
+      {notes.map((note) =>
+        note === opened ? (
+          <NoteEditor key={note.id} note={note} onClose={close} />
+        ) : (
+          <NoteCard key={note.id} note={note} onEdit={editing ? undefined : () => setEditing(note)} />
+        ),
       )}
-      {notes
-        .filter((note) => note.id !== editing?.note?.id)
-        .map((note) => (
-          <Card key={note.id} testID="note">
-            <Text variant="small" color={colors.muted}>
-              {formatDateTime(note.createdAt)}
-            </Text>
-            <Text selectable>{note.text}</Text>
-            <Row wraps style={layout.spread}>
-              <Button
-                label="Edit"
-                icon="create-outline"
-                kind="quiet"
-                disabled={editing !== null}
-                onPress={() => setEditing({ note })}
-              />
-              <ConfirmButton
-                label="Delete"
-                question="Delete this note?"
-                consequence="This cannot be undone."
-                onConfirm={() => edit(deleteChild('notes', note.id))}
-              />
-            </Row>
-          </Card>
-        ))}
     </ScrollPane>
   );
 }

@@ -1,46 +1,48 @@
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ConfirmButton } from '../../../components/ConfirmButton';
 import { Card, layout, Row } from '../../../components/Layout';
+import { useRevealWhen } from '../../../components/ScrollPane';
 import { Swatch } from '../../../components/Swatch';
 import { Text } from '../../../components/Text';
 import { colors, textWidth } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
-import type { ApplyEdit } from '../../hooks/useProject';
-import { chooseColorway, deleteChild, renameColorway, setSlot } from '../../utils/project/childEdits';
+import { useWords } from '../../context/WordsContext';
+import { useOpenEdit } from '../../hooks/useProject';
+import {
+  chooseColorway,
+  deleteChild,
+  renameColorway,
+  restoreChild,
+  setSlot,
+} from '../../utils/project/childEdits';
 import { SLOT_KEYS } from '../../utils/project/enums';
 import type { Colorway, SlotKey } from '../../utils/project/schema';
 import { NameDialog } from './NameDialog';
 import { SlotDialog } from './SlotDialog';
 
-const SLOT_NAMES: Record<SlotKey, string> = {
-  baseWrap: 'Base wrap',
-  markingThread: 'Marking thread',
-  obi: 'Obi',
-  accent1: 'Accent 1',
-  accent2: 'Accent 2',
-  accent3: 'Accent 3',
-  accent4: 'Accent 4',
-};
+type Props = { colorway: Colorway; isNew: boolean };
 
-export const ColorwayCard = memo(function ColorwayCard({
-  colorway,
-  edit,
-}: {
-  colorway: Colorway;
-  edit: ApplyEdit;
-}): ReactElement {
+export function ColorwayCard({ colorway, isNew }: Props): ReactElement {
+  const { t } = useWords();
+  const edit = useOpenEdit();
+  const card = useRevealWhen(isNew);
   const { id, name, chosen, slots } = colorway;
   const [editing, setEditing] = useState<SlotKey | 'name' | null>(null);
   const hexOf = (key: SlotKey): string | undefined => slots.find((slot) => slot.key === key)?.hex;
   const close = (): void => setEditing(null);
+  const remove = (): Promise<boolean> =>
+    edit(deleteChild('colorways', id), {
+      message: t('common.deleted', { name }),
+      undo: (before) => restoreChild('colorways', id, before),
+    });
   return (
-    <Card testID="colorway">
+    <Card ref={card} testID="colorway">
       <Row wraps style={layout.spread}>
         <Text variant="heading">{name}</Text>
         <Button
-          label={chosen ? 'Chosen' : 'Choose'}
+          label={t(chosen ? 'palette.chosen' : 'palette.choose')}
           icon={chosen ? 'star' : 'star-outline'}
           kind="quiet"
           onPress={() => edit(chooseColorway(chosen ? null : id))}
@@ -51,26 +53,30 @@ export const ColorwayCard = memo(function ColorwayCard({
           <Touchable key={key} onPress={() => setEditing(key)} style={styles.slot}>
             <Swatch color={hexOf(key)} size={52} />
             <Text variant="small" style={styles.centered}>
-              {SLOT_NAMES[key]}
+              {t(`palette.slot.${key}`)}
             </Text>
             <Text variant="tiny" color={colors.muted}>
-              {hexOf(key) ?? 'Not set'}
+              {hexOf(key) ?? t('palette.notSet')}
             </Text>
           </Touchable>
         ))}
       </Row>
       <Row wraps style={layout.spread}>
-        <Button label="Rename" icon="create-outline" kind="quiet" onPress={() => setEditing('name')} />
+        <Button
+          label={t('palette.rename')}
+          icon="create-outline"
+          kind="quiet"
+          onPress={() => setEditing('name')}
+        />
         <ConfirmButton
-          label="Delete"
-          question={`Delete “${name}”?`}
-          consequence="This cannot be undone."
-          onConfirm={() => edit(deleteChild('colorways', id))}
+          label={t('common.delete')}
+          question={t('common.deleteQuestion', { name })}
+          onConfirm={remove}
         />
       </Row>
       {editing === 'name' && (
         <NameDialog
-          title="Rename colorway"
+          title={t('palette.renameTitle')}
           name={name}
           save={(next) => edit(renameColorway(id, next))}
           onClose={close}
@@ -78,7 +84,7 @@ export const ColorwayCard = memo(function ColorwayCard({
       )}
       {editing !== null && editing !== 'name' && (
         <SlotDialog
-          title={SLOT_NAMES[editing]}
+          title={t(`palette.slot.${editing}`)}
           hex={hexOf(editing) ?? colors.white}
           save={(hex) => edit(setSlot(id, editing, hex))}
           onClose={close}
@@ -86,7 +92,7 @@ export const ColorwayCard = memo(function ColorwayCard({
       )}
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
   slots: { alignItems: 'flex-start' },

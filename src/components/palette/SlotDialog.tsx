@@ -4,6 +4,7 @@ import { Dialog } from '../../../components/Dialog';
 import { Field } from '../../../components/Field';
 import { layout, Row } from '../../../components/Layout';
 import { Swatch } from '../../../components/Swatch';
+import { useWords } from '../../context/WordsContext';
 import { useLazy } from '../../hooks/useLazy';
 import { useTextDraft } from '../../hooks/useTextDraft';
 import { readHex } from '../../utils/project/typedInput';
@@ -15,6 +16,7 @@ const PICKER_HEIGHT = 208;
 type Props = { title: string; hex: string; save: (hex: string) => Promise<boolean>; onClose: () => void };
 
 export function SlotDialog({ title, hex, save, onClose }: Props): ReactElement {
+  const { t } = useWords();
   const { field, submit } = useTextDraft(hex, readHex, save, onClose);
   // The picker follows typed colours only. Feeding its own back would make it jump.
   const [typedHex, setTypedHex] = useState(hex);
@@ -26,11 +28,11 @@ export function SlotDialog({ title, hex, save, onClose }: Props): ReactElement {
     if (typed.problem === undefined) setTypedHex(typed.value);
   };
   return (
-    <Dialog title={title} confirmLabel="Save" onConfirm={submit} onCancel={onClose}>
+    <Dialog title={title} confirmLabel={t('common.save')} onConfirm={submit} onCancel={onClose}>
       <Row gap="md">
         <View style={layout.fill}>
           <Field
-            label="Hex colour"
+            label={t('palette.hex')}
             autoCapitalize="characters"
             autoCorrect={false}
             onSubmitEditing={submit}

@@ -4,18 +4,17 @@ import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
 import { ScrollPane } from '../../../components/ScrollPane';
-import { messageOf } from '../../utils/text';
+import { useWords } from '../../context/WordsContext';
+import { describeFailure } from '../../utils/words/failure';
 
 export function CrashScreen({ error, resetErrorBoundary }: FallbackProps): ReactElement {
+  const words = useWords();
+  const { t } = words;
   return (
-    <Page title="Something went wrong">
+    <Page title={t('projects.crash.page')}>
       <ScrollPane>
-        <Notice
-          tone="fail"
-          title="This screen could not be shown. Your saved projects are safe."
-          message={messageOf(error)}
-        />
-        <Button label="Back to projects" kind="primary" onPress={() => resetErrorBoundary()} />
+        <Notice tone="fail" title={t('projects.crash.title')} message={describeFailure(error, words)} />
+        <Button label={t('projects.crash.back')} kind="primary" onPress={() => resetErrorBoundary()} />
       </ScrollPane>
     </Page>
   );

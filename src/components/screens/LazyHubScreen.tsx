@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Page } from '../../../components/Page';
+import { useWords } from '../../context/WordsContext';
 import { useLazy } from '../../hooks/useLazy';
 import type { ScreenProps } from '../routes';
 
@@ -10,7 +11,12 @@ export const preloadHub = (): void => void loadHub().catch(() => undefined);
 
 /** The hub is most of the app's code, and the first screen needs none of it. */
 export function LazyHubScreen(props: ScreenProps<'Hub'>): ReactElement {
+  const { t } = useWords();
   const { module: hub, error } = useLazy(loadHub);
   if (error) throw error;
-  return hub ? <hub.HubScreen {...props} /> : <Page title="Opening…" onBack={props.navigation.goBack} />;
+  return hub ? (
+    <hub.HubScreen {...props} />
+  ) : (
+    <Page title={t('projects.opening')} onBack={props.navigation.goBack} />
+  );
 }

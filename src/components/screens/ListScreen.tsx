@@ -1,29 +1,25 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
 import { Page } from '../../../components/Page';
+import { useWords } from '../../context/WordsContext';
 import { ProjectList } from '../list/ProjectList';
 import type { ScreenProps } from '../routes';
 
 export function ListScreen({ navigation }: ScreenProps<'List'>): ReactElement {
   const [isMenuOpen, setMenuOpen] = useState(false);
-  const isFocused = useIsFocused();
-  const openProject = useCallback(
-    (projectId: string) => navigation.navigate('Hub', { projectId }),
-    [navigation],
-  );
+  const { t } = useWords();
   const goTo = (screen: 'Backup' | 'About'): void => {
     setMenuOpen(false);
     navigation.navigate(screen);
   };
   return (
     <Page
-      title="Temari Planning"
+      title={t('projects.appName')}
       actions={
         <Button
           testID="menu-open"
-          label="Menu"
+          label={t('projects.menu')}
           icon="ellipsis-horizontal"
           iconOnly
           kind="quiet"
@@ -31,13 +27,25 @@ export function ListScreen({ navigation }: ScreenProps<'List'>): ReactElement {
         />
       }
     >
-      <ProjectList isLive={isFocused} onOpen={openProject} onNew={() => navigation.navigate('Form', {})} />
+      <ProjectList
+        onOpen={(projectId) => navigation.navigate('Hub', { projectId })}
+        onNew={() => navigation.navigate('Form', {})}
+      />
       {isMenuOpen && (
-        <Dialog title="Menu" cancelLabel="Close" onCancel={() => setMenuOpen(false)}>
-          <Button testID="backup-open" label="Backup" icon="save-outline" onPress={() => goTo('Backup')} />
+        <Dialog
+          title={t('projects.menu')}
+          cancelLabel={t('common.close')}
+          onCancel={() => setMenuOpen(false)}
+        >
+          <Button
+            testID="backup-open"
+            label={t('projects.backup')}
+            icon="save-outline"
+            onPress={() => goTo('Backup')}
+          />
           <Button
             testID="about-open"
-            label="About"
+            label={t('about.title')}
             icon="information-circle-outline"
             onPress={() => goTo('About')}
           />

@@ -1,1 +1,22 @@
-export const palette = {} as const;
+export const palette = {
+  add: 'Add colorway',
+  none: 'No colorways yet. Add one to try thread colours side by side.',
+  new: 'New colorway',
+  suggestedName: 'Colorway {{number, plain}}',
+  name: 'Colorway name',
+  choose: 'Choose',
+  chosen: 'Chosen',
+  rename: 'Rename',
+  renameTitle: 'Rename colorway',
+  hex: 'Hex colour',
+  notSet: 'Not set',
+  slot: {
+    baseWrap: 'Base wrap',
+    markingThread: 'Marking thread',
+    obi: 'Obi',
+    accent1: 'Accent 1',
+    accent2: 'Accent 2',
+    accent3: 'Accent 3',
+    accent4: 'Accent 4',
+  },
+} as const;

@@ -45,6 +45,7 @@ export const projects = {
     edit: 'Edit project',
     name: 'Name',
     division: 'Division',
+    choice: '{{code}}, {{name}}',
     describe: {
       simple: '{{name}}: two poles and {{segments, plain}} equal segments.',
       c8: '{{name}}: 6 equal centers.',
