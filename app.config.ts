@@ -22,6 +22,8 @@ const config: ExpoConfig = {
   web: { output: 'single' },
   plugins: [
     ['expo-splash-screen', { image: './assets/foreground.png', imageWidth: 280, backgroundColor: PAPER }],
+    // An app built with the iOS 27 SDK stops at launch without a scene manifest.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     './plugins/withOfflineRelease.js',
     './plugins/withLargerStorage.js',
   ],

@@ -35,10 +35,12 @@ test('the generated tablet projects are private, named and ready for every orien
   expect(permissions(read('android/app/src/release/AndroidManifest.xml'), true)).toEqual(['INTERNET']);
   expect(read('android/gradle.properties')).toContain('AsyncStorage_db_size_in_MB=200');
   expect(read('android/app/src/main/res/values/strings.xml')).toContain('>Temari Planning<');
+  expect(read('android/app/src/main/res/values/strings.xml')).toMatch(/user_interface_style"[^>]*>light</);
   expect(read('android/app/src/main/res/values/colors.xml')).toContain('"splashscreen_background">#FAF6EE');
 
   const plist = read('ios/TemariPlanning/Info.plist');
   expect(plist).not.toContain('UsageDescription');
+  expect(plist).toContain('<key>UIApplicationSceneManifest</key>');
   expect(/Orientations~ipad<\/key>\s*<array>(.*?)<\/array>/s.exec(plist)[1].match(/<string>/g)).toHaveLength(
     4,
   );
