@@ -6,6 +6,6 @@ import type { KeyboardAvoider as NativeAvoider } from './KeyboardAvoider';
 export const KeyboardAvoider: typeof NativeAvoider = ({ style, ...rest }) => {
   const { height } = useWindowDimensions();
   // Safari also slides the page up to show the box, which the shorter page no longer needs.
-  useEffect(() => scrollTo(0, 0), [height]);
+  useEffect(() => void scrollTo(0, 0), [height]);
   return <View style={[style, { maxHeight: height }]} {...rest} />;
 };

@@ -11,7 +11,7 @@ export function CardList({ ids, onOpen }: Props): ReactElement {
   const list = useRef<FlatList<string>>(null);
   const [newest] = ids;
   // Whatever was just added, copied or brought back is the newest, so this shows the result.
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [newest]);
+  useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [newest]);
   return (
     <FlatList
       ref={list}
