@@ -14,7 +14,13 @@ function addressOf({ routes }: State): string {
   if (hub) {
     const tab = hub.state?.routes[hub.state.index ?? 0].name ?? TAB_NAMES[0];
     const { projectId } = hub.params as Routes['Hub'];
-    return `?${new URLSearchParams({ tab })}#${new URLSearchParams({ project: projectId })}`;
+    const [search, hash] = [
+      `?${new URLSearchParams({ tab })}`,
+      `#${new URLSearchParams({ project: projectId })}`,
+    ];
+    // While the screen stays the same, React Navigation adds the present fragment itself.
+    const isUnchanged = hub === routes.at(-1) && search === location.search && hash === location.hash;
+    return isUnchanged ? search : search + hash;
   }
   const screen = routes[routes.length - 1].name;
   return ADDRESSED_SCREENS.includes(screen) ? `?${new URLSearchParams({ screen })}` : '';
@@ -22,8 +28,7 @@ function addressOf({ routes }: State): string {
 
 function screensAt({ search, hash }: Location): PartialState<NavigationState>['routes'] {
   const query = new URLSearchParams(search);
-  // React Navigation repeats the fragment when only a route's params change.
-  const projectId = new URLSearchParams(hash.split('#')[1]).get('project');
+  const projectId = new URLSearchParams(hash.slice(1)).get('project');
   const tab = TAB_NAMES.find((name) => name === query.get('tab'));
   if (projectId && tab) return [{ name: 'Hub', params: { projectId }, state: { routes: [{ name: tab }] } }];
   return ADDRESSED_SCREENS.filter((name) => name === query.get('screen')).map((name) => ({ name }));

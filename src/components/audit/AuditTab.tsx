@@ -80,14 +80,14 @@ function DivisionAudit({ params }: { params: TabParams | undefined }): ReactElem
               />
             )}
             <AuditSummary />
-            {hasFindingsPane ? (
+            {hasFindingsPane && (
               <ScrollPane label={t('audit.findings.title')} isTight>
                 <Findings advice={advice} desk={desk} />
               </ScrollPane>
-            ) : (
-              <FindingsButton advice={advice} desk={desk} />
             )}
+            {arrangement === 'compact' && <FindingsButton advice={advice} desk={desk} />}
           </Stack>
+          {arrangement === 'short' && <FindingsButton advice={advice} desk={desk} isInCorner />}
         </View>
         <View style={layout.fill}>
           <ScrollPane style={layout.fill}>

@@ -1,19 +1,41 @@
 import type { ReactElement } from 'react';
-import { Row } from '../../../components/Layout';
+import { StyleSheet, View } from 'react-native';
+import { Row, Stack } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
-import type { Pin } from '../../utils/divisions/definition';
+import { colors } from '../../../components/theme';
+import { useWords } from '../../context/WordsContext';
+import { useDivision } from '../../hooks/useProject';
+import { pairName } from '../../utils/divisions/pins';
+import { isPair, type Check } from '../../utils/project/checks';
+import { rowName } from '../../utils/words/names';
 import { PinDot } from '../globe/PinDot';
 
-type Props = { name: string; pins: readonly Pin[]; isFixed?: boolean };
+const DOT = 13;
 
-/** A row's or a pair's name, with the colours of its pins. */
-export const CheckName = ({ name, pins, isFixed }: Props): ReactElement => (
-  <Row gap="xs">
-    {pins.map((pin) => (
-      <PinDot key={pin.label} pin={pin} size={14} />
-    ))}
-    <Text variant="strong" isFixed={isFixed}>
-      {name}
-    </Text>
-  </Row>
-);
+type Props = { check: Check; note: string; isFixed?: boolean };
+
+/** A row's or a pair's name beside the colours of the pins to look for, with a note under it. */
+export function CheckName({ check, note, isFixed }: Props): ReactElement {
+  const words = useWords();
+  const { oppositePairs } = useDivision();
+  const pins = isPair(check) ? oppositePairs[check] : check.over.length > 0 ? check.over : check.pins;
+  return (
+    <Row gap="xs">
+      <Stack gap="xs" style={styles.dots}>
+        {pins.map((pin) => (
+          <PinDot key={pin.label} pin={pin} size={DOT} />
+        ))}
+      </Stack>
+      <View style={styles.words}>
+        <Text variant="strong" isFixed={isFixed} numberOfLines={isFixed ? 1 : undefined}>
+          {isPair(check) ? pairName(pins) : rowName(check, words)}
+        </Text>
+        <Text variant="small" color={colors.muted} isFixed={isFixed}>
+          {note}
+        </Text>
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ dots: { width: DOT + 2 }, words: { flexShrink: 1 } });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
-import { Row } from '../../../components/Layout';
+import { Row, Stack } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { useWords } from '../../context/WordsContext';
@@ -40,19 +41,21 @@ export function FindingCard({ finding, audit, desk, onAct }: Props): ReactElemen
     });
 
   return (
-    <Notice testID="finding" tone={isOptional ? 'neutral' : 'caution'} title={headline} message={detail}>
-      {steps.map(({ pin, text }) => (
-        <Row key={pin}>
-          <PinDot pin={pinNamed(pin, division)} />
-          <Text variant="label">{text}</Text>
-        </Row>
-      ))}
+    <Notice testID="finding" tone={isOptional ? 'neutral' : 'caution'} title={headline}>
       <Row wraps gap="xs">
+        <Stack gap="xs" style={styles.words}>
+          {steps.map(({ pin, text }) => (
+            <Row key={pin}>
+              <PinDot pin={pinNamed(pin, division)} />
+              <Text variant="label">{text}</Text>
+            </Row>
+          ))}
+          {detail !== '' && <Text variant="small">{detail}</Text>}
+        </Stack>
         {pins.length > 0 && (
           <Button
             testID="finding-moved"
             label={t('audit.repair.moved', { count: pins.length })}
-            icon="checkmark"
             isOneShot
             onPress={acting(() => desk.confirmMove(pins))}
           />
@@ -68,7 +71,7 @@ export function FindingCard({ finding, audit, desk, onAct }: Props): ReactElemen
           <Button
             label={t('row' in focus ? 'audit.findings.measure' : 'audit.findings.show')}
             icon="globe-outline"
-            kind="quiet"
+            iconOnly={pins.length > 0}
             onPress={acting(() => desk.show(focus))}
           />
         )}
@@ -76,3 +79,5 @@ export function FindingCard({ finding, audit, desk, onAct }: Props): ReactElemen
     </Notice>
   );
 }
+
+const styles = StyleSheet.create({ words: { flexGrow: 1, flexBasis: 240 } });

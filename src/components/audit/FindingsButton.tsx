@@ -1,21 +1,18 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
 import { layout } from '../../../components/Layout';
-import { colors } from '../../../components/theme';
+import { colors, space } from '../../../components/theme';
 import { useWords } from '../../context/WordsContext';
 import { findingsOf, type AdviceState } from '../../hooks/useAdvice';
 import type { AuditDesk } from '../../hooks/useAuditDesk';
 import { Findings, holdTitle } from './Findings';
 
+type Props = { advice: AdviceState; desk: AuditDesk; isInCorner?: boolean };
+
 /** On a phone the findings follow the rows. This brings them up from anywhere in the list. */
-export function FindingsButton({
-  advice,
-  desk,
-}: {
-  advice: AdviceState;
-  desk: AuditDesk;
-}): ReactElement | null {
+export function FindingsButton({ advice, desk, isInCorner }: Props): ReactElement | null {
   const words = useWords();
   const { t } = words;
   const [isOpen, setOpen] = useState(false);
@@ -30,7 +27,8 @@ export function FindingsButton({
         icon="warning-outline"
         kind="quiet"
         isFixed
-        style={[layout.start, { backgroundColor: colors.goldWash }]}
+        iconOnly={isInCorner}
+        style={[layout.start, styles.button, isInCorner && styles.corner]}
         onPress={() => setOpen(true)}
       />
       {isOpen && (
@@ -41,3 +39,8 @@ export function FindingsButton({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { backgroundColor: colors.goldWash },
+  corner: { position: 'absolute', top: space.xs, right: space.xs },
+});

@@ -119,10 +119,7 @@ export function ReadingRow(props: Props): ReactElement {
           desk.take(row);
         }}
       >
-        <CheckName name={name} pins={row.pins} />
-        <Text variant="small" color={colors.muted}>
-          {words.length(lengthOf(row.share, circumferenceMm), 'fine')}
-        </Text>
+        <CheckName check={row} note={words.length(lengthOf(row.share, circumferenceMm), 'fine')} />
       </Touchable>
       <Reading {...props} />
     </Row>
@@ -130,10 +127,10 @@ export function ReadingRow(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 6, paddingHorizontal: space.sm, marginHorizontal: -space.sm },
+  row: { paddingVertical: space.xs, paddingHorizontal: space.sm, marginHorizontal: -space.sm },
   inHand: { backgroundColor: colors.goldWash },
   name: { flexGrow: 1, flexBasis: textWidth(104), justifyContent: 'center' },
-  box: { width: textWidth(84), textAlign: 'right' },
-  verdict: { minWidth: textWidth(118) },
+  box: { width: textWidth(80), paddingHorizontal: space.sm, textAlign: 'right' },
+  verdict: { minWidth: textWidth(116) },
   error: { width: '100%' },
 });

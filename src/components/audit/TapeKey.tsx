@@ -8,7 +8,7 @@ import { isReading } from '../../utils/project/typedInput';
 
 type Props = { valueMm: number; columns: number; onPress: () => void };
 
-export const cellStyle = (columns: number): ViewStyle => ({ width: `${Math.floor(1000 / columns) / 10}%` });
+export const cellStyle = (columns: number): ViewStyle => ({ width: `${Math.floor(10000 / columns) / 100}%` });
 
 /** Drawn like a mark of a tape. No key looks likelier than another, so that none sways the reading. */
 export function TapeKey({ valueMm, columns, onPress }: Props): ReactElement {
@@ -38,7 +38,6 @@ export function TapeKey({ valueMm, columns, onPress }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   key: {
-    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.goldWash,

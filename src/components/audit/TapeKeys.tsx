@@ -15,7 +15,6 @@ import { pairName } from '../../utils/divisions/pins';
 import { lengthOf } from '../../utils/length/share';
 import { marksToCover, tapeStretch } from '../../utils/length/tapeStretch';
 import { firstCheck, isPair, type Check } from '../../utils/project/checks';
-import { rowName } from '../../utils/words/names';
 import { CheckName } from './CheckName';
 import { cellStyle, TapeKey } from './TapeKey';
 
@@ -30,18 +29,14 @@ const GRIDS = {
 type Props = { desk: AuditDesk; grid: keyof typeof GRIDS };
 
 function CheckTitle({ check }: { check: Check }): ReactElement {
-  const words = useWords();
-  const { oppositePairs } = useDivision();
+  const { t } = useWords();
   const circumferenceMm = useOpenProject((project) => project.circumferenceMm);
-  const pins = isPair(check) ? oppositePairs[check] : check.pins;
+  const note = isPair(check)
+    ? t('audit.keys.opposite')
+    : t('audit.keys.expected', { expectedMm: lengthOf(check.share, circumferenceMm) });
   return (
     <View testID="tape-row" aria-live="polite" style={styles.title}>
-      <CheckName name={isPair(check) ? pairName(pins) : rowName(check, words)} pins={pins} isFixed />
-      <Text variant="small" color={colors.muted} isFixed numberOfLines={1}>
-        {isPair(check)
-          ? words.t('audit.keys.opposite')
-          : words.t('audit.keys.expected', { expectedMm: lengthOf(check.share, circumferenceMm) })}
-      </Text>
+      <CheckName check={check} note={note} isFixed />
     </View>
   );
 }
@@ -84,7 +79,7 @@ export function TapeKeys({ desk, grid }: Props): ReactElement {
   const steering = {
     kind: 'quiet',
     isFixed: true,
-    style: !hasTitle && check !== null && [cellStyle(columns), styles.grows],
+    style: !hasTitle && check !== null && cellStyle(columns),
   } as const;
   const back = (
     <Button
@@ -127,10 +122,9 @@ export function TapeKeys({ desk, grid }: Props): ReactElement {
               halfMm: baseLengths(division, circumferenceMm).pole,
             })}
             icon="checkmark"
-            kind="primary"
             isFixed
             isOneShot
-            style={layout.fill}
+            style={styles.pair}
             onPress={press(() => desk.confirmPair(check))}
           />
         ) : (
@@ -160,5 +154,5 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1, alignItems: 'center' },
   keys: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'stretch' },
-  grows: { flexGrow: 1 },
+  pair: { flex: 1, backgroundColor: colors.goldWash },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, space } from '../../../components/theme';
+import { colors, space, TOUCH_TARGET } from '../../../components/theme';
 
 export const OVERVIEW = { backgroundColor: colors.panel, borderColor: colors.hairline };
 
@@ -20,8 +20,8 @@ export const ARRANGEMENTS = {
     hasFindingsPane: false,
     panes: StyleSheet.create({
       both: { flexDirection: 'row-reverse' },
-      overview: { width: '35%', borderLeftWidth: 1 },
-      globe: { flex: 1 },
+      overview: { width: '33%', borderLeftWidth: 1 },
+      globe: { flex: 1, marginRight: TOUCH_TARGET },
       words: { padding: space.xs },
     }),
   },
