@@ -78,7 +78,7 @@ export async function download(page: Page, control: Locator): Promise<Buffer> {
   return readFile(await file.path());
 }
 
-export async function openFromMenu(page: Page, screen: 'backup' | 'about'): Promise<void> {
+export async function openFromMenu(page: Page, screen: 'backup' | 'settings' | 'about'): Promise<void> {
   await tap(page, 'menu-open');
   await tap(page, `${screen}-open`);
 }

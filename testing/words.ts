@@ -1,3 +1,3 @@
 import { createWords } from '../src/utils/words/words';
 
-export const english = createWords();
+export const english = createWords({ unit: 'mm' });

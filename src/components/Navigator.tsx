@@ -11,6 +11,7 @@ import { BackupScreen } from './screens/BackupScreen';
 import { FormScreen } from './screens/FormScreen';
 import { LazyHubScreen, preloadHub } from './screens/LazyHubScreen';
 import { ListScreen } from './screens/ListScreen';
+import { SettingsScreen } from './screens/SettingsScreen';
 
 const Screens = createNativeStackNavigator<Routes>();
 
@@ -36,6 +37,7 @@ export function Navigator(): ReactElement {
         <Screens.Screen name="Form" getComponent={() => FormScreen} listeners={{ focus: preloadHub }} />
         <Screens.Screen name="Hub" component={LazyHubScreen} />
         <Screens.Screen name="Backup" getComponent={() => BackupScreen} />
+        <Screens.Screen name="Settings" getComponent={() => SettingsScreen} />
         <Screens.Screen name="About" getComponent={() => AboutScreen} />
       </Screens.Navigator>
     </NavigationContainer>

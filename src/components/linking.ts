@@ -7,7 +7,7 @@ import { TAB_NAMES, type Routes } from './routes';
 
 type State = NavigationState | PartialState<NavigationState>;
 
-const ADDRESSED_SCREENS: readonly string[] = ['Backup', 'About'] satisfies (keyof Routes)[];
+const ADDRESSED_SCREENS: readonly string[] = ['Backup', 'Settings', 'About'] satisfies (keyof Routes)[];
 
 function addressOf({ routes }: State): string {
   const hub = routes.find((route) => route.name === 'Hub');

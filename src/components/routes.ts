@@ -7,6 +7,7 @@ export type Routes = {
   Form: { projectId?: string };
   Hub: { projectId: string };
   Backup: undefined;
+  Settings: undefined;
   About: undefined;
 };
 

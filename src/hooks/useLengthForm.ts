@@ -1,18 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useContext, useEffect, useState, type RefObject } from 'react';
+import { useContext, useEffect, useState } from 'react';
 import { useForm, type Control, type UseFormReturn } from 'react-hook-form';
 import { AppState, Keyboard } from 'react-native';
 import { TypingContext } from '../context/OpenProjectContext';
-import { useWords } from '../context/WordsContext';
 import { beginLengthEdit, type LengthEdit, type LengthField } from '../utils/project/lengthEdit';
-import { describeRefusedText } from '../utils/words/inputProblem';
-import type { Words } from '../utils/words/words';
-import { useLatest } from './useLatest';
 
 /** A pause this long saves a value that looks whole, so that the last row needs no Next. */
 const PAUSE_MS = 900;
 
-/** The text of each box that shows something other than its stored value. */
+/** The text of each box that shows something other than its stored value. An error holds the text that it is about. */
 type Drafts = Record<string, string | undefined>;
 
 type Typing = {
@@ -31,11 +27,7 @@ export type LengthForm = {
   readonly forget: (name?: string) => void;
 };
 
-function createLengthForm(
-  form: UseFormReturn<Drafts>,
-  words: RefObject<Words>,
-  setTyping: (isTyping: boolean) => void,
-): LengthForm {
+function createLengthForm(form: UseFormReturn<Drafts>, setTyping: (isTyping: boolean) => void): LengthForm {
   const { control, getValues, setValue, setError, clearErrors, getFieldState } = form;
   let typing: Typing | null = null;
 
@@ -56,10 +48,8 @@ function createLengthForm(
     setTyping(typing !== null);
     if (getValues(name) !== text) return;
     // Text that storage refused to write stays, so that Next can try again.
-    if (outcome.kind !== 'failed' && typing?.name !== name) forget(name);
-    if (outcome.kind === 'failed') setError(name, { message: words.current.t('input.notSaved') });
-    if (outcome.kind === 'refused')
-      setError(name, { message: describeRefusedText(text, outcome.problem, words.current) });
+    if (outcome !== 'failed' && typing?.name !== name) forget(name);
+    if (outcome === 'failed' || outcome === 'refused') setError(name, { type: outcome, message: text });
   }
 
   return {
@@ -82,10 +72,9 @@ function createLengthForm(
 
 export function useLengthForm(): LengthForm {
   const form = useForm<Drafts>();
-  const words = useLatest(useWords());
   const setTyping = useContext(TypingContext);
   const navigation = useNavigation();
-  const [lengths] = useState(() => createLengthForm(form, words, setTyping));
+  const [lengths] = useState(() => createLengthForm(form, setTyping));
 
   useEffect(() => {
     const appState = AppState.addEventListener('change', lengths.pause);

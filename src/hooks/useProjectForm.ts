@@ -6,7 +6,7 @@ import type { DivisionCode } from '../utils/divisions/table';
 import { createProject, setFields } from '../utils/project/edits';
 import { DEFAULT_TOLERANCE_MM } from '../utils/project/limits';
 import type { ProjectSettings, Stage } from '../utils/project/schema';
-import { readCircumference, readName } from '../utils/project/typedInput';
+import { readCircumference, readName, unlessUnchanged } from '../utils/project/typedInput';
 import { describeInputProblem } from '../utils/words/inputProblem';
 import type { Words } from '../utils/words/words';
 import { useAttempt } from './useAttempt';
@@ -42,8 +42,11 @@ const BLANK: FormValues = {
   toleranceMm: DEFAULT_TOLERANCE_MM,
 };
 
-function resolve(values: FormValues, words: Words) {
-  const typed = { name: readName(values.name), circumferenceMm: readCircumference(values.circumferenceMm) };
+function resolve(values: FormValues, savedMm: number | undefined, words: Words) {
+  const typed = {
+    name: readName(values.name),
+    circumferenceMm: unlessUnchanged(savedMm, readCircumference)(values.circumferenceMm, words.unit),
+  };
   const { name, circumferenceMm } = typed;
   if (!name.problem && !circumferenceMm.problem)
     return { values: { ...values, name: name.value, circumferenceMm: circumferenceMm.value }, errors: {} };
@@ -74,7 +77,7 @@ export function useProjectForm(projectId: string | undefined): ProjectFormState 
     // A field not touched here follows storage, so a save that lands late, or in another window, is not undone.
     values: stored,
     resetOptions: { keepDirtyValues: true },
-    resolver: (values) => resolve(values, words),
+    resolver: (values) => resolve(values, project?.circumferenceMm, words),
   });
 
   async function save(settings: ProjectSettings): Promise<void> {

@@ -4,6 +4,7 @@ import { Text } from '../../../components/Text';
 import { colors } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
 import { useWords } from '../../context/WordsContext';
+import { TAPE_STEP_MM } from '../../utils/length/units';
 import { isReading } from '../../utils/project/typedInput';
 
 type Props = { valueMm: number; columns: number; onPress: () => void };
@@ -12,8 +13,10 @@ export const cellStyle = (columns: number): ViewStyle => ({ width: `${Math.floor
 
 /** Drawn like a mark of a tape. No key looks likelier than another, so that none sways the reading. */
 export function TapeKey({ valueMm, columns, onPress }: Props): ReactElement {
-  const { length } = useWords();
-  const isWhole = Number.isInteger(valueMm);
+  const { length, unit } = useWords();
+  // Every second mark of a tape is longer.
+  const isMajor = Math.round(valueMm / TAPE_STEP_MM[unit]) % 2 === 0;
+  const isInch = unit === 'in';
   return (
     <Touchable
       testID="tape-key"
@@ -22,15 +25,15 @@ export function TapeKey({ valueMm, columns, onPress }: Props): ReactElement {
       style={[styles.key, cellStyle(columns)]}
       onPress={onPress}
     >
-      <View style={[styles.tick, isWhole && styles.longTick]} />
+      <View style={[styles.tick, isMajor && styles.longTick]} />
       <Text
-        variant={isWhole ? 'strong' : 'body'}
+        variant={isInch ? (isMajor ? 'label' : 'small') : isMajor ? 'strong' : 'body'}
         isFixed
-        numberOfLines={1}
+        numberOfLines={isInch ? 2 : 1}
         adjustsFontSizeToFit
         style={styles.figure}
       >
-        {length(valueMm, 'tapeFigure')}
+        {length(Math.max(0, valueMm), 'tapeFigure')}
       </Text>
     </Touchable>
   );
@@ -47,5 +50,5 @@ const styles = StyleSheet.create({
   },
   tick: { position: 'absolute', top: 0, width: 1, height: 5, backgroundColor: colors.ink },
   longTick: { width: 2, height: 10 },
-  figure: { letterSpacing: -0.3 },
+  figure: { letterSpacing: -0.3, textAlign: 'center' },
 });

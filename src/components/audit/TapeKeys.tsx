@@ -58,7 +58,7 @@ function Idle({ desk, back }: { desk: AuditDesk; back: ReactElement }): ReactEle
 }
 
 export function TapeKeys({ desk, grid }: Props): ReactElement {
-  const { t } = useWords();
+  const { t, unit } = useWords();
   const division = useDivision();
   const { circumferenceMm, toleranceMm } = useOpenProject(({ circumferenceMm, toleranceMm }) => ({
     circumferenceMm,
@@ -68,7 +68,7 @@ export function TapeKeys({ desk, grid }: Props): ReactElement {
   const { columns, leastRows, rowHeight, otherKeys } = GRIDS[grid];
   const hasTitle = otherKeys === 0;
   const widestLimitMm = toleranceMm * Math.max(...division.rows.map((row) => row.allowance));
-  const rows = Math.max(leastRows, Math.ceil((marksToCover(widestLimitMm) + otherKeys) / columns));
+  const rows = Math.max(leastRows, Math.ceil((marksToCover(widestLimitMm, unit) + otherKeys) / columns));
 
   useToastLift(useIsFocused() && check !== null ? rows * rowHeight : 0);
 
@@ -128,16 +128,18 @@ export function TapeKeys({ desk, grid }: Props): ReactElement {
             onPress={press(() => desk.confirmPair(check))}
           />
         ) : (
-          tapeStretch(lengthOf(check.share, circumferenceMm).toNumber(), rows * columns - otherKeys).map(
-            (valueMm, at) => (
-              <TapeKey
-                key={at}
-                valueMm={valueMm}
-                columns={columns}
-                onPress={press(() => desk.enter(check, valueMm))}
-              />
-            ),
-          )
+          tapeStretch(
+            lengthOf(check.share, circumferenceMm).toNumber(),
+            rows * columns - otherKeys,
+            unit,
+          ).map((valueMm, at) => (
+            <TapeKey
+              key={at}
+              valueMm={valueMm}
+              columns={columns}
+              onPress={press(() => desk.enter(check, valueMm))}
+            />
+          ))
         )}
         {!hasTitle && skip}
       </View>

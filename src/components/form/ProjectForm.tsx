@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ComponentProps, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useController, useFormState, type Control } from 'react-hook-form';
 import { Button } from '../../../components/Button';
 import { Field, Labelled } from '../../../components/Field';
@@ -10,24 +10,32 @@ import { useProjectForm, type FormValues } from '../../hooks/useProjectForm';
 import { divisionOf } from '../../utils/divisions/table';
 import { TOLERANCES_MM } from '../../utils/project/limits';
 import type { ProjectSettings } from '../../utils/project/schema';
-import { LIMITS } from '../../utils/words/inputProblem';
 import { divisionName } from '../../utils/words/names';
 import { DiscardGuard } from '../DiscardGuard';
+import { CircumferenceField } from './CircumferenceField';
 import { DivisionChangeDialog } from './DivisionChangeDialog';
 import { DivisionChoice } from './DivisionChoice';
 
 type Props = { projectId?: string; onBack: () => void; onSaved: (projectId: string) => void };
 
-type FormFieldProps = ComponentProps<typeof Field> & {
-  control: Control<FormValues, unknown, ProjectSettings>;
-  name: 'name' | 'circumferenceMm';
-};
+type NameProps = { control: Control<FormValues, unknown, ProjectSettings>; onNext: () => void };
 
-function FormField({ control, name, ...rest }: FormFieldProps): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+function NameField({ control, onNext }: NameProps): ReactElement {
+  const { t } = useWords();
+  const { field, fieldState } = useController({ control, name: 'name' });
   const { ref, value, onChange } = field;
   return (
-    <Field ref={ref} value={value} onChangeText={onChange} error={fieldState.error?.message} {...rest} />
+    <Field
+      ref={ref}
+      testID="field-name"
+      label={t('projects.form.name')}
+      error={fieldState.error?.message}
+      returnKeyType="next"
+      keepsKeyboard
+      value={value}
+      onChangeText={onChange}
+      onSubmitEditing={onNext}
+    />
   );
 }
 
@@ -51,15 +59,7 @@ export function ProjectForm({ projectId, onBack, onSaved }: Props): ReactElement
   return (
     <Page title={t(projectId ? 'projects.form.edit' : 'projects.new')} onBack={onBack}>
       <ScrollPane>
-        <FormField
-          control={control}
-          name="name"
-          testID="field-name"
-          label={t('projects.form.name')}
-          returnKeyType="next"
-          keepsKeyboard
-          onSubmitEditing={() => form.setFocus('circumferenceMm')}
-        />
+        <NameField control={control} onNext={() => form.setFocus('circumferenceMm')} />
         <Labelled
           label={labels.division}
           hint={t(`projects.form.describe.${chosen.wording}`, {
@@ -69,21 +69,13 @@ export function ProjectForm({ projectId, onBack, onSaved }: Props): ReactElement
         >
           <DivisionChoice label={labels.division} value={division.value} onChange={division.onChange} />
         </Labelled>
-        <FormField
-          control={control}
-          name="circumferenceMm"
-          testID="field-circumference"
-          label={t('projects.form.circumference', { unit })}
-          hint={t('projects.form.circumferenceHint', LIMITS)}
-          inputMode="decimal"
-          returnKeyType="done"
-        />
+        <CircumferenceField control={control} />
         <Labelled label={labels.tolerance} hint={t('projects.form.toleranceHint')}>
           <Segmented
             label={labels.tolerance}
             options={TOLERANCES_MM.map((value) => ({
               value,
-              label: length(value, 'fineFigure'),
+              label: length(value, 'toleranceFigure'),
               testID: `tolerance-${value}`,
             }))}
             value={tolerance.value}

@@ -7,25 +7,25 @@ import { useWords } from '../../context/WordsContext';
 import { useLengthForm } from '../../hooks/useLengthForm';
 import { useLengthInput } from '../../hooks/useLengthInput';
 import { useDivision, useOpenEdit, useOpenProject } from '../../hooks/useProject';
+import { TAPE_STEP_MM } from '../../utils/length/units';
 import { setFields } from '../../utils/project/edits';
 import { readCircumference } from '../../utils/project/typedInput';
+import { CircumferenceHelp } from '../length/CircumferenceHelp';
 import { LengthTable } from './LengthTable';
-
-const PINNING_STEP_MM = 0.5;
 
 export function MeasurementsTab(): ReactElement {
   const { t, unit } = useWords();
   const division = useDivision();
   const saved = useOpenProject((project) => project.circumferenceMm);
   const edit = useOpenEdit();
-  const input = useLengthInput(useLengthForm(), 'circumference', {
+  const lengths = useLengthForm();
+  const input = useLengthInput(lengths, 'circumference', {
     saved,
     expectedMm: saved,
     read: readCircumference,
     save: (value) => edit(setFields({ circumferenceMm: value })),
   });
-  const typed = readCircumference(input.props.value);
-  const circumferenceMm = typed.problem || input.error ? saved : typed.value;
+  const circumferenceMm = input.error ? saved : (input.typedMm ?? saved);
   return (
     <ScrollPane>
       <Field
@@ -36,8 +36,17 @@ export function MeasurementsTab(): ReactElement {
         onSubmitEditing={input.submit}
         {...input.props}
       />
+      <CircumferenceHelp
+        text={input.props.value}
+        problem={input.refusal?.problem}
+        onChange={input.props.onChangeText}
+        onPick={(text) => {
+          input.props.onChangeText(text);
+          lengths.finish();
+        }}
+      />
       <Text variant="small" color={colors.muted}>
-        {t('measurements.caveat', { circumferenceMm, stepMm: PINNING_STEP_MM })}
+        {t('measurements.caveat', { circumferenceMm, stepMm: TAPE_STEP_MM[unit] })}
       </Text>
       <LengthTable division={division} circumferenceMm={circumferenceMm} />
     </ScrollPane>

@@ -9,7 +9,7 @@ import type { ScreenProps } from '../routes';
 export function ListScreen({ navigation }: ScreenProps<'List'>): ReactElement {
   const [isMenuOpen, setMenuOpen] = useState(false);
   const { t } = useWords();
-  const goTo = (screen: 'Backup' | 'About'): void => {
+  const goTo = (screen: 'Backup' | 'Settings' | 'About'): void => {
     setMenuOpen(false);
     navigation.navigate(screen);
   };
@@ -42,6 +42,12 @@ export function ListScreen({ navigation }: ScreenProps<'List'>): ReactElement {
             label={t('projects.backup')}
             icon="save-outline"
             onPress={() => goTo('Backup')}
+          />
+          <Button
+            testID="settings-open"
+            label={t('settings.title')}
+            icon="options-outline"
+            onPress={() => goTo('Settings')}
           />
           <Button
             testID="about-open"

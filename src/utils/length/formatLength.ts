@@ -1,31 +1,90 @@
 import { mm, toHalfMm, toPlaces, type Millimetres } from './decimal';
+import { inUnit, PARTS_PER_INCH, type Unit } from './units';
 
 type Length = number | Millimetres;
+type Figure = (lengthMm: Length) => string;
 
-export const UNIT = 'mm';
+/** The ways to round a length in one unit. */
+type Scale = Record<'tape' | 'fine' | 'fixed' | 'typed' | 'rough' | 'tolerance' | 'thread', Figure>;
 
-function signed(deviation: Length): string {
-  const shown = toPlaces(deviation, 1);
-  return `${['−', '', '+'][Math.sign(shown) + 1]}${Math.abs(shown).toFixed(1)}`;
+function metric(unit: 'mm' | 'cm', places: number): Scale {
+  const plain: Figure = (length) => inUnit(length, unit).toFixed();
+  const fixed: Figure = (length) => inUnit(toPlaces(length, 1), unit).toFixed(places);
+  return {
+    tape: (length) => plain(toHalfMm(length)),
+    fine: (length) => plain(toPlaces(length, 1)),
+    fixed,
+    typed: plain,
+    rough: (length) => plain(mm(toPlaces(length, 0)).precision(2)),
+    tolerance: plain,
+    thread: (length) => `${toPlaces(mm(length).div(1000), 2).toFixed(2)} m`,
+  };
 }
+
+/** A whole number and a fraction in lowest terms, as on a tape: 2 25/32, 9 1/2, 3/4. */
+export function mixedFraction(parts: number, perWhole: number): string {
+  const [whole, rest] = [Math.floor(parts / perWhole), parts % perWhole];
+  if (rest === 0) return `${whole}`;
+  // The denominator is a power of two, so the lowest set bit is the common factor.
+  const common = rest & -rest;
+  return `${whole > 0 ? `${whole} ` : ''}${rest / common}/${perWhole / common}`;
+}
+
+function inches(): Scale {
+  const toNearest =
+    (perInch: number): Figure =>
+    (length) =>
+      mixedFraction(toPlaces(inUnit(length, 'in').times(perInch), 0), perInch);
+  const tape = toNearest(PARTS_PER_INCH);
+  return {
+    tape,
+    fine: tape,
+    fixed: tape,
+    typed: tape,
+    rough: toNearest(8),
+    // In thirty-seconds two of the five tolerances would look the same.
+    tolerance: (length) => inUnit(length, 'in').toFixed(2),
+    thread: (length) => `${inUnit(length, 'in').div(36).toFixed(1)} yd`,
+  };
+}
+
+const SCALES: Record<Unit, Scale> = { mm: metric('mm', 1), cm: metric('cm', 2), in: inches() };
+
+function signed(length: Length, unit: Unit): string {
+  const size = SCALES[unit].fixed(mm(length).abs());
+  return Number(size) === 0 ? size : `${mm(length).isNegative() ? '−' : '+'}${size}`;
+}
+
+type Style = (lengthMm: Length, unit: Unit) => string;
+const figure =
+  (rounding: keyof Scale): Style =>
+  (length, unit) =>
+    SCALES[unit][rounding](length);
+const withUnit =
+  (rounding: keyof Scale, gap = ' '): Style =>
+  (length, unit) =>
+    `${SCALES[unit][rounding](length)}${gap}${unit}`;
 
 const STYLES = {
   /** As finely as a pin can be set: 70.5 mm. */
-  tape: (length) => `${toHalfMm(length)} ${UNIT}`,
-  tapeFigure: (length) => `${toHalfMm(length)}`,
+  tape: withUnit('tape'),
+  tapeFigure: figure('tape'),
   /** To the step of a deviation, so that the subtraction can be followed: 55.5 mm, 400 mm. */
-  fine: (length) => `${toPlaces(length, 1)} ${UNIT}`,
-  fineFigure: (length) => `${toPlaces(length, 1)}`,
-  /** All that was stored, for the box that it was typed in. */
-  typed: (length) => mm(length).toFixed(),
+  fine: withUnit('fine'),
+  fineFigure: figure('fine'),
+  /** For the box that it is typed in. */
+  typed: figure('typed'),
+  rough: withUnit('rough'),
+  tolerance: withUnit('tolerance'),
+  toleranceFigure: figure('tolerance'),
   deviation: signed,
-  spread: (length) => `${toPlaces(length, 1).toFixed(1)}\u00A0${UNIT}`,
-  thread: (length) => `${toPlaces(mm(length).div(1000), 2).toFixed(2)} m`,
-} satisfies Record<string, (length: Length) => string>;
+  spread: withUnit('fixed', '\u00A0'),
+  thread: figure('thread'),
+} satisfies Record<string, Style>;
 
 export type LengthStyle = keyof typeof STYLES;
 export const LENGTH_STYLES = Object.keys(STYLES) as LengthStyle[];
 
 /** Every length that a screen or the sheet shows comes through here. */
-export const formatLength = (lengthMm: Length, style: LengthStyle = 'tape'): string =>
-  STYLES[style](lengthMm);
+export const formatLength = (lengthMm: Length, style: LengthStyle = 'tape', unit: Unit = 'mm'): string =>
+  STYLES[style](lengthMm, unit);

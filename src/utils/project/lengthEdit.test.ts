@@ -6,12 +6,12 @@ import { readReading } from './typedInput';
 async function play(saved, steps, isWriteOk = () => true) {
   let stored = saved;
   const save = async (value) => isWriteOk() && ((stored = value), true);
-  const edit = beginLengthEdit({ saved, expectedMm: 200, read: readReading, save });
+  const edit = beginLengthEdit({ saved, expectedMm: 200, unit: 'mm', read: readReading, save });
   let outcome;
   for (const step of steps)
     outcome = await (['pause', 'finish'].includes(step) ? edit[step]() : edit.change(step));
   await new Promise(setImmediate);
-  return [stored, outcome?.kind];
+  return [stored, outcome];
 }
 
 test.each([

@@ -1,19 +1,19 @@
 import { parseLength } from '../length/parseLength';
-import type { InputProblem, Typed } from './typedInput';
+import type { Unit } from '../length/units';
+import type { Typed } from './typedInput';
 
 export type LengthField<T extends number | null> = {
   /** What is stored when the edit begins. */
   readonly saved: T;
   /** A value under half of this is probably the start of a longer one. */
   readonly expectedMm: number;
-  readonly read: (text: string) => Typed<T>;
+  readonly unit: Unit;
+  readonly read: (text: string, unit: Unit) => Typed<T>;
   /** Resolves to whether it was saved. `previous` is the value from before the edit. */
   readonly save: (value: T, previous: T) => Promise<boolean>;
 };
 
-export type EditOutcome =
-  | { readonly kind: 'saved' | 'failed' | 'unfinished' }
-  | { readonly kind: 'refused'; readonly problem: InputProblem };
+export type EditOutcome = 'saved' | 'failed' | 'unfinished' | 'refused';
 
 /** One spell of typing in a length's box. Storage holds what was typed, if that is whole, or else what it held before. */
 export type LengthEdit = {
@@ -25,7 +25,7 @@ export type LengthEdit = {
 };
 
 export function beginLengthEdit<T extends number | null>(field: LengthField<T>): LengthEdit {
-  const { saved: before, expectedMm, read, save } = field;
+  const { saved: before, expectedMm, unit, read, save } = field;
   let text = '';
   let stored = before;
   let lastWrite = Promise.resolve(true);
@@ -38,20 +38,20 @@ export function beginLengthEdit<T extends number | null>(field: LengthField<T>):
     }));
 
   function looksWhole(): boolean {
-    const parsed = parseLength(text);
+    const parsed = parseLength(text, unit);
     return (
       parsed.kind === 'length' &&
       !parsed.isCutShort &&
       parsed.valueMm >= expectedMm / 2 &&
-      !read(text).problem
+      !read(text, unit).problem
     );
   }
 
   async function settle(isWhole: boolean): Promise<EditOutcome> {
-    const typed = read(text);
-    if (!typed.problem && isWhole) return { kind: (await store(typed.value)) ? 'saved' : 'failed' };
+    const typed = read(text, unit);
+    if (!typed.problem && isWhole) return (await store(typed.value)) ? 'saved' : 'failed';
     await store(before);
-    return typed.problem ? { kind: 'refused', problem: typed.problem } : { kind: 'unfinished' };
+    return typed.problem ? 'refused' : 'unfinished';
   }
 
   return {

@@ -1,14 +1,19 @@
 import type * as z from 'zod/mini';
-import { mm } from '../length/decimal';
+import { toPlaces } from '../length/decimal';
+import { formatLength } from '../length/formatLength';
+import { inOtherUnits, type Meaning } from '../length/likelyMeaning';
 import { parseLength, type LengthProblem } from '../length/parseLength';
+import type { Unit } from '../length/units';
 import * as fields from './fields';
+import { MIN_CIRCUMFERENCE_MM } from './limits';
 
 type TypedField = 'name' | 'hex' | 'noteText' | 'circumference' | 'reading';
 
 export type InputProblem =
   | LengthProblem
   | { readonly code: 'noCircumference' | 'emptyNote' | TypedField }
-  | { readonly code: 'maybeCentimetres'; readonly centimetres: number; readonly valueMm: number };
+  /** No circumference, but it would be one in another unit, or it may be the ball's `diameter`. */
+  | { readonly code: 'otherMeaning'; readonly offers: readonly Meaning[]; readonly diameter: Meaning | null };
 
 export type Typed<T> =
   { readonly value: T; readonly problem?: undefined } | { readonly problem: InputProblem };
@@ -37,24 +42,45 @@ export function readHex(text: string): Typed<string> {
   return check('hex', `#${digits.length === 3 ? digits.replace(/./g, '$&$&') : digits}`);
 }
 
-export const isCircumference = (valueMm: number): boolean => fields.circumference.safeParse(valueMm).success;
+export const isCircumference = (valueMm: number): boolean => !check('circumference', valueMm).problem;
+export const isReading = (valueMm: number): boolean => !check('reading', valueMm).problem;
 
-export function readCircumference(text: string): Typed<number> {
-  const parsed = parseLength(text);
+/** Few fractions of an inch come to whole tenths of a millimetre, so they are rounded and not refused. */
+const asCircumference = ({ valueMm, unit }: Meaning): Meaning => ({
+  valueMm: unit === 'in' ? toPlaces(valueMm, 1) : valueMm,
+  unit,
+});
+
+export function readCircumference(text: string, unit: Unit = 'mm'): Typed<number> {
+  const parsed = parseLength(text, unit);
   if (parsed.kind === 'empty') return { problem: { code: 'noCircumference' } };
   if (parsed.kind === 'invalid') return { problem: parsed.problem };
-  const checked = check('circumference', parsed.valueMm);
-  const valueMm = mm(parsed.valueMm).times(10).toNumber();
-  return checked.problem && !parsed.hasUnit && isCircumference(valueMm)
-    ? { problem: { code: 'maybeCentimetres', centimetres: parsed.valueMm, valueMm } }
+  const typed = asCircumference(parsed);
+  const checked = check('circumference', typed.valueMm);
+  if (!checked.problem) return checked;
+  const others = parsed.hasUnit ? [] : inOtherUnits(parsed.valueMm, unit);
+  const offers = others.map(asCircumference).filter((offer) => isCircumference(offer.valueMm));
+  // Cores are sold by their diameter, in centimetres or inches.
+  const isDiameter =
+    typed.valueMm < MIN_CIRCUMFERENCE_MM &&
+    typed.valueMm * Math.PI >= MIN_CIRCUMFERENCE_MM &&
+    (typed.unit !== 'mm' || offers.length === 0);
+  return offers.length > 0 || isDiameter
+    ? { problem: { code: 'otherMeaning', offers, diameter: isDiameter ? typed : null } }
     : checked;
 }
 
 /** An emptied reading is missing, not zero. */
-export function readReading(text: string): Typed<number | null> {
-  const parsed = parseLength(text);
+export function readReading(text: string, unit: Unit = 'mm'): Typed<number | null> {
+  const parsed = parseLength(text, unit);
   if (parsed.kind === 'empty') return { value: null };
   return parsed.kind === 'invalid' ? { problem: parsed.problem } : check('reading', parsed.valueMm);
 }
 
-export const isReading = (valueMm: number): boolean => fields.reading.safeParse(valueMm).success;
+/** A box in inches shows its value rounded. Left as it is, that text still means the stored value. */
+export const unlessUnchanged =
+  <T extends number | null>(saved: T | undefined, read: (text: string, unit: Unit) => Typed<T>) =>
+  (text: string, unit: Unit): Typed<T> =>
+    typeof saved === 'number' && text.trim() === formatLength(saved, 'typed', unit)
+      ? { value: saved }
+      : read(text, unit);

@@ -11,6 +11,7 @@ import { notes } from './en/notes';
 import { palette } from './en/palette';
 import { projects } from './en/projects';
 import { refusal } from './en/refusal';
+import { settings } from './en/settings';
 import { sheet } from './en/sheet';
 import { steps } from './en/steps';
 import { storage } from './en/storage';
@@ -31,6 +32,7 @@ export const en = {
   palette,
   projects,
   refusal,
+  settings,
   sheet,
   steps,
   storage,

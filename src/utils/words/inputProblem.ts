@@ -1,3 +1,4 @@
+import type { Meaning } from '../length/likelyMeaning';
 import { MAX_LENGTH_TEXT } from '../length/parseLength';
 import {
   MAX_LENGTH_MM,
@@ -16,10 +17,39 @@ export const LIMITS = {
   noteLength: MAX_NOTE_CHARACTERS,
 };
 
-export function describeInputProblem(problem: InputProblem, { t }: Words): string {
+const EXAMPLE_MM = 70.5;
+
+/** In the unit that it would have been typed in. */
+export const meaningName = ({ valueMm, unit }: Meaning, { length }: Words): string =>
+  length(valueMm, 'fine', unit);
+
+function describeMeanings(
+  { offers, diameter }: Extract<InputProblem, { code: 'otherMeaning' }>,
+  words: Words,
+): string {
+  const { t, length } = words;
+  const asDiameter = diameter
+    ? [
+        t('input.diameter', {
+          typed: meaningName(diameter, words),
+          round: length(diameter.valueMm * Math.PI, 'rough', diameter.unit),
+        }),
+      ]
+    : [];
+  const asOffers = offers.map((offer, at) =>
+    t(at === 0 && !diameter ? 'input.firstOffer' : 'input.otherOffer', {
+      offer: meaningName(offer, words),
+      valueMm: offer.valueMm,
+    }),
+  );
+  return [...asDiameter, ...asOffers].join(t('common.sentenceSeparator'));
+}
+
+export function describeInputProblem(problem: InputProblem, words: Words): string {
+  const { t } = words;
   if (problem.code === 'thousand') return t('input.thousand', problem);
-  if (problem.code === 'maybeCentimetres') return t('input.maybeCentimetres', problem);
-  return t(`input.${problem.code}`, LIMITS);
+  if (problem.code === 'otherMeaning') return describeMeanings(problem, words);
+  return t(`input.${problem.code}`, { ...LIMITS, exampleMm: EXAMPLE_MM });
 }
 
 /** Quotes the text, since its box goes back to the stored value. */

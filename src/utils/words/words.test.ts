@@ -13,7 +13,7 @@ test('a length in a sentence is shown as the one formatter shows it', () => {
 
 test('plurals work without Intl.PluralRules, which Hermes may lack', () => {
   const missing = jest.replaceProperty(globalThis, 'Intl', {});
-  const { t } = createWords();
+  const { t } = createWords({ unit: 'mm' });
   const shown = [1, 2].map((count) => t('audit.outliers', { count }));
   missing.restore();
   expect(shown).toEqual(['1 outlier', '2 outliers']);

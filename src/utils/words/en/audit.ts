@@ -1,7 +1,7 @@
 export const audit = {
   status: { Incomplete: 'Incomplete', Failing: 'Failing', Complete: 'Complete' },
   announcement: 'Audit {{status}}',
-  tolerance: '±{{toleranceMm, fine}}',
+  tolerance: '±{{toleranceMm, tolerance}}',
   missing: '{{count}} missing',
   outliers_one: '{{count}} outlier',
   outliers_other: '{{count}} outliers',

@@ -11,6 +11,7 @@ export const common = {
   undo: 'Undo',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
+  sentenceSeparator: ' ',
   listSeparator: ', ',
   notSaved: 'Not saved. {{reason}}',
   didNotWork: 'That did not work. {{reason}}',

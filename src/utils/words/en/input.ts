@@ -1,10 +1,15 @@
 export const input = {
-  notALength: 'Enter a length in mm or cm, such as 70.5.',
+  notALength: 'Enter a length, such as {{exampleMm, tapeFigure}}.',
   thousand: '{{digits}} could mean 1 or 1000. Type one of those.',
   noCircumference: 'Enter the length around the ball.',
-  maybeCentimetres: 'Did you mean {{centimetres, plain}} cm ({{valueMm, fine}})?',
+  firstOffer: 'Did you mean {{offer}} ({{valueMm, fine}})?',
+  otherOffer: 'Or {{offer}} ({{valueMm, fine}})?',
+  didYouMean: 'Did you mean {{offer}}?',
+  diameter:
+    'Is {{typed}} the diameter? That is about {{round}} round. Measure once round the wrapped ball, and enter that.',
+  fractions: 'Fractions of an inch',
   circumference:
-    'The circumference must be {{leastMm, fineFigure}} to {{mostMm, fine}}, with at most one decimal.',
+    'The circumference must be {{leastMm, fineFigure}} to {{mostMm, fine}}, and no finer than 0.1 mm.',
   reading: 'A reading must be above 0 and at most {{mostMm, fine}}.',
   name: 'The name must be 1 to {{nameLength, plain}} characters long.',
   noteText: 'A note must be at most {{noteLength, plain}} characters long.',

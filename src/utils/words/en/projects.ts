@@ -53,6 +53,7 @@ export const projects = {
     },
     circumference: 'Circumference ({{unit}})',
     circumferenceHint: 'Once around the wrapped ball: {{leastMm, fineFigure}} to {{mostMm, fine}}.',
+    across: 'That is a ball about {{across}} across.',
     tolerance: 'Tolerance ({{unit}})',
     toleranceHint: 'How far a reading may be off and still pass the audit.',
     discard: 'Discard your changes?',

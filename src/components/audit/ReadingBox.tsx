@@ -1,0 +1,131 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { FieldError } from '../../../components/Field';
+import { Input } from '../../../components/Input';
+import { Text } from '../../../components/Text';
+import { colors, space, textSize, textWidth } from '../../../components/theme';
+import { useWords } from '../../context/WordsContext';
+import { boxNameOf, type AuditDesk } from '../../hooks/useAuditDesk';
+import type { FocusChain } from '../../hooks/useFocusChain';
+import { useLengthInput, type LengthInput } from '../../hooks/useLengthInput';
+import { useOpenEdit, useOpenProject } from '../../hooks/useProject';
+import type { Verdict } from '../../utils/audit/evaluate';
+import type { AuditRow } from '../../utils/divisions/definition';
+import { likelyMeaning, type Meaning } from '../../utils/length/likelyMeaning';
+import { parseLength } from '../../utils/length/parseLength';
+import type { Unit } from '../../utils/length/units';
+import { isRow } from '../../utils/project/checks';
+import { auditOf } from '../../utils/project/projectAudit';
+import { enterReading } from '../../utils/project/repair';
+import { isReading, readReading } from '../../utils/project/typedInput';
+import { rowName } from '../../utils/words/names';
+import { FractionKeys } from '../length/FractionKeys';
+import { DidYouMean } from './DidYouMean';
+import { RowVerdict } from './RowVerdict';
+
+export type ReadingProps = { row: AuditRow; isLast: boolean; desk: AuditDesk; chain: FocusChain };
+
+function useVerdict(row: AuditRow): Verdict & { isOutdated: boolean } {
+  return useOpenProject((project) => {
+    const { verdicts } = auditOf(project);
+    // On a change of division this runs once more, for a row that is on its way out.
+    const verdict = verdicts.find((other) => other.row === row) ?? verdicts[0];
+    const isOutdated =
+      verdict.valueMm === null && project.measurements.some((saved) => saved.outdated && isRow(saved, row));
+    return { ...verdict, isOutdated };
+  });
+}
+
+/** The length that a box was last given, whether it was stored or refused. */
+function enteredMm({ refusal, isUnsaved, typedMm }: LengthInput, unit: Unit): number | null {
+  if (!refusal) return isUnsaved ? null : typedMm;
+  const parsed = parseLength(refusal.text, unit);
+  return parsed.kind === 'length' && !parsed.hasUnit ? parsed.valueMm : null;
+}
+
+/** The part of a row that renders on a keystroke. */
+export function ReadingBox({ row, isLast, desk, chain }: ReadingProps): ReactElement {
+  const words = useWords();
+  const { t, unit } = words;
+  const edit = useOpenEdit();
+  const { valueMm, expectedMm, deviationMm, limitMm, isOutlier, isOutdated } = useVerdict(row);
+  const needsFractions = useStore(
+    desk.state,
+    (state) => unit === 'in' && state.isTyping && state.inHand === row,
+  );
+  const name = boxNameOf(row);
+  const input = useLengthInput(desk.lengths, name, {
+    saved: valueMm,
+    expectedMm,
+    read: readReading,
+    save: (value, previous) => edit(enterReading(row, value, previous)),
+  });
+  const entered = enteredMm(input, unit);
+  const meaning = entered === null ? null : likelyMeaning(entered, expectedMm, unit);
+
+  function accept(meant: Meaning): Promise<boolean> {
+    desk.lengths.finish();
+    desk.lengths.forget(name);
+    return edit(enterReading(row, meant.valueMm, null));
+  }
+
+  return (
+    <>
+      <Input
+        ref={(box) => chain.register(row, box)}
+        testID={`audit-input-${name}`}
+        aria-label={t('audit.box', {
+          kind: t(`audit.section.${row.kind}.row`),
+          number: row.index + 1,
+          name: rowName(row, words),
+          expectedMm,
+        })}
+        isInvalid={input.error !== undefined}
+        selectTextOnFocus
+        returnKeyType={isLast ? 'done' : 'next'}
+        keepsKeyboard
+        style={[styles.box, unit === 'in' && styles.inchBox]}
+        {...input.props}
+        onFocus={() => {
+          desk.take(row);
+          desk.state.setState({ isTyping: true });
+        }}
+        onBlur={() => {
+          input.props.onBlur();
+          desk.state.setState({ isTyping: false });
+        }}
+        onSubmitEditing={() => {
+          input.submit();
+          chain.next(row);
+        }}
+      />
+      <View style={styles.verdict}>
+        {deviationMm !== null && !input.isUnsaved && (
+          <RowVerdict deviationMm={deviationMm} limitMm={limitMm} isOutlier={isOutlier} />
+        )}
+        {isOutdated && (
+          <Text variant="label" color={colors.caution}>
+            {t('audit.again')}
+          </Text>
+        )}
+      </View>
+      {input.error !== undefined && (
+        <View style={styles.error}>
+          <FieldError message={input.error} />
+        </View>
+      )}
+      {meaning && isReading(meaning.valueMm) && (
+        <DidYouMean meaning={meaning} onAccept={() => accept(meaning)} />
+      )}
+      {needsFractions && <FractionKeys text={input.props.value} onChange={input.props.onChangeText} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { width: textWidth(80), paddingHorizontal: space.sm, textAlign: 'right' },
+  inchBox: { width: textWidth(92), paddingHorizontal: space.xs, fontSize: textSize(17) },
+  verdict: { minWidth: textWidth(116) },
+  error: { width: '100%' },
+});

@@ -1,0 +1,7 @@
+export const settings = {
+  title: 'Settings',
+  unit: 'Unit',
+  unitHint: 'For every length shown or typed on this device. Your readings and verdicts stay as they are.',
+  units: { mm: 'Millimetres', cm: 'Centimetres', in: 'Inches' },
+  switchTo: { mm: 'Switch to mm', cm: 'Switch to cm', in: 'Switch to inches' },
+} as const;
