@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createProject, openTab, press, renderApp, settle, tap } from '../../testing/renderApp';
 import { sampleProject } from '../../testing/sampleProject';
+import { readBackup } from '../utils/backup/readBackup';
 import * as lengths from '../utils/divisions/lengths';
 import { createMemoryStore } from '../utils/storage/memoryStore';
 
@@ -50,6 +51,32 @@ test('a slot takes a typed colour, with the picker loaded beside it', async () =
   fireEvent.changeText(screen.getByLabelText('Hex colour'), 'a0b1c2');
   await tap('dialog-confirm');
   expect((await stored())[0].colorways[0].slots[0]).toEqual({ key: 'baseWrap', hex: '#A0B1C2' });
+});
+
+test('a colorway can be duplicated, and a colour that is tried and cancelled is not kept', async () => {
+  const { stored } = await renderApp([kiku]);
+  await openTab('Kiku', 'palette');
+  await press('Duplicate');
+  await press(/Obi/);
+  fireEvent.changeText(screen.getByLabelText('Hex colour'), '#123456');
+  expect(screen.getAllByTestId('colorway')[0]).toHaveTextContent(/#123456/);
+  await tap('dialog-cancel');
+  const [original] = kiku.colorways;
+  expect(screen.queryByText('#123456')).toBeNull();
+  expect((await stored())[0].colorways).toEqual([
+    original,
+    { ...original, id: expect.any(String), name: 'Indigo and gold copy' },
+  ]);
+});
+
+test('a card shares its own project alone, as a backup that imports', async () => {
+  const { device } = await renderApp([{ ...sampleProject('Hana', 'C8'), archived: true }, kiku]);
+  await tap('project-share');
+  const [{ name, bytes }] = device.shared;
+  expect([name, await readBackup({ size: null, read: async () => bytes })]).toEqual([
+    'temari-Kiku.json',
+    [kiku],
+  ]);
 });
 
 test('a render error shows a way back', async () => {

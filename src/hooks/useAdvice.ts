@@ -1,4 +1,5 @@
 import { useDeferredValue } from 'react';
+import type { Assessment } from '../utils/audit/assess';
 import type { Finding } from '../utils/audit/findings';
 import { outdatedChecks } from '../utils/project/checks';
 import { auditOf, type ProjectAudit } from '../utils/project/projectAudit';

@@ -10,6 +10,7 @@ import type { AuditDesk } from '../../hooks/useAuditDesk';
 import { useOpenEdit } from '../../hooks/useProject';
 import { movesOf } from '../../utils/audit/findings';
 import { denyMove, pinsMovedBy, stopWaiting } from '../../utils/project/repair';
+import { conclusionOf } from '../../utils/words/advice';
 import { joined } from '../../utils/words/names';
 import type { Words } from '../../utils/words/words';
 import { FindingCard } from './FindingCard';

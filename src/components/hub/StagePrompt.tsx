@@ -10,6 +10,7 @@ import { useAdvice } from '../../hooks/useAdvice';
 import { useAuditEvents } from '../../hooks/useAuditEvents';
 import { useOpenEdit } from '../../hooks/useProject';
 import { setFields } from '../../utils/project/edits';
+import { conclusionOf } from '../../utils/words/advice';
 
 function StageOffer({ onClose }: { onClose: () => void }): ReactElement {
   const words = useWords();

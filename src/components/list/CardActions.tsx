@@ -4,12 +4,19 @@ import { Button } from '../../../components/Button';
 import { ConfirmButton } from '../../../components/ConfirmButton';
 import { layout, Row } from '../../../components/Layout';
 import { space } from '../../../components/theme';
+import { useWidthClass } from '../../../components/useWidthClass';
 import { useProjectStore } from '../../context/ProjectsContext';
+import { useServices } from '../../context/ServicesContext';
 import { useWords } from '../../context/WordsContext';
 import { useAttempt } from '../../hooks/useAttempt';
+import { useHandOff } from '../../hooks/useHandOff';
 import { useEdit } from '../../hooks/useProject';
-import { duplicateProject, setFields } from '../../utils/project/edits';
+import { writeBackup } from '../../utils/backup/writeBackup';
+import { fileNameFor } from '../../utils/fileName';
+import { duplicateProject, now, setFields } from '../../utils/project/edits';
 import type { Project } from '../../utils/project/schema';
+import type { Anchor, Outcome } from '../../utils/services';
+import { ShareButton } from '../ShareButton';
 
 export function CardActions({ project }: { project: Project }): ReactElement {
   const { id, name, archived } = project;
@@ -18,8 +25,15 @@ export function CardActions({ project }: { project: Project }): ReactElement {
   const attempt = useAttempt();
   const edit = useEdit(id);
 
+  const { share } = useServices();
+  const handOff = useHandOff();
+  const isCompact = useWidthClass() === 'compact';
+
+  const shareOne = (anchor?: Anchor): Promise<Outcome> =>
+    handOff(() => share({ ...writeBackup([project], now()), name: fileNameFor(name, 'json') }, anchor));
+
   function duplicate(): void {
-    const copy = duplicateProject(project, t('projects.card.copySuffix'));
+    const copy = duplicateProject(project, t('common.copySuffix'));
     void attempt(projectStore.add(copy), { message: t('projects.card.duplicated', { name: copy.name }) });
   }
 
@@ -37,13 +51,7 @@ export function CardActions({ project }: { project: Project }): ReactElement {
 
   return (
     <Row wraps gap="xs" style={[layout.ruled, styles.actions]}>
-      <Button
-        label={t('projects.card.duplicate')}
-        icon="copy-outline"
-        kind="quiet"
-        isOneShot
-        onPress={duplicate}
-      />
+      <Button label={t('common.duplicate')} icon="copy-outline" kind="quiet" isOneShot onPress={duplicate} />
       <Button
         label={t(archived ? 'projects.card.unarchive' : 'projects.card.archive')}
         icon="archive-outline"
@@ -51,8 +59,16 @@ export function CardActions({ project }: { project: Project }): ReactElement {
         isOneShot
         onPress={toggleArchived}
       />
+      <ShareButton
+        testID="project-share"
+        label={t('projects.card.share')}
+        kind="quiet"
+        iconOnly={isCompact}
+        onShare={shareOne}
+      />
       <ConfirmButton
         label={t('common.delete')}
+        iconOnly={isCompact}
         style={layout.pushedRight}
         question={t('common.deleteQuestion', { name })}
         consequence={t('projects.card.deleteConsequence')}

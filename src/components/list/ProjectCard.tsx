@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, layout, Row } from '../../../components/Layout';
+import { Card, layout, Row, Stack } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { colors, space } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
 import { useStoredProject } from '../../context/ProjectsContext';
 import { useWords } from '../../context/WordsContext';
+import { ballColorsOf, chosenColorway } from '../../utils/project/ballColors';
 import { auditOf } from '../../utils/project/projectAudit';
 import { formatDateTime } from '../../utils/text';
 import { StatusBadge } from '../audit/StatusBadge';
+import { DivisionPicture } from '../globe/DivisionPicture';
 import { CardActions } from './CardActions';
 
 type Props = { id: string; onOpen: (projectId: string) => void };
@@ -20,19 +22,22 @@ export function ProjectCard({ id, onOpen }: Props): ReactElement | null {
   const { name, division, circumferenceMm, stage, updatedAt } = project;
   return (
     <Card testID="project-card" style={styles.card}>
-      <Touchable onPress={() => onOpen(id)} style={styles.summary}>
-        <Row wraps style={layout.spread}>
-          <Text variant="heading" role="none">
-            {name}
+      <Touchable onPress={() => onOpen(id)} style={[layout.row, styles.summary]}>
+        <DivisionPicture code={division} size={64} {...ballColorsOf(chosenColorway(project)?.slots ?? [])} />
+        <Stack gap="xs" style={layout.fill}>
+          <Row wraps style={layout.spread}>
+            <Text variant="heading" role="none">
+              {name}
+            </Text>
+            <StatusBadge status={auditOf(project).status} />
+          </Row>
+          <Text>
+            {t('projects.card.facts', { division, circumferenceMm, stage: t(`projects.stage.${stage}`) })}
           </Text>
-          <StatusBadge status={auditOf(project).status} />
-        </Row>
-        <Text>
-          {t('projects.card.facts', { division, circumferenceMm, stage: t(`projects.stage.${stage}`) })}
-        </Text>
-        <Text variant="small" color={colors.muted}>
-          {t('projects.card.edited', { date: formatDateTime(updatedAt) })}
-        </Text>
+          <Text variant="small" color={colors.muted}>
+            {t('projects.card.edited', { date: formatDateTime(updatedAt) })}
+          </Text>
+        </Stack>
       </Touchable>
       <CardActions project={project} />
     </Card>
@@ -41,5 +46,5 @@ export function ProjectCard({ id, onOpen }: Props): ReactElement | null {
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
-  summary: { padding: space.lg, gap: space.xs },
+  summary: { padding: space.lg, gap: space.md },
 });

@@ -10,6 +10,7 @@ import { colors, space } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
 import { useProjectsState } from '../../context/ProjectsContext';
 import { useWords } from '../../context/WordsContext';
+import { useHasHiddenData } from '../../hooks/useHasHiddenData';
 import type { Project } from '../../utils/project/schema';
 import { CardList } from './CardList';
 import { EmptyList } from './EmptyList';

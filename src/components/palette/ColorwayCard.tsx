@@ -10,15 +10,19 @@ import { colors, textWidth } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
 import { useWords } from '../../context/WordsContext';
 import { useOpenEdit } from '../../hooks/useProject';
+import { hexOf } from '../../utils/project/ballColors';
 import {
   chooseColorway,
   deleteChild,
+  duplicateColorway,
   renameColorway,
   restoreChild,
   setSlot,
+  withSlot,
 } from '../../utils/project/childEdits';
 import { SLOT_KEYS } from '../../utils/project/enums';
 import type { Colorway, SlotKey } from '../../utils/project/schema';
+import { ColorwayPicture } from './ColorwayPicture';
 import { NameDialog } from './NameDialog';
 import { SlotDialog } from './SlotDialog';
 
@@ -28,10 +32,10 @@ export function ColorwayCard({ colorway, isNew }: Props): ReactElement {
   const { t } = useWords();
   const edit = useOpenEdit();
   const card = useRevealWhen(isNew);
-  const { id, name, chosen, slots } = colorway;
-  const [editing, setEditing] = useState<SlotKey | 'name' | null>(null);
-  const hexOf = (key: SlotKey): string | undefined => slots.find((slot) => slot.key === key)?.hex;
-  const close = (): void => setEditing(null);
+  const { id, name, chosen } = colorway;
+  const [isRenaming, setRenaming] = useState(false);
+  const [trying, setTrying] = useState<{ key: SlotKey; hex?: string } | null>(null);
+  const slots = trying?.hex ? withSlot(colorway.slots, trying.key, trying.hex) : colorway.slots;
   const remove = (): Promise<boolean> =>
     edit(deleteChild('colorways', id), {
       message: t('common.deleted', { name }),
@@ -48,46 +52,58 @@ export function ColorwayCard({ colorway, isNew }: Props): ReactElement {
           onPress={() => edit(chooseColorway(chosen ? null : id))}
         />
       </Row>
-      <Row wraps gap="xs" style={styles.slots}>
-        {SLOT_KEYS.map((key) => (
-          <Touchable key={key} onPress={() => setEditing(key)} style={styles.slot}>
-            <Swatch color={hexOf(key)} size={52} />
-            <Text variant="small" style={styles.centered}>
-              {t(`palette.slot.${key}`)}
-            </Text>
-            <Text variant="tiny" color={colors.muted}>
-              {hexOf(key) ?? t('palette.notSet')}
-            </Text>
-          </Touchable>
-        ))}
+      <Row wraps gap="lg" style={styles.body}>
+        <ColorwayPicture slots={slots} size={176} />
+        <Row wraps gap="xs" style={styles.slots}>
+          {SLOT_KEYS.map((key) => (
+            <Touchable key={key} onPress={() => setTrying({ key })} style={styles.slot}>
+              <Swatch color={hexOf(slots, key)} size={36} />
+              <Text variant="small" style={styles.centered}>
+                {t(`palette.slot.${key}`)}
+              </Text>
+              <Text variant="tiny" color={colors.muted}>
+                {hexOf(slots, key) ?? t('palette.notSet')}
+              </Text>
+            </Touchable>
+          ))}
+        </Row>
       </Row>
-      <Row wraps style={layout.spread}>
+      <Row wraps gap="xs">
         <Button
           label={t('palette.rename')}
           icon="create-outline"
           kind="quiet"
-          onPress={() => setEditing('name')}
+          onPress={() => setRenaming(true)}
+        />
+        <Button
+          label={t('common.duplicate')}
+          icon="copy-outline"
+          kind="quiet"
+          isOneShot
+          onPress={() => edit(duplicateColorway(id, t('common.copySuffix')))}
         />
         <ConfirmButton
           label={t('common.delete')}
+          style={layout.pushedRight}
           question={t('common.deleteQuestion', { name })}
           onConfirm={remove}
         />
       </Row>
-      {editing === 'name' && (
+      {isRenaming && (
         <NameDialog
           title={t('palette.renameTitle')}
           name={name}
           save={(next) => edit(renameColorway(id, next))}
-          onClose={close}
+          onClose={() => setRenaming(false)}
         />
       )}
-      {editing !== null && editing !== 'name' && (
+      {trying && (
         <SlotDialog
-          title={t(`palette.slot.${editing}`)}
-          hex={hexOf(editing) ?? colors.white}
-          save={(hex) => edit(setSlot(id, editing, hex))}
-          onClose={close}
+          slotKey={trying.key}
+          slots={slots}
+          onTry={(hex) => setTrying((open) => open && { ...open, hex })}
+          save={(hex) => edit(setSlot(id, trying.key, hex))}
+          onClose={() => setTrying(null)}
         />
       )}
     </Card>
@@ -95,7 +111,8 @@ export function ColorwayCard({ colorway, isNew }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  slots: { alignItems: 'flex-start' },
-  slot: { width: textWidth(72), alignItems: 'center' },
+  body: { justifyContent: 'center' },
+  slots: { flexGrow: 1, flexBasis: 300, flexShrink: 1, alignItems: 'flex-start' },
+  slot: { flexBasis: textWidth(72), flexGrow: 1, maxWidth: textWidth(104), alignItems: 'center' },
   centered: { textAlign: 'center' },
 });

@@ -8,6 +8,7 @@ type Props = { start: string; onPick: (hex: string) => void };
 
 /** A dialog is a window of its own on Android, so it needs its own gesture root. */
 export function Picker({ start, onPick }: Props): ReactElement {
+  const pick = ({ hex }: { hex: string }): void => onPick(hex.slice(0, 7).toUpperCase());
   return (
     <GestureHandlerRootView style={styles.root}>
       <ColorPicker
@@ -16,7 +17,8 @@ export function Picker({ start, onPick }: Props): ReactElement {
         sliderThickness={36}
         thumbSize={36}
         style={styles.picker}
-        onCompleteJS={({ hex }) => onPick(hex.slice(0, 7).toUpperCase())}
+        onChangeJS={pick}
+        onCompleteJS={pick}
       >
         <Panel1 style={styles.panel} />
         <HueSlider />

@@ -3,32 +3,56 @@ import { View } from 'react-native';
 import { Dialog } from '../../../components/Dialog';
 import { Field } from '../../../components/Field';
 import { layout, Row } from '../../../components/Layout';
-import { Swatch } from '../../../components/Swatch';
+import { colors } from '../../../components/theme';
 import { useWords } from '../../context/WordsContext';
 import { useLazy } from '../../hooks/useLazy';
 import { useTextDraft } from '../../hooks/useTextDraft';
+import { hexOf } from '../../utils/project/ballColors';
+import type { Colorway, SlotKey } from '../../utils/project/schema';
 import { readHex } from '../../utils/project/typedInput';
+import { ColorwayPicture } from './ColorwayPicture';
 
 const loadPicker = () => import('./Picker');
 /** Held open while the picker loads, so that the buttons do not move. */
 const PICKER_HEIGHT = 208;
 
-type Props = { title: string; hex: string; save: (hex: string) => Promise<boolean>; onClose: () => void };
+type Props = {
+  slotKey: SlotKey;
+  /** With the colour being tried already in its slot. */
+  slots: Colorway['slots'];
+  onTry: (hex: string) => void;
+  save: (hex: string) => Promise<boolean>;
+  onClose: () => void;
+};
 
-export function SlotDialog({ title, hex, save, onClose }: Props): ReactElement {
+export function SlotDialog({ slotKey, slots, onTry, save, onClose }: Props): ReactElement {
   const { t } = useWords();
+  const hex = hexOf(slots, slotKey) ?? colors.white;
   const { field, submit } = useTextDraft(hex, readHex, save, onClose);
-  // The picker follows typed colours only. Feeding its own back would make it jump.
-  const [typedHex, setTypedHex] = useState(hex);
+  // The picker starts afresh from each typed colour. Feeding it its own would make it jump.
+  const [start, setStart] = useState({ hex, count: 0 });
   const picker = useLazy(loadPicker).module;
-  const current = readHex(field.value);
-  const onType = (text: string): void => {
+
+  function onPick(picked: string): void {
+    field.onChangeText(picked);
+    onTry(picked);
+  }
+
+  function onType(text: string): void {
     field.onChangeText(text);
     const typed = readHex(text);
-    if (typed.problem === undefined) setTypedHex(typed.value);
-  };
+    if (typed.problem) return;
+    onTry(typed.value);
+    setStart({ hex: typed.value, count: start.count + 1 });
+  }
+
   return (
-    <Dialog title={title} confirmLabel={t('common.save')} onConfirm={submit} onCancel={onClose}>
+    <Dialog
+      title={t(`palette.slot.${slotKey}`)}
+      confirmLabel={t('common.save')}
+      onConfirm={submit}
+      onCancel={onClose}
+    >
       <Row gap="md">
         <View style={layout.fill}>
           <Field
@@ -40,10 +64,10 @@ export function SlotDialog({ title, hex, save, onClose }: Props): ReactElement {
             onChangeText={onType}
           />
         </View>
-        <Swatch color={current.problem === undefined ? current.value : undefined} size={64} />
+        <ColorwayPicture slots={slots} size={120} />
       </Row>
       <View testID="color-picker" style={{ minHeight: PICKER_HEIGHT }}>
-        {picker && <picker.Picker start={typedHex} onPick={field.onChangeText} />}
+        {picker && <picker.Picker key={start.count} start={start.hex} onPick={onPick} />}
       </View>
     </Dialog>
   );

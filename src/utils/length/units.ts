@@ -18,3 +18,12 @@ export function toMillimetres(figure: number | string | Millimetres, unit: Unit)
 
 export const inUnit = (lengthMm: number | Millimetres, unit: Unit): Millimetres =>
   mm(lengthMm).div(MM_PER[unit]);
+
+/** The step of the tape that these lengths were read from. It is theirs, whatever unit they are now shown in. */
+export function tapeStepOf(lengthsMm: readonly number[]): number {
+  const countOn = (stepMm: number): number =>
+    lengthsMm.filter((length) => Math.abs(length - Math.round(length / stepMm) * stepMm) < 0.01).length;
+  return countOn(TAPE_STEP_MM.in) > Math.max(countOn(TAPE_STEP_MM.mm), lengthsMm.length / 2)
+    ? TAPE_STEP_MM.in
+    : TAPE_STEP_MM.mm;
+}

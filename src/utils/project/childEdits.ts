@@ -1,5 +1,6 @@
 import { v4 as newId } from 'uuid';
 import { upsert } from '../collections';
+import { copyName } from './copyName';
 import { now, type Edit } from './edits';
 import type { Colorway, Note, Project, SlotKey } from './schema';
 
@@ -35,12 +36,32 @@ export const renameColorway = (id: string, name: string): Edit =>
 export const chooseColorway = (id: string | null): Edit =>
   editColorways((colorway) => ({ ...colorway, chosen: colorway.id === id }));
 
+export const withSlot = (slots: Colorway['slots'], key: SlotKey, hex: string): Colorway['slots'] =>
+  upsert(slots, { key }, () => ({ key, hex }));
+
 export const setSlot = (id: string, key: SlotKey, hex: string): Edit =>
   editColorways((colorway) =>
-    colorway.id === id
-      ? { ...colorway, slots: upsert(colorway.slots, { key }, () => ({ key, hex })) }
-      : colorway,
+    colorway.id === id ? { ...colorway, slots: withSlot(colorway.slots, key, hex) } : colorway,
   );
+
+/** The copy stands right after its original, so that the two can be compared. */
+export const duplicateColorway =
+  (id: string, suffix: string): Edit =>
+  (project) => {
+    const names = project.colorways.map((colorway) => colorway.name);
+    const copyOf = (colorway: Colorway): Colorway => ({
+      ...colorway,
+      id: newId(),
+      name: copyName(colorway.name, suffix, names),
+      chosen: false,
+    });
+    return {
+      ...project,
+      colorways: project.colorways.flatMap((colorway) =>
+        colorway.id === id ? [colorway, copyOf(colorway)] : [colorway],
+      ),
+    };
+  };
 
 export const deleteChild =
   (list: ChildList, id: string): Edit =>

@@ -1,6 +1,7 @@
 import { evaluateAudit, type Audit } from '../audit/evaluate';
 import type { Readings } from '../audit/readings';
 import type { RowKind } from '../divisions/definition';
+import { tapeStepOf } from '../length/units';
 import type { Project } from './schema';
 
 export type ProjectAudit = Audit & { readonly readings: Readings };
@@ -8,7 +9,8 @@ export type ProjectAudit = Audit & { readonly readings: Readings };
 function readingsOf({ division, circumferenceMm, toleranceMm, measurements }: Project): Readings {
   const values: Partial<Record<RowKind, (number | null)[]>> = {};
   for (const { kind, index, valueMm } of measurements) (values[kind] ??= [])[index] = valueMm;
-  return { division, circumferenceMm, toleranceMm, ...values };
+  const tapeStepMm = tapeStepOf(measurements.flatMap((row) => row.valueMm ?? []));
+  return { division, circumferenceMm, toleranceMm, tapeStepMm, ...values };
 }
 
 const AUDITED_FIELDS = ['division', 'circumferenceMm', 'toleranceMm', 'pairs'] as const;

@@ -1,3 +1,4 @@
+import { assess, type Assessment } from '../audit/assess';
 import { movesOf, type Finding } from '../audit/findings';
 import { readingOf, type Readings } from '../audit/readings';
 import { upsert } from '../collections';

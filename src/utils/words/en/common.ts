@@ -5,6 +5,8 @@ export const common = {
   delete: 'Delete',
   deleteQuestion: 'Delete “{{name}}”?',
   deleted: 'Deleted “{{name}}”.',
+  duplicate: 'Duplicate',
+  copySuffix: ' copy',
   discard: 'Discard',
   keepEditing: 'Keep editing',
   save: 'Save',

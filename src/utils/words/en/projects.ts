@@ -32,8 +32,7 @@ export const projects = {
   card: {
     facts: '{{division}} · {{circumferenceMm, fine}} · {{stage}}',
     edited: 'Edited {{date}}',
-    duplicate: 'Duplicate',
-    copySuffix: ' copy',
+    share: 'Share',
     duplicated: 'Added “{{name}}”.',
     archive: 'Archive',
     unarchive: 'Unarchive',
