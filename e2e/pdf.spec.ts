@@ -2,15 +2,15 @@ import { expect, test } from '@playwright/test';
 import { layOutSheet } from '../src/utils/strip/sheet';
 import { writePdf } from '../src/utils/strip/writePdf';
 import divisions from '../testing/cases/divisions.json';
-import { loadFontFromDisk } from '../testing/fonts';
+import { shippedLettering } from '../testing/fonts';
+import { english } from '../testing/words';
 import { hasStrokeOf, readPdf, textOf } from './readPdf';
 
 const PAPERS = { a4: [297, 210], letter: [279.4, 215.9] };
-const make = (request) =>
-  writePdf(
-    layOutSheet({ name: 'Kiku', division: 'C10', circumferenceMm: 400, paper: 'a4', scale: 1, ...request }),
-    loadFontFromDisk,
-  );
+const KIKU = { name: 'Kiku', division: 'C10', circumferenceMm: 400, paper: 'a4', scale: 1 };
+const make = async (request, words = english) =>
+  (await writePdf(layOutSheet({ ...KIKU, ...request }, words), shippedLettering)).bytes;
+const DIVISIONS = { ...divisions, S12: { segments: 12 }, S16: { segments: 16 } };
 
 const mean = (values) => (Math.min(...values) + Math.max(...values)) / 2;
 const centerOf = ({ points }) => ({
@@ -27,7 +27,7 @@ function assemble({ paths, texts }) {
   const joins = texts
     .filter(({ text }) => /^J\d+$/.test(text))
     .map((label) => {
-      const marks = triangles.filter(({ x, y }) => Math.hypot(x - label.x, y - label.y) < 8);
+      const marks = triangles.filter(({ x, y }) => Math.hypot(x - label.x, y - label.y) < 5);
       expect(marks.map(({ x }) => x)).toEqual([marks[0].x, marks[0].x]);
       return {
         name: label.text,
@@ -64,7 +64,7 @@ function assemble({ paths, texts }) {
   });
 }
 
-for (const [division, { segments, edgeOverC }] of Object.entries(divisions)) {
+for (const [division, { segments, edgeOverC }] of Object.entries(DIVISIONS)) {
   test(`${division}: glued by its registration marks, every mark is within 0.05 mm of its place`, async () => {
     for (const [paper, size] of Object.entries(PAPERS)) {
       for (const [c, scale] of [
@@ -100,15 +100,16 @@ for (const [division, { segments, edgeOverC }] of Object.entries(divisions)) {
   });
 }
 
-test('the file is black vector work, with a title and print hints', async () => {
+test('the file is black and white vector work, with a title and print hints', async () => {
   const pdf = await readPdf(await make({}));
-  expect([...pdf.operators].filter((name) => /color|image|transform/i.test(name))).toEqual([]);
+  expect([...pdf.operators].filter((name) => /image|transform/i.test(name))).toEqual([]);
+  expect([...pdf.colors].sort()).toEqual(['#000000', '#ffffff']);
   expect(pdf.title).toContain('Kiku');
   expect(pdf.preferences).toMatchObject({ PrintScaling: 'None', Duplex: 'Simplex' });
   expect(textOf(pdf)).toMatch(/C10.*C = 400 mm.*A4.*Print at 100%/);
 });
 
-test('a name prints as typed, less what no shipped font has', async () => {
+test('a name prints as typed, with a question mark for a letter that cannot be set or drawn', async () => {
   const sixtyKanji = String.fromCodePoint(
     ...'菊桜梅松竹鶴亀波麻葉星花雪月風雲龍鳳藤蘭椿楓蝶扇鞠糸針綿絹錦紅藍紫緑黄橙茜桃翠碧春夏秋冬朝夕夜空海山川森林泉湖島岩滝霧虹'
       .split('')
@@ -117,8 +118,8 @@ test('a name prints as typed, less what no shipped font has', async () => {
   const names = [
     ['菊の手まり ō'],
     ['Kyo\u0304to', 'Kyōto'],
-    ['Жук🌸 −1', 'Жук −1'],
-    ['🌸', ''],
+    ['Жук🌸 −1', 'Жук? −1'],
+    ['🌸', '?'],
     ['(a) Tj \\ <b>'],
     ['a\nb\u0000\uD83C', 'a b'],
     [sixtyKanji],
@@ -132,4 +133,11 @@ test('a name prints as typed, less what no shipped font has', async () => {
     ).toBe(printed);
     expect(bytes.length).toBeLessThan(50_000);
   }
+});
+
+test('every text of the sheet, bold ones too, falls back to the shipped fonts', async () => {
+  const t = (key, values) => (key === 'sheet.join' ? '継' : '赤道') + english.t(key, values);
+  const text = textOf(await readPdf(await make({}, { ...english, t })));
+  for (const part of ['赤道Print at 100%', '継J1', '赤道yellow', '赤道center']) expect(text).toContain(part);
+  expect(text).not.toContain('?');
 });

@@ -3,6 +3,7 @@
 type Point = { x: number; y: number };
 export type PdfPath = { points: Point[]; isFilled: boolean; isCurved: boolean; isDashed: boolean };
 export type PdfText = Point & { text: string };
+export type PdfPicture = { widthMm: number; heightMm: number };
 export type PdfContent = {
   pages: number;
   widthMm: number;
@@ -10,6 +11,10 @@ export type PdfContent = {
   paths: PdfPath[];
   texts: PdfText[];
   operators: Set<string>;
+  /** Every colour that is set, as hex. */
+  colors: Set<string>;
+  /** The size of a picture each time that it is painted. */
+  pictures: PdfPicture[];
   title: unknown;
   preferences: unknown;
 };
@@ -27,9 +32,16 @@ export async function readPdf(bytes: Uint8Array): Promise<PdfContent> {
   const { fnArray, argsArray } = await page.getOperatorList();
 
   const paths: PdfPath[] = [];
+  const colors = new Set<string>();
+  const pictures: PdfPicture[] = [];
   let isDashed = false;
+  let matrix = [1, 0, 0, 1];
   fnArray.forEach((operator, at) => {
     if (operator === OPS.setDash) isDashed = argsArray[at][0].length > 0;
+    if (operator === OPS.setFillRGBColor || operator === OPS.setStrokeRGBColor) colors.add(argsArray[at][0]);
+    if (operator === OPS.transform) matrix = argsArray[at];
+    if (operator === OPS.paintImageXObject)
+      pictures.push({ widthMm: matrix[0] * MM_PER_POINT, heightMm: matrix[3] * MM_PER_POINT });
     if (operator !== OPS.constructPath) return;
     const [paint, [data]] = argsArray[at];
     const path: PdfPath = { points: [], isFilled: paint === OPS.fill, isCurved: false, isDashed };
@@ -47,6 +59,8 @@ export async function readPdf(bytes: Uint8Array): Promise<PdfContent> {
     widthMm: width * MM_PER_POINT,
     heightMm: height * MM_PER_POINT,
     paths,
+    colors,
+    pictures,
     texts: items.flatMap((item) =>
       'str' in item ? [{ text: item.str, ...toMm(item.transform[4], item.transform[5]) }] : [],
     ),

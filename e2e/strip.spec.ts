@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { test } from './fixtures';
 import { button, createProject, download, openFromMenu, tap, waitForPdfPreview } from './maker';
@@ -30,20 +31,45 @@ test('Print sends the same file as Share, once for a double tap, and the paper i
   await page.getByTestId('strip-print').dblclick();
   const shared = await download(page, page.getByTestId('strip-share'));
   expect(await printedFile(page)).toEqual(shared);
-  await page.reload();
+  await page.goto('./');
   await tap(page, 'project-card');
   await tap(page, 'tab-strip');
   await expect(page.getByTestId('paper-letter')).toBeChecked();
 });
 
-test('a browser with no PDF viewer says that printing is unavailable', async ({ page }) => {
+async function correctFor(page, measured) {
+  await button(page, 'Check my print').click();
+  await page.getByTestId('print-check-length').fill(measured);
+  await expect(page.getByTestId('print-check-result')).toContainText('16 mm too short; do not use it');
+  await button(page, 'Correct for this printer').click();
+  await expect(page.getByTestId('calibration-notice')).toContainText('104.2%');
+}
+
+test('with no PDF viewer, Print hands over the corrected sheet, and a low window still shows it', async ({
+  page,
+}) => {
   await createProject(page, 'C8', 400);
   await tap(page, 'tab-strip');
   await page.evaluate(() =>
     Object.defineProperty(Navigator.prototype, 'pdfViewerEnabled', { get: () => false }),
   );
-  await tap(page, 'strip-print');
-  await expect(page.getByRole('alert')).toContainText('Printing is unavailable');
+  await correctFor(page, '192');
+  const [file] = await Promise.all([page.waitForEvent('download'), tap(page, 'strip-print')]);
+  const handed = await readPdf(await readFile(await file.path()));
+  expect(file.suggestedFilename()).toBe('temari-C8-corrected-104-2-Kiku.pdf');
+  expect([hasStrokeOf(200 / 0.96, handed), textOf(handed).includes('CORRECTED to 104.2%')]).toEqual([
+    true,
+    true,
+  ]);
+  await expect(page.getByText(/Printing is unavailable here.*corrected to 104.2%/)).toBeVisible();
+
+  await page.setViewportSize({ width: 667, height: 375 });
+  for (const control of [
+    page.getByTestId('strip-preview'),
+    page.getByTestId('strip-print'),
+    button(page, 'Check my print'),
+  ])
+    await expect(control).toBeInViewport({ ratio: 1 });
 });
 
 test('a correction changes Print but not Share, stays on the device for one paper, and resets', async ({
@@ -52,11 +78,8 @@ test('a correction changes Print but not Share, stays on the device for one pape
   const notice = page.getByTestId('calibration-notice');
   await createProject(page, 'C10', 400);
   await tap(page, 'tab-strip');
-  await button(notice, 'Check my print').click();
-  await page.getByTestId('print-check-length').fill('192');
-  await expect(page.getByTestId('print-check-result')).toContainText('16 mm short; do not use it');
-  await button(page, 'Correct for this printer').click();
-  await page.reload();
+  await correctFor(page, '192');
+  await page.goto('./');
   await openFromMenu(page, 'backup');
   expect(String(await download(page, page.getByTestId('backup-export')))).not.toMatch(/1\.04|printer/);
   await button(page, 'Back').click();
@@ -97,7 +120,7 @@ test('the writer, viewer and Japanese font load on first use, and every glyph of
     .locator('canvas')
     .evaluate((canvas) =>
       [0, 1, 2, 3, 4, 5].map((cell) => {
-        const box = [15.5 + 5.5 * cell, 12, 4.5, 5].map((lengthMm) => (lengthMm * canvas.width) / 297);
+        const box = [15.5 + 5.5 * cell, 11.5, 4.5, 5].map((lengthMm) => (lengthMm * canvas.width) / 297);
         const copy = new OffscreenCanvas(box[2], box[3]).getContext('2d');
         copy.drawImage(canvas, -box[0], -box[1]);
         return copy
@@ -107,4 +130,27 @@ test('the writer, viewer and Japanese font load on first use, and every glyph of
     );
   expect(Math.min(...inkedPixels)).toBeGreaterThan(20);
   expect(new Set(inkedPixels).size).toBeGreaterThan(4);
+});
+
+test('a name that no shipped font has is drawn by the device, in the heading and on every piece', async ({
+  page,
+}) => {
+  // Any Linux that runs Chromium has a font with Hebrew. The second name is typed while the tab is hidden.
+  await createProject(page, 'C10', 400, 'כדור <&"> #1');
+  await tap(page, 'tab-strip');
+  const picturesShared = async () => {
+    await waitForPdfPreview(page);
+    return (await readPdf(await download(page, page.getByTestId('strip-share')))).pictures;
+  };
+  const short = await picturesShared();
+  await tap(page, 'project-edit');
+  await page.getByTestId('field-name').fill('כדור '.repeat(12));
+  await tap(page, 'project-save');
+  const long = await picturesShared();
+  expect([short.length, long.length]).toEqual([4, 4]);
+  expect(long[0].widthMm).toBeGreaterThan(3 * short[0].widthMm);
+  expect(
+    Math.max(...[short, long].flatMap((all) => all.slice(1).map(({ heightMm }) => heightMm))),
+  ).toBeLessThan(2.2);
+  await expect(page.getByText('could not draw the name')).toBeHidden();
 });

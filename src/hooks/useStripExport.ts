@@ -1,73 +1,56 @@
-import { useEffect, useMemo, useState } from 'react';
 import { useServices } from '../context/ServicesContext';
+import { useToast } from '../context/ToastContext';
+import { useWords } from '../context/WordsContext';
 import { fileNameFor } from '../utils/fileName';
-import type { Anchor, FontLoader } from '../utils/services';
-import { layOutSheet, type Sheet } from '../utils/strip/sheet';
+import type { Anchor, Outcome } from '../utils/services';
+import { formatScale } from '../utils/strip/correction';
 import { useHandOff } from './useHandOff';
 import { useOpenProject } from './useProject';
-
-export type Pdf = { readonly bytes: Uint8Array; readonly base64: string };
+import type { Pdf, SheetPdf } from './useSheetPdf';
 
 export type StripExport = {
-  readonly sheet: Sheet;
-  /** The very file that Print sends, once it is made. */
-  readonly pdf: Pdf | null;
-  readonly print: () => void;
+  readonly print: (anchor?: Anchor) => void;
   readonly share: (anchor?: Anchor) => void;
 };
 
-const pdfs = new WeakMap<Sheet, Promise<Pdf>>();
-
-async function makePdf(sheet: Sheet, loadFont: FontLoader): Promise<Pdf> {
-  const { writePdf, encodeToBase64 } = await import('../utils/strip/writePdf');
-  const bytes = await writePdf(sheet, loadFont);
-  return { bytes, base64: encodeToBase64(bytes) };
-}
-
-/** One file for each sheet, so that the preview, Print and Share cannot differ. */
-function pdfOf(sheet: Sheet, loadFont: FontLoader): Promise<Pdf> {
-  const pdf = pdfs.get(sheet) ?? makePdf(sheet, loadFont);
-  pdfs.set(sheet, pdf);
-  pdf.catch(() => pdfs.delete(sheet));
-  return pdf;
-}
-
-export function useStripExport(scale: number): StripExport {
-  const { name, division, circumferenceMm, paper } = useOpenProject((open) => open);
-  const { print, share, loadFont } = useServices();
+/** Print always delivers the previewed sheet, with its correction. Share always gives the true size. */
+export function useStripExport(scale: number, { previewedFile, trueSizeFile }: SheetPdf): StripExport {
+  const { name, code } = useOpenProject((project) => ({ name: project.name, code: project.division }));
+  const services = useServices();
+  const { t } = useWords();
+  const showToast = useToast();
   const handOff = useHandOff();
-  const { sheet, trueSheet } = useMemo(() => {
-    const at = (size: number): Sheet => layOutSheet({ name, division, circumferenceMm, paper, scale: size });
-    const printed = at(scale);
-    return { sheet: printed, trueSheet: scale === 1 ? printed : at(1) };
-  }, [name, division, circumferenceMm, paper, scale]);
+  const isCorrected = scale !== 1;
+  const percent = formatScale(scale);
+  const plainTitle = `${code} ${name}`;
 
-  const [made, setMade] = useState<{ sheet: Sheet; pdf: Pdf } | null>(null);
-  useEffect(() => {
-    let isCurrent = true;
-    // On failure the artwork stays, and Print reports the cause.
-    pdfOf(sheet, loadFont).then(
-      (pdf) => isCurrent && setMade({ sheet, pdf }),
-      () => undefined,
+  async function shareFile(
+    title: string,
+    { bytes }: Pdf,
+    anchor?: Anchor,
+    message?: string,
+  ): Promise<Outcome> {
+    const outcome = await services.share(
+      { name: fileNameFor(title, 'pdf'), mimeType: 'application/pdf', bytes },
+      anchor,
     );
-    return () => void (isCurrent = false);
-  }, [sheet, loadFont]);
+    if (outcome === 'done' && message) showToast({ message });
+    return outcome;
+  }
 
+  async function printOrHandOver(anchor?: Anchor): Promise<Outcome> {
+    const pdf = await previewedFile();
+    const outcome = await services.print(pdf.bytes);
+    if (outcome !== 'unavailable') return outcome;
+    if (!isCorrected) return shareFile(plainTitle, pdf, anchor, t('strip.printTheFile'));
+    const title = t('strip.correctedFileName', { code, percent, name });
+    return shareFile(title, pdf, anchor, t('strip.printTheCorrectedFile', { percent }));
+  }
+
+  const reminder = isCorrected ? t('strip.sharedTrueSize') : undefined;
   return {
-    sheet,
-    pdf: made?.sheet === sheet ? made.pdf : null,
-    print: () =>
-      handOff(
-        async () => print((await pdfOf(sheet, loadFont)).bytes),
-        'Printing is unavailable here. Use Share and print the file from another app.',
-      ),
+    print: (anchor) => void handOff(() => printOrHandOver(anchor), t('strip.noPrinting')),
     share: (anchor) =>
-      handOff(async () => {
-        const { bytes } = await pdfOf(trueSheet, loadFont);
-        return share(
-          { name: fileNameFor(`${division} ${name}`, 'pdf'), mimeType: 'application/pdf', bytes },
-          anchor,
-        );
-      }),
+      void handOff(async () => shareFile(plainTitle, await trueSizeFile(), anchor, reminder)),
   };
 }

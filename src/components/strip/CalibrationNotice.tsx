@@ -5,41 +5,46 @@ import { layout, Row } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { space } from '../../../components/theme';
+import { useWords } from '../../context/WordsContext';
 import type { PrinterCorrection } from '../../hooks/usePrinterCorrection';
-import { PAPER_SIZES, type Paper } from '../../utils/strip/paper';
-import { formatScale } from '../../utils/strip/printCheck';
+import { formatScale } from '../../utils/strip/correction';
+import type { Paper } from '../../utils/strip/paper';
+import { LINE_LENGTHS } from '../../utils/words/printCheck';
 import { PrintCheckDialog } from './PrintCheckDialog';
 
-export function CalibrationNotice({
-  paper,
-  scale,
-  setScale,
-}: PrinterCorrection & { paper: Paper }): ReactElement {
+type Props = PrinterCorrection & { paper: Paper };
+
+export function CalibrationNotice({ paper, scale, setScale }: Props): ReactElement {
+  const { t } = useWords();
   const [isChecking, setChecking] = useState(false);
-  const { name } = PAPER_SIZES[paper];
   const isCorrected = scale !== 1;
   return (
     <Notice
       testID="calibration-notice"
       tone="caution"
-      title="Print at 100% (Actual size)"
+      title={t('sheet.actualSize')}
       isFixed
       style={styles.notice}
     >
       <Row wraps gap="xs">
         <Text variant="small" isFixed style={styles.words}>
-          {`Use ${name} paper, with Fit to page off. Measure the 50 mm calibration line before use.`}
+          {t('strip.notice.body', { ...LINE_LENGTHS, paper: t(`sheet.paper.${paper}`) })}
+          {isCorrected && t('strip.sentenceSeparator')}
           {isCorrected && (
-            <Text
-              variant="label"
-              isFixed
-            >{` Print is corrected to ${formatScale(scale)} for this printer. Share still gives the true 1:1 file.`}</Text>
+            <Text variant="label" isFixed>
+              {t('strip.notice.corrected', { percent: formatScale(scale) })}
+            </Text>
           )}
         </Text>
-        <Row wraps style={layout.start}>
-          <Button label="Check my print" isFixed onPress={() => setChecking(true)} />
+        <Row wraps style={[layout.start, styles.buttons]}>
+          <Button label={t('strip.check.title')} isFixed onPress={() => setChecking(true)} />
           {isCorrected && (
-            <Button label="Reset" aria-label="Reset the correction" isFixed onPress={() => setScale(1)} />
+            <Button
+              label={t('strip.notice.reset')}
+              aria-label={t('strip.notice.resetInFull')}
+              isFixed
+              onPress={() => setScale(1)}
+            />
           )}
         </Row>
       </Row>
@@ -47,10 +52,7 @@ export function CalibrationNotice({
         <PrintCheckDialog
           scale={scale}
           onClose={() => setChecking(false)}
-          onCorrect={(correction) => {
-            setChecking(false);
-            void setScale(correction);
-          }}
+          onCorrect={async (correction) => (await setScale(correction)) && setChecking(false)}
         />
       )}
     </Notice>
@@ -60,4 +62,5 @@ export function CalibrationNotice({
 const styles = StyleSheet.create({
   notice: { borderRadius: 0, paddingVertical: space.sm },
   words: { flexGrow: 1, flexBasis: 280 },
+  buttons: { maxWidth: '100%' },
 });

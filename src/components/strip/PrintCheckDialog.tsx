@@ -1,64 +1,69 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
 import { Field } from '../../../components/Field';
+import { Stack } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
+import { Segmented } from '../../../components/Segmented';
 import { Text } from '../../../components/Text';
 import { useWords } from '../../context/WordsContext';
-import { useOpenProject } from '../../hooks/useProject';
-import { parseLength } from '../../utils/length/parseLength';
-import { checkPrint, RULER_MM } from '../../utils/strip/printCheck';
-import { describeInputProblem } from '../../utils/words/inputProblem';
+import { STAMPS, usePrintCheck } from '../../hooks/usePrintCheck';
+import { formatScale } from '../../utils/strip/correction';
+import { LINE_LENGTHS } from '../../utils/words/printCheck';
 
 type Props = { scale: number; onCorrect: (scale: number) => void; onClose: () => void };
 
-const NOT_THE_RULER = `Measure the long ruler, in mm: it should be near ${RULER_MM}.`;
-
 export function PrintCheckDialog({ scale, onCorrect, onClose }: Props): ReactElement {
-  const { circumferenceMm, toleranceMm, paper } = useOpenProject((open) => open);
-  const words = useWords();
-  const [text, setText] = useState('');
-  const [isEntered, setEntered] = useState(false);
-  const parsed = parseLength(text);
-  const result =
-    parsed.kind === 'length'
-      ? checkPrint(parsed.valueMm, { circumferenceMm, toleranceMm, paper, scale })
-      : null;
-  const problem = parsed.kind === 'invalid' ? describeInputProblem(parsed.problem, words) : NOT_THE_RULER;
-  const correction = result?.correction;
+  const { t, unit } = useWords();
+  const form = usePrintCheck(scale);
+  const { verdict, newScale } = form;
+  const stampOptions = STAMPS.map((value) => ({
+    value,
+    label: t(`strip.check.stamp.${value}`, { percent: formatScale(scale) }),
+    testID: `print-check-stamp-${value}`,
+  }));
   return (
-    <Dialog title="Check my print" cancelLabel="Close" onCancel={onClose}>
+    <Dialog title={t('strip.check.title')} cancelLabel={t('common.close')} onCancel={onClose}>
+      {scale !== 1 && (
+        <Stack gap="xs">
+          <Text variant="label">{t('strip.check.whichSheet')}</Text>
+          <Segmented
+            label={t('strip.check.whichSheet')}
+            options={stampOptions}
+            value={form.stamp}
+            onChange={form.setStamp}
+          />
+        </Stack>
+      )}
       <Field
         testID="print-check-length"
-        label={`Measured length of the ${RULER_MM} mm ruler (mm)`}
-        hint={`Use a rigid rule, from end tick to end tick${scale === 1 ? '' : ', on a sheet stamped CORRECTED'}.`}
-        error={isEntered && parsed.kind !== 'empty' && !result ? problem : undefined}
+        label={t('strip.check.length', { ...LINE_LENGTHS, unit })}
+        hint={scale === 1 ? t('strip.check.hintUnstamped') : t('strip.check.hint')}
+        error={form.error}
         inputMode="decimal"
         returnKeyType="done"
-        value={text}
-        onChangeText={(typed) => {
-          setText(typed);
-          setEntered(typed.trim().length >= 3);
-        }}
-        onBlur={() => setEntered(true)}
+        value={form.text}
+        onChangeText={form.setText}
+        onBlur={form.finishTyping}
       />
-      {result && (
+      {form.needsStamp && <Notice role="alert" title={t('strip.check.chooseSheet')} />}
+      {form.stamp === 'other' && <Notice role="alert" tone="caution" title={t('strip.check.olderSheet')} />}
+      {verdict && (
         <Notice
           testID="print-check-result"
           role="alert"
-          tone={result.isGood ? 'pass' : 'fail'}
-          title={result.headline}
-          message={result.detail}
+          tone={verdict.tone}
+          title={verdict.headline}
+          message={verdict.detail}
         />
       )}
-      {typeof correction === 'number' && (
-        <>
-          <Text variant="small">
-            If the print dialog has no scale control, the app can resize the sheet to suit. Then print and
-            check again.
-          </Text>
-          <Button label="Correct for this printer" kind="primary" onPress={() => onCorrect(correction)} />
-        </>
+      {newScale !== null && (
+        <Button
+          label={newScale === 1 ? t('strip.notice.resetInFull') : t('strip.check.correct')}
+          kind="primary"
+          isOneShot
+          onPress={() => onCorrect(newScale)}
+        />
       )}
     </Dialog>
   );

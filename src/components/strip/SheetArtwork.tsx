@@ -1,43 +1,39 @@
-import { memo, type ReactElement } from 'react';
-import { Platform } from 'react-native';
+import type { ReactElement } from 'react';
 import Svg, { Circle, Path, Text } from 'react-native-svg';
 import type { Shape, TextShape } from '../../utils/strip/shapes';
 import type { Sheet } from '../../utils/strip/sheet';
+import { emsOf } from '../../utils/strip/textWidth';
+import { SHEET_FONT } from './svgSettings';
 
-const FONT = Platform.select({
-  web: 'Helvetica, Arial, sans-serif',
-  ios: 'Helvetica',
-  default: 'sans-serif',
-});
+type Stroke = { weight: number; dash?: number; fill: string; path: string };
 
-type Stroke = { weight: number; dash?: number; path: string };
-
-/** Hundreds of ticks become one path for each kind of stroke. */
+/** Hundreds of ticks become one path for each kind of stroke. The opaque ones go on top. */
 function mergePaths(shapes: readonly Shape[]): Stroke[] {
   const strokes = new Map<string, Stroke>();
   for (const shape of shapes) {
     if (shape.kind !== 'path') continue;
-    const { weight, dash, points, isClosed } = shape;
-    const key = `${weight} ${dash}`;
+    const { weight, dash, points, isClosed, isOpaque } = shape;
+    const fill = isOpaque ? 'white' : weight === 0 ? 'black' : 'none';
+    const key = `${weight} ${dash} ${fill}`;
     const outline = `M${points.map(([x, y]) => `${x.toFixed(2)} ${y.toFixed(2)}`).join('L')}${isClosed ? 'Z' : ''}`;
-    strokes.set(key, { weight, dash, path: (strokes.get(key)?.path ?? '') + outline });
+    strokes.set(key, { weight, dash, fill, path: (strokes.get(key)?.path ?? '') + outline });
   }
-  return [...strokes.values()];
+  return [...strokes.values()].sort((a, b) => Number(a.fill === 'white') - Number(b.fill === 'white'));
 }
 
-/** SVG cannot measure text, so a name is assumed to be as wide as kanji. */
-const sizeOf = ({ size, fitWidth = Infinity, text }: TextShape): number =>
-  Math.min(size, fitWidth / text.length);
+/** SVG cannot measure text, so it shrinks by the estimate. */
+const sizeOf = ({ size, width, text, isBold }: TextShape): number =>
+  Math.min(size, width / (emsOf(text, isBold) || 1));
 
 /** The same shapes as the PDF, to show until that is rendered. */
-export const SheetArtwork = memo(function SheetArtwork({ sheet }: { sheet: Sheet }): ReactElement {
+export function SheetArtwork({ sheet }: { sheet: Sheet }): ReactElement {
   return (
     <Svg testID="strip-artwork" width="100%" height="100%" viewBox={`0 0 ${sheet.widthMm} ${sheet.heightMm}`}>
-      {mergePaths(sheet.shapes).map(({ weight, dash, path }, at) => (
+      {mergePaths(sheet.shapes).map(({ weight, dash, fill, path }, at) => (
         <Path
           key={at}
           d={path}
-          fill={weight === 0 ? 'black' : 'none'}
+          fill={fill}
           stroke="black"
           strokeWidth={weight}
           strokeDasharray={dash ? [dash, dash] : undefined}
@@ -63,7 +59,7 @@ export const SheetArtwork = memo(function SheetArtwork({ sheet }: { sheet: Sheet
             key={at}
             x={shape.at[0]}
             y={shape.at[1]}
-            fontFamily={FONT}
+            fontFamily={SHEET_FONT}
             fontSize={sizeOf(shape)}
             fontWeight={shape.isBold ? 'bold' : 'normal'}
             textAnchor={shape.anchor}
@@ -74,4 +70,4 @@ export const SheetArtwork = memo(function SheetArtwork({ sheet }: { sheet: Sheet
       })}
     </Svg>
   );
-});
+}

@@ -1,15 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { PixelRatio, ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Layout';
 import { colors, space } from '../../../components/theme';
 import { useSize } from '../../../components/useSize';
+import { useWords } from '../../context/WordsContext';
 import { useLazy } from '../../hooks/useLazy';
-import type { Pdf } from '../../hooks/useStripExport';
+import type { Pdf } from '../../hooks/useSheetPdf';
+import { clamp } from '../../utils/collections';
 import type { Sheet } from '../../utils/strip/sheet';
-import { plural } from '../../utils/text';
 import { SheetArtwork } from './SheetArtwork';
+import { MAX_BITMAP_PIXELS } from './svgSettings';
 
 /** Wide enough to read the smallest figures. */
 const MAX_WIDTH = 2600;
@@ -17,28 +19,30 @@ const ZOOM_STEP = 2;
 const loadViewer = () => import('./PdfPage');
 
 export function SheetPreview({ sheet, pdf }: { sheet: Sheet; pdf: Pdf | null }): ReactElement {
+  const { t } = useWords();
   const [pane, onLayout] = useSize();
   const [zoom, setZoom] = useState(1);
   const [rendered, setRendered] = useState<string | null>(null);
   const viewer = useLazy(loadViewer).module;
   const aspect = sheet.widthMm / sheet.heightMm;
   const fitted = Math.min(pane.width - 2 * space.md, Math.max(240, (pane.height - 2 * space.md) * aspect));
-  const width = Math.floor(Math.max(0, Math.min(MAX_WIDTH, fitted * zoom)));
-  const description = `Preview: the strip in ${plural(sheet.stripPieces.length, 'piece')}, a pole gauge and two calibration rulers`;
+  const maxWidth = Math.floor(Math.min(MAX_WIDTH, MAX_BITMAP_PIXELS / PixelRatio.get()));
+  const width = Math.floor(clamp(fitted * zoom, 0, maxWidth));
+  const description = t('strip.preview.description', { count: sheet.stripPieces.length });
   return (
     <View style={styles.desk} onLayout={onLayout}>
       <ScrollView
         contentContainerStyle={styles.grow}
         tabIndex={0}
         role="group"
-        aria-label="Sheet, up and down"
+        aria-label={t('strip.preview.upAndDown')}
       >
         <ScrollView
           horizontal
           contentContainerStyle={styles.centered}
           tabIndex={0}
           role="group"
-          aria-label="Sheet, left and right"
+          aria-label={t('strip.preview.leftAndRight')}
         >
           <View
             testID="strip-preview"
@@ -69,17 +73,17 @@ export function SheetPreview({ sheet, pdf }: { sheet: Sheet; pdf: Pdf | null }):
       </ScrollView>
       <Row gap="xs" style={styles.zoom}>
         <Button
-          label="Zoom out"
+          label={t('common.zoomOut')}
           icon="remove"
           iconOnly
           disabled={zoom === 1}
           onPress={() => setZoom(zoom / ZOOM_STEP)}
         />
         <Button
-          label="Zoom in"
+          label={t('common.zoomIn')}
           icon="add"
           iconOnly
-          disabled={width >= MAX_WIDTH}
+          disabled={width >= maxWidth}
           onPress={() => setZoom(zoom * ZOOM_STEP)}
         />
       </Row>

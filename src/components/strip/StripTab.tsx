@@ -1,61 +1,58 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { layout, Row } from '../../../components/Layout';
-import { Segmented } from '../../../components/Segmented';
-import { space } from '../../../components/theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { layout } from '../../../components/Layout';
+import { Notice } from '../../../components/Notice';
+import { ScrollPane } from '../../../components/ScrollPane';
+import { tones } from '../../../components/theme';
 import { useWidthClass } from '../../../components/useWidthClass';
+import { useWords } from '../../context/WordsContext';
 import { usePrinterCorrection } from '../../hooks/usePrinterCorrection';
-import { useOpenEdit, useOpenProject } from '../../hooks/useProject';
+import { useOpenProject } from '../../hooks/useProject';
+import { useSheetPdf } from '../../hooks/useSheetPdf';
 import { useStripExport } from '../../hooks/useStripExport';
-import { setFields } from '../../utils/project/edits';
-import { ShareButton } from '../ShareButton';
+import { useTextDrawing } from '../../hooks/useTextDrawing';
 import { CalibrationNotice } from './CalibrationNotice';
+import { SheetActions } from './SheetActions';
 import { SheetPreview } from './SheetPreview';
+import { TextCanvas } from './TextCanvas';
 
-const PAPER_OPTIONS = [
-  { value: 'a4', label: 'A4', testID: 'paper-a4' },
-  { value: 'letter', label: 'Letter', testID: 'paper-letter' },
-] as const;
+/** In a lower window the notice stands beside the preview, which would otherwise be a sliver. */
+const LEAST_STACKED_HEIGHT = 500;
 
 export function StripTab(): ReactElement {
-  const project = useOpenProject((open) => open);
-  const edit = useOpenEdit();
-  const correction = usePrinterCorrection(project.paper);
-  const { sheet, pdf, print, share } = useStripExport(correction.scale);
+  const { t } = useWords();
+  const paper = useOpenProject((project) => project.paper);
+  const correction = usePrinterCorrection(paper);
+  const { drawText, next: drawing } = useTextDrawing();
+  const sheetPdf = useSheetPdf(correction.scale, drawText);
+  const stripExport = useStripExport(correction.scale, sheetPdf);
+  const { width, height } = useWindowDimensions();
+  const isLow = height < LEAST_STACKED_HEIGHT && width > height;
   const isCompact = useWidthClass() === 'compact';
   return (
-    <View style={layout.fill}>
-      <CalibrationNotice paper={project.paper} {...correction} />
-      <SheetPreview sheet={sheet} pdf={pdf} />
-      <Row wraps style={styles.actions}>
-        <Segmented
-          label="Paper"
-          options={PAPER_OPTIONS}
-          value={project.paper}
-          onChange={(paper) => edit(setFields({ paper }))}
-          style={!isCompact && styles.paper}
-        />
-        <ShareButton
-          testID="strip-share"
-          label="Share"
-          iconOnly={isCompact}
-          isFixed
-          style={layout.pushedRight}
-          onShare={share}
-        />
-        <Button
-          testID="strip-print"
-          label="Print"
-          icon="print-outline"
-          isOneShot
-          kind="primary"
-          isFixed
-          onPress={print}
-        />
-      </Row>
+    <View style={[layout.fill, isLow && styles.sideBySide]}>
+      {/* One pane in both layouts, so that an open dialog outlives a turn of the device or its keyboard. */}
+      <ScrollPane isTight style={[styles.notices, isLow ? styles.beside : styles.above]}>
+        <CalibrationNotice paper={paper} {...correction} />
+        {sheetPdf.pdf?.isWhole === false && (
+          <Notice role="alert" tone="fail" title={t('strip.nameLost')} isFixed />
+        )}
+      </ScrollPane>
+      <View style={layout.fill}>
+        <View style={styles.covered}>
+          {drawing && <TextCanvas drawing={drawing} />}
+          <SheetPreview sheet={sheetPdf.sheet} pdf={sheetPdf.pdf} />
+        </View>
+        <SheetActions {...stripExport} isCorrected={correction.scale !== 1} isNarrow={isCompact || isLow} />
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ actions: { padding: space.sm }, paper: { width: 200 } });
+const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row' },
+  notices: { flexGrow: 0, backgroundColor: tones.caution.wash },
+  above: { maxHeight: '50%' },
+  beside: { width: 276, maxWidth: '47%' },
+  covered: { flex: 1, overflow: 'hidden' },
+});

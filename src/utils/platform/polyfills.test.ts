@@ -1,30 +1,29 @@
 import './polyfills';
 import { PDFDocument } from '@cantoo/pdf-lib';
-import { loadFontFromDisk } from '../../../testing/fonts';
+import { inkedPng, loadFontFromDisk, shippedLettering } from '../../../testing/fonts';
+import { english } from '../../../testing/words';
 import { layOutSheet } from '../strip/sheet';
 import { writePdf } from '../strip/writePdf';
 
-async function fontsIn(name, loadFont) {
-  const bytes = await writePdf(
-    layOutSheet({ name, division: 'C10', circumferenceMm: 400, paper: 'a4', scale: 1 }),
-    loadFont,
-  );
+/** The fonts and pictures that the file embeds. */
+async function embeddedFor(name, lettering) {
+  const sheet = layOutSheet({ name, division: 'C10', circumferenceMm: 400, paper: 'a4', scale: 1 }, english);
+  const { bytes } = await writePdf(sheet, { ...shippedLettering, ...lettering });
   expect((await PDFDocument.load(bytes)).getPageCount()).toBe(1);
-  return (
-    Buffer.from(bytes)
-      .toString('latin1')
-      .match(/(?<=\/FontName \/\S*)(Zen|IBM)/g) ?? []
-  );
+  const file = Buffer.from(bytes).toString('latin1');
+  return file.match(/(?<=\/FontName \/\S*)(Zen|IBM)|(?<=\/Subtype \/)Image/g) ?? [];
 }
 
-test('a font that cannot be loaded does not stop the strip', async () => {
-  expect(await fontsIn('菊', () => Promise.reject(new Error('No file')))).toEqual([]);
+test('when a font cannot be loaded the device draws the name, once for the whole sheet', async () => {
+  const loadFont = () => Promise.reject(new Error('No file'));
+  const drawText = async () => inkedPng({ left: 45, right: 55, top: 8, bottom: 17 });
+  expect(await embeddedFor('菊', { loadFont, drawText })).toEqual(['Image']);
 });
 
 test('on a tablet’s runtime, each font is loaded and embedded only when the name needs it', async () => {
   const loadFont = jest.fn(loadFontFromDisk);
-  expect(await fontsIn('Café', loadFont)).toEqual([]);
-  expect(await fontsIn('Kyōto', loadFont)).toEqual(['IBM']);
+  expect(await embeddedFor('Café', { loadFont })).toEqual([]);
+  expect(await embeddedFor('Kyōto', { loadFont })).toEqual(['IBM']);
   expect(loadFont.mock.calls).toEqual([['latin']]);
-  expect(await fontsIn('菊の手まり ō', loadFont)).toEqual(['IBM', 'Zen']);
+  expect((await embeddedFor('菊の手まり ō', { loadFont })).sort()).toEqual(['IBM', 'Zen']);
 });

@@ -1,6 +1,7 @@
 import type { KeyValueStore } from '../services';
+import { isCorrectable } from '../strip/correction';
 import type { Paper } from '../strip/paper';
-import { isCorrectable } from '../strip/printCheck';
+import { writeOrRestore } from './writeKey';
 
 // A correction belongs to this device's printer, so it is kept apart from projects and out of backups.
 
@@ -12,4 +13,4 @@ export async function loadCorrection(store: KeyValueStore, paper: Paper): Promis
 }
 
 export const saveCorrection = (store: KeyValueStore, paper: Paper, scale: number): Promise<void> =>
-  scale === 1 ? store.remove([keyOf(paper)]) : store.set(keyOf(paper), String(scale));
+  writeOrRestore(store, keyOf(paper), scale === 1 ? null : String(scale));

@@ -1,43 +1,50 @@
-import type { Band, Feature } from './bands';
-import { paperLength, type Piece } from './pieces';
-import { FINE, label, line, REGULAR, upright, type Point, type Shape } from './shapes';
+import { HALF_WIDTH, UPPER_LANE, type Band, type Feature } from './band';
+import { nameplate } from './nameplate';
+import { JOIN_REACH_MM, paperLength, TAB_MM, type Piece } from './pieces';
+import { FINE, label, line, placed, REGULAR, upright, type Shape } from './shapes';
+import type { Subject } from './subject';
 import { cutLine, landingLine, registrationMarks } from './symbols';
 
-const REGISTRATION_OFFSET_MM = 2.6;
-const LABEL_CLEARANCE_MM = 4;
+const JOIN_LABEL_OFFSET_MM = 1.2;
+const FIGURE_CLEARANCE_MM = 5;
 
-/** `joinBefore` numbers the join at the piece's left end; the one at its right end has the next number. */
-export function drawPiece(band: Band, piece: Piece, [left, middle]: Point, joinBefore: number): Shape[] {
-  const { halfWidth } = band;
-  const [top, bottom] = [middle - halfWidth, middle + halfWidth];
-  const right = left + paperLength(piece);
-  const spotOf = (atMm: number): Point => [left + atMm - piece.from, middle];
-  const within = (features: readonly Feature[], clearance: number): Shape[] =>
+/** From its top left corner. `joinBefore` numbers the join at its left end; the one at its right has the next number. */
+export function drawPiece(subject: Subject, band: Band, piece: Piece, joinBefore: number): Shape[] {
+  const { t } = subject.words;
+  const { from, to, hasTab } = piece;
+  const [top, bottom, end] = [-HALF_WIDTH, HALF_WIDTH, from + paperLength(piece)];
+  const within = (features: readonly Feature[], clearance = 0): Shape[] =>
     features
-      .filter(
-        ({ atMm }) => atMm >= piece.from + clearance && atMm <= piece.to - (piece.hasTab ? clearance : 0),
-      )
-      .flatMap((feature) => feature.draw(spotOf(feature.atMm)));
+      .filter(({ atMm }) => atMm >= from + clearance && atMm <= to - (hasTab ? clearance : 0))
+      .flatMap((feature) => feature.shapes);
   const join = (number: number, x: number, side: -1 | 1): Shape[] => [
-    ...registrationMarks([x, middle], REGISTRATION_OFFSET_MM, side),
-    label(`J${number}`, [x + side * 1.6, middle - 1.2], 2.4, { anchor: side < 0 ? 'end' : 'start' }),
+    ...registrationMarks([x, 0], side),
+    label(t('sheet.join', { number }), [x + side * JOIN_LABEL_OFFSET_MM, UPPER_LANE.baseline], {
+      size: 2,
+      width: JOIN_REACH_MM - JOIN_LABEL_OFFSET_MM - 0.15,
+      anchor: side < 0 ? 'end' : 'start',
+    }),
   ];
-  const [landing] = spotOf(piece.to);
   const tab = (): Shape[] => [
-    landingLine(landing, top, bottom),
-    ...join(joinBefore + 1, landing, -1),
-    label('glue', [(landing + right) / 2, middle - 1.2], 2.4, { anchor: 'middle' }),
+    landingLine(to, top, bottom),
+    ...join(joinBefore + 1, to, -1),
+    label(t('sheet.glue'), [to + TAB_MM / 2, UPPER_LANE.baseline], {
+      size: UPPER_LANE.size,
+      width: TAB_MM - 2,
+      anchor: 'middle',
+    }),
   ];
-  const isFirst = piece.from === band.startMm;
-  return [
-    line([left, top], [right, top], REGULAR),
-    line([left, bottom], [right, bottom], REGULAR),
-    line([left, middle], [right, middle], FINE),
-    upright(right, top, bottom),
-    ...(isFirst ? [upright(left, top, bottom)] : [cutLine(left, top, bottom), ...join(joinBefore, left, 1)]),
-    ...(piece.hasTab ? tab() : []),
-    ...within(band.marks, 0),
-    ...within(band.ticks, 0),
-    ...within(band.tickLabels, LABEL_CLEARANCE_MM),
+  const isFirst = from === band.startMm;
+  const shapes = [
+    line([from, top], [end, top], REGULAR),
+    line([from, bottom], [end, bottom], REGULAR),
+    line([from, 0], [end, 0], FINE),
+    upright(end, top, bottom),
+    ...(isFirst ? [upright(from, top, bottom)] : [cutLine(from, top, bottom), ...join(joinBefore, from, 1)]),
+    ...(hasTab ? tab() : []),
+    ...within(band.marks),
+    ...within(band.ticks),
+    ...within(band.tickLabels, FIGURE_CLEARANCE_MM),
   ];
+  return placed([...shapes, ...nameplate(subject, piece, band.lanes, shapes)], [-from, HALF_WIDTH]);
 }

@@ -1,17 +1,30 @@
 import type { Font } from '@cantoo/fontkit';
-import type { PDFDocument, PDFFont } from '@cantoo/pdf-lib';
+import { StandardFonts, type PDFDocument, type PDFFont } from '@cantoo/pdf-lib';
+import { memoize } from '../collections';
 import type { FontLoader, FontName } from '../services';
 
 export type Run = { readonly text: string; readonly font: PDFFont };
 
+export type SetText = {
+  readonly runs: readonly Run[];
+  /** False if some character is in no font, and a question mark stands for it. */
+  readonly isWhole: boolean;
+  /** False where a bold text had to take a font that has no bold. */
+  readonly isStandard: boolean;
+};
+
 /** The Japanese font has no ō or ł, and the Latin one no kana. */
 const SHIPPED_FONTS: readonly FontName[] = ['latin', 'japanese'];
-const INVISIBLE = /[\p{C}\p{Variation_Selector}]/gu;
+/** Joiners and the like steer the shaping of other scripts, and are nothing in these fonts. */
+const INVISIBLE = /[\p{Cf}\p{Variation_Selector}]/gu;
+const PLAIN_ASCII = /^[ -~]*$/;
+
+type ShippedFont = { readonly bytes: Uint8Array; readonly font: Font };
 
 /** Parsing a font costs more than the rest of the sheet, so each is parsed once. */
-const parsedFonts = new Map<FontName, { readonly bytes: Uint8Array; readonly font: Font }>();
+const parsedFonts = new Map<FontName, ShippedFont>();
 
-async function shippedFont(name: FontName, loadFont: FontLoader): Promise<{ bytes: Uint8Array; font: Font }> {
+async function shippedFont(name: FontName, loadFont: FontLoader): Promise<ShippedFont> {
   const known = parsedFonts.get(name);
   if (known) return known;
   const [bytes, fontkit] = await Promise.all([loadFont(name), import('@cantoo/fontkit')]);
@@ -22,51 +35,47 @@ async function shippedFont(name: FontName, loadFont: FontLoader): Promise<{ byte
   return parsed;
 }
 
-async function chooseFonts(
-  characters: readonly string[],
+const codeOf = (character: string): number => character.codePointAt(0) as number;
+
+/** Sets a text in Helvetica where that can spell it, and else in the shipped fonts. Each loads on first need. */
+export function typesetter(
   pdf: PDFDocument,
   loadFont: FontLoader,
-): Promise<Map<string, PDFFont>> {
-  const chosen = new Map<string, PDFFont>();
-  for (const name of SHIPPED_FONTS) {
-    const wanted = characters.filter((character) => !chosen.has(character));
-    if (wanted.length === 0) break;
-    // A strip without its name is still a strip.
-    const shipped = await shippedFont(name, loadFont).catch(() => null);
-    const covered = wanted.filter((character) =>
-      shipped?.font.hasGlyphForCodePoint(character.codePointAt(0) as number),
-    );
-    if (!shipped || covered.length === 0) continue;
-    pdf.registerFontkit({ create: () => shipped.font } as never);
-    const embedded = await pdf.embedFont(shipped.bytes, { subset: true });
-    covered.forEach((character) => chosen.set(character, embedded));
-  }
-  return chosen;
-}
+): (text: string, isBold: boolean) => Promise<SetText> {
+  const regular = pdf.embedStandardFont(StandardFonts.Helvetica);
+  const bold = pdf.embedStandardFont(StandardFonts.HelveticaBold);
+  const standardSet = new Set(regular.getCharacterSet());
+  // A font that fails to load has no characters, and the device draws them instead.
+  const loaded = memoize((name: FontName) => shippedFont(name, loadFont).catch(() => null));
+  const embedded = memoize(({ bytes, font }: ShippedFont) => {
+    pdf.registerFontkit({ create: () => font } as never);
+    return pdf.embedFont(bytes, { subset: true });
+  });
 
-/** Splits the maker's own text by font. A character that no shipped font has is left out. */
-export async function runsOf(
-  typed: string,
-  pdf: PDFDocument,
-  standard: PDFFont,
-  loadFont: FontLoader,
-): Promise<Run[]> {
-  const text = typed
-    .normalize('NFC')
-    .replace(/[^\S　]/g, ' ')
-    .replace(INVISIBLE, '');
-  const characters = Array.from(text);
-  const standardSet = new Set(standard.getCharacterSet());
-  if (characters.every((character) => standardSet.has(character.codePointAt(0) as number)))
-    return [{ text, font: standard }];
-
-  const fonts = await chooseFonts(characters, pdf, loadFont);
-  const runs: Run[] = [];
-  for (const character of characters) {
-    const font = fonts.get(character);
-    if (!font) continue;
-    const sameRun = runs.at(-1)?.font === font ? runs.pop() : undefined;
-    runs.push({ text: (sameRun?.text ?? '') + character, font });
+  async function shippedFontWith(character: string): Promise<ShippedFont | null> {
+    for (const name of SHIPPED_FONTS) {
+      const shipped = await loaded(name);
+      if (shipped?.font.hasGlyphForCodePoint(codeOf(character))) return shipped;
+    }
+    return null;
   }
-  return runs;
+
+  return async (typed, isBold) => {
+    const standard = isBold ? bold : regular;
+    const text = typed.replace(INVISIBLE, '');
+    if (PLAIN_ASCII.test(text) || Array.from(text).every((character) => standardSet.has(codeOf(character))))
+      return { runs: [{ text, font: standard }], isWhole: true, isStandard: true };
+
+    const runs: Run[] = [];
+    let isWhole = true;
+    for (const character of text) {
+      const shipped = await shippedFontWith(character);
+      const isKnown = shipped !== null || standardSet.has(codeOf(character));
+      isWhole &&= isKnown;
+      const font = shipped ? await embedded(shipped) : standard;
+      const sameRun = runs.at(-1)?.font === font ? runs.pop() : undefined;
+      runs.push({ text: (sameRun?.text ?? '') + (isKnown ? character : '?'), font });
+    }
+    return { runs, isWhole, isStandard: false };
+  };
 }

@@ -1,66 +1,78 @@
-import { EPSILON } from '../geometry/precision';
 import { mm, toPlaces } from '../length/decimal';
-import { PAPER_SIZES, type Paper } from './paper';
+import { isCorrectable } from './correction';
+import { otherPaperThan, PAPER_SIZES, type Paper } from './paper';
+import { CALIBRATION_LINE_MM, RULER_MM } from './rulers';
 
-export const RULER_MM = 200;
 /** As finely as a steel rule can be read. */
-const READING_STEP_MM = 0.5;
-const MAX_PRINTER_ERROR = 0.1;
+export const READING_STEP_MM = 0.5;
 
-export type PrintCheck = {
-  readonly isGood: boolean;
-  readonly headline: string;
-  readonly detail: string;
-  /** The artwork scale that would make this printer true, where that is allowed. */
-  readonly correction: number | null;
+/** The lines that can be measured, and the readings that can be theirs. */
+const LINES = [
+  { lengthMm: CALIBRATION_LINE_MM, leastMm: 30, mostMm: 75, isLong: false },
+  { lengthMm: RULER_MM, leastMm: 80, mostMm: 300, isLong: true },
+];
+
+export type MeasuredSheet = {
+  readonly circumferenceMm: number;
+  readonly toleranceMm: number;
+  readonly paper: Paper;
+  /** The correction stamped on the sheet that was measured, or 1. */
+  readonly stampedScale: number;
+  /** The correction that Print applies now, or 1. */
+  readonly presentScale: number;
 };
 
-export type PrintedSheet = { circumferenceMm: number; toleranceMm: number; paper: Paper; scale: number };
+export type Cause = 'otherPaper' | 'feed' | 'enlarged' | 'fitToPage' | 'layout' | 'correction';
 
-export const isCorrectable = (scale: number): boolean =>
-  Math.abs(1 / scale - 1) <= MAX_PRINTER_ERROR + EPSILON;
+export type Remedy =
+  | { readonly code: 'measureRuler' | 'tooFar' | 'alreadyCorrected' }
+  | { readonly code: 'correct' | 'reset'; readonly scale: number };
 
-function likelyCause(printerScale: number, paper: Paper): string {
-  const own = PAPER_SIZES[paper];
-  const other = PAPER_SIZES[paper === 'a4' ? 'letter' : 'a4'];
+export type PrintCheck = { readonly isLongLine: boolean; readonly remedy: Remedy | null } & (
+  | { readonly isGood: true; /** How far off the whole strip could still be. */ readonly doubtMm: number }
+  | {
+      readonly isGood: false;
+      /** Over the whole strip. Negative when it is too short. */
+      readonly errorMm: number;
+      /** Only the long ruler can tell causes apart. */
+      readonly cause: Cause | null;
+    }
+);
+
+function likelyCause(printerScale: number, { paper, stampedScale }: MeasuredSheet): Cause {
+  if (stampedScale !== 1) return 'correction';
+  const [own, other] = [PAPER_SIZES[paper], PAPER_SIZES[otherPaperThan(paper)]];
   const fittedToOther = Math.min(other.widthMm / own.widthMm, other.heightMm / own.heightMm);
-  if (Math.abs(printerScale - fittedToOther) <= 0.004) {
-    return `Likely cause: this ${own.name} sheet was fitted to ${other.name} paper. Choose the paper that is in the printer.`;
-  }
-  if (Math.abs(printerScale - 1) <= 0.01) return 'Likely cause: the printer’s paper feed is slightly off.';
-  if (printerScale > 1) return 'Likely cause: borderless printing or Fill page enlarged the sheet.';
-  if (printerScale >= 0.85) return 'Likely cause: Fit to page is on. Choose 100% or Actual size.';
-  return 'Likely cause: portrait orientation, smaller paper or several pages to a sheet.';
+  if (Math.abs(printerScale - fittedToOther) <= 0.004) return 'otherPaper';
+  if (Math.abs(printerScale - 1) <= 0.01) return 'feed';
+  if (printerScale > 1) return 'enlarged';
+  return printerScale >= 0.85 ? 'fitToPage' : 'layout';
 }
 
-/** Judges a print by the measured length of its 200 mm ruler. Gives null for a length that cannot be that ruler's. */
-export function checkPrint(measuredMm: number, sheet: PrintedSheet): PrintCheck | null {
-  const { circumferenceMm, toleranceMm } = sheet;
-  if (measuredMm < RULER_MM * 0.4 || measuredMm > RULER_MM * 1.5) return null;
-  const rulerError = mm(measuredMm).minus(RULER_MM);
-  const stripError = rulerError.times(circumferenceMm).div(RULER_MM);
+/** Judges a print by the measured length of either line. Gives null for a length that can be neither's. */
+export function checkPrint(measuredMm: number, sheet: MeasuredSheet): PrintCheck | null {
+  const { circumferenceMm, toleranceMm, stampedScale, presentScale } = sheet;
+  const line = LINES.find(({ leastMm, mostMm }) => measuredMm >= leastMm && measuredMm <= mostMm);
+  if (!line) return null;
+  const overStrip = (lineErrorMm: number): number =>
+    toPlaces(mm(lineErrorMm).times(circumferenceMm).div(line.lengthMm), 1);
+  const errorAt = (scale: number): number =>
+    toPlaces(mm(measuredMm).times(scale).div(stampedScale).minus(line.lengthMm), 6);
+  /** Whether a sheet drawn at this scale would pass on the same printer. */
+  const passesAt = (scale: number): boolean =>
+    Math.abs(errorAt(scale)) <= READING_STEP_MM && Math.abs(overStrip(errorAt(scale))) <= toleranceMm;
 
-  if (rulerError.abs().lte(READING_STEP_MM) && stripError.abs().lte(toleranceMm)) {
-    const doubtMm = toPlaces(mm(circumferenceMm).times(READING_STEP_MM).div(RULER_MM), 1);
-    const caution =
-      doubtMm > toleranceMm
-        ? ` That is coarser than your ${toleranceMm} mm tolerance, so measure the joined strip too.`
-        : '';
-    const detail = `Reading the ruler to ${READING_STEP_MM} mm checks this ${circumferenceMm} mm strip to about ${doubtMm} mm.${caution}`;
-    return { isGood: true, headline: 'Good to use.', detail, correction: null };
+  const correction = (stampedScale * line.lengthMm) / measuredMm;
+  function remedy(): Remedy | null {
+    if (passesAt(stampedScale) && passesAt(presentScale)) return null;
+    if (!line?.isLong) return { code: 'measureRuler' };
+    if (passesAt(presentScale)) return { code: 'alreadyCorrected' };
+    if (passesAt(1)) return { code: 'reset', scale: 1 };
+    return isCorrectable(correction) ? { code: 'correct', scale: correction } : { code: 'tooFar' };
   }
 
-  const correction = (sheet.scale * RULER_MM) / measuredMm;
-  const cause =
-    sheet.scale === 1
-      ? likelyCause(1 / correction, sheet.paper)
-      : 'The present correction does not suit this print. Measure only a sheet stamped CORRECTED.';
-  return {
-    isGood: false,
-    headline: `This strip is ${toPlaces(stripError.abs(), 1)} mm ${stripError.isNegative() ? 'short' : 'long'}; do not use it.`,
-    detail: isCorrectable(correction) ? cause : `${cause} An error over 10% cannot be corrected here.`,
-    correction: isCorrectable(correction) ? correction : null,
-  };
+  const common = { isLongLine: line.isLong, remedy: remedy() };
+  if (passesAt(stampedScale)) return { ...common, isGood: true, doubtMm: overStrip(READING_STEP_MM) };
+  const cause = line.isLong ? likelyCause(1 / correction, sheet) : null;
+  return { ...common, isGood: false, errorMm: overStrip(errorAt(stampedScale)), cause };
 }
-
-export const formatScale = (scale: number): string => `${toPlaces(scale * 100, 1)}%`;

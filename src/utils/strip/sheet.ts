@@ -1,18 +1,20 @@
 import { sum } from '../collections';
 import { divisionOf, type DivisionCode } from '../divisions/table';
-import { markingStrip, poleGauge, type Band } from './bands';
+import type { Words } from '../words/words';
+import { HALF_WIDTH, type Band } from './band';
+import { formatScale } from './correction';
 import { drawPiece } from './drawPiece';
-import {
-  calibration,
-  CALIBRATION_HEIGHT,
-  footer,
-  FOOTER_HEIGHT,
-  header,
-  HEADER_HEIGHT,
-} from './headerAndFooter';
+import { extras } from './extras';
+import { header } from './header';
+import { instructions } from './instructions';
+import { legend } from './legend';
+import { markingStrip } from './markingStrip';
 import { MARGIN_MM, PAPER_SIZES, type Paper } from './paper';
 import { paperLength, splitBand, type Piece } from './pieces';
-import { HEAVY, label, placed, type Shape } from './shapes';
+import { poleGauge } from './poleGauge';
+import { rulers } from './rulers';
+import { HEAVY, label, placed, stacked, type Block, type Shape } from './shapes';
+import type { Subject } from './subject';
 
 export type SheetRequest = {
   readonly name: string;
@@ -34,79 +36,67 @@ export type Sheet = {
 
 /** Some printers cannot reach 10 mm from the short edges. */
 const PREFERRED_MARGIN_MM = 15;
-const CAPTION_HEIGHT = 4;
-const MAX_ROW_GAP = 9;
+const CAPTION_HEIGHT = 3.6;
+/** Between the blocks of the page. */
+const GAP = { least: 2.8, most: 5.5 };
 
-type PlacedPiece = {
-  readonly band: Band;
-  readonly piece: Piece;
-  readonly caption: string;
-  readonly joinBefore: number;
-};
-
-function rowsOf(band: Band, pieces: readonly Piece[], earlierJoins: number): PlacedPiece[] {
-  return pieces.map((piece, at) => {
-    const title = pieces.length > 1 ? `${band.name}, piece ${at + 1} of ${pieces.length}` : band.name;
-    return {
-      band,
-      piece,
-      caption: at === 0 ? `${title}  ·  ${band.caption}` : title,
-      joinBefore: earlierJoins + at,
-    };
-  });
-}
-
-function drawRows(rows: readonly PlacedPiece[], height: number): Shape[] {
-  const heightOf = (row: PlacedPiece): number => CAPTION_HEIGHT + 2 * row.band.halfWidth;
-  const gap = Math.min(MAX_ROW_GAP, (height - sum(rows.map(heightOf))) / rows.length);
-  return rows.flatMap((row, at) => {
-    const top = sum(rows.slice(0, at).map(heightOf)) + gap * (at + 0.25);
-    const middle = top + CAPTION_HEIGHT + row.band.halfWidth;
-    return [
-      label(row.caption, [0, top + 2.6], 2.6),
-      ...drawPiece(row.band, row.piece, [0, middle], row.joinBefore),
-    ];
-  });
+function pieceRows(
+  subject: Subject,
+  band: Band,
+  pieces: readonly Piece[],
+  earlierJoins: number,
+  width: number,
+): Block[] {
+  return pieces.map((piece, at) => ({
+    height: CAPTION_HEIGHT + 2 * HALF_WIDTH,
+    shapes: [
+      label(band.captionOf(at + 1, pieces.length), [0, 2.3], { size: 2.5, width }),
+      ...placed(drawPiece(subject, band, piece, earlierJoins + at), [0, CAPTION_HEIGHT]),
+    ],
+  }));
 }
 
 /** Lays the sheet out at true size in the room that the correction leaves, then enlarges it as a whole. */
-export function layOutSheet(request: SheetRequest): Sheet {
-  const { name, circumferenceMm, scale } = request;
-  const division = divisionOf(request.division);
-  const { widthMm, heightMm, name: paperName } = PAPER_SIZES[request.paper];
+export function layOutSheet(request: SheetRequest, words: Words): Sheet {
+  const { name, circumferenceMm, paper, scale } = request;
+  const subject = { name, division: divisionOf(request.division), circumferenceMm, words };
+  const { widthMm, heightMm } = PAPER_SIZES[paper];
   const roomIn = (lengthMm: number, marginMm: number): number =>
     (Math.floor(lengthMm - 2 * marginMm) - HEAVY) / Math.max(scale, 1);
-  const maxPiece = roomIn(widthMm, MARGIN_MM);
+  const preferredWidth = roomIn(widthMm, PREFERRED_MARGIN_MM);
   const height = roomIn(heightMm, MARGIN_MM + 1);
 
-  const split = ({ startMm, endMm, marks }: Band): Piece[] =>
-    splitBand(
-      startMm,
-      endMm,
-      marks.map((mark) => mark.atMm),
-      maxPiece,
-    );
-  const strip = markingStrip(division, circumferenceMm);
-  const gauge = poleGauge(division, circumferenceMm, roomIn(widthMm, PREFERRED_MARGIN_MM));
-  const [stripPieces, gaugePieces] = [split(strip), split(gauge)];
-  const rows = [...rowsOf(strip, stripPieces, 0), ...rowsOf(gauge, gaugePieces, stripPieces.length - 1)];
-  const width = Math.max(roomIn(widthMm, PREFERRED_MARGIN_MM), ...rows.map((row) => paperLength(row.piece)));
+  const [strip, gauge] = [markingStrip(subject), poleGauge(subject, preferredWidth)];
+  const [stripPieces, gaugePieces] = [strip, gauge].map((band) =>
+    splitBand(band, roomIn(widthMm, MARGIN_MM)),
+  );
+  const pieces = [...stripPieces, ...gaugePieces];
+  const width = Math.max(preferredWidth, ...pieces.map(paperLength));
+
+  const essentials = [
+    header(subject, paper, scale, width),
+    rulers(words, width),
+    ...pieceRows(subject, strip, stripPieces, 0, width),
+    ...pieceRows(subject, gauge, gaugePieces, stripPieces.length - 1, width),
+  ];
+  const hasJoins = pieces.some((piece) => piece.hasTab);
+  const footer = stacked([legend(words, width), instructions(subject, hasJoins, width)], 1);
+  const roomAfter = (blocks: readonly Block[], gap: number): number =>
+    height - footer.height - sum(blocks.map((block) => block.height + gap));
+  const blocks = [...essentials, ...extras(subject, width, roomAfter(essentials, GAP.least), GAP.least)];
+  const body = stacked(blocks, Math.min(GAP.most, roomAfter(blocks, 0) / blocks.length));
 
   const [left, top] = [(widthMm - width * scale) / 2, (heightMm - height * scale) / 2];
-  const block = (y: number, shapes: readonly Shape[]): Shape[] =>
-    shapes.map((shape) => placed(shape, scale, [left, top + y * scale]));
-  const rowsTop = HEADER_HEIGHT + CALIBRATION_HEIGHT;
+  const facts = { name, code: request.division, circumferenceMm, percent: formatScale(scale) };
   return {
-    title: `${name}: ${division.code} marking strip, ${circumferenceMm} mm`,
+    title: words.t(scale === 1 ? 'sheet.title' : 'sheet.titleCorrected', facts),
     widthMm,
     heightMm,
     stripPieces,
     gaugePieces,
     shapes: [
-      ...block(0, header({ name, division, circumferenceMm, paperName, scale }, width)),
-      ...block(HEADER_HEIGHT, calibration()),
-      ...block(rowsTop, drawRows(rows, height - rowsTop - FOOTER_HEIGHT)),
-      ...block(height - FOOTER_HEIGHT, footer(division, width)),
+      ...placed(body.shapes, [left, top], scale),
+      ...placed(footer.shapes, [left, top + (height - footer.height) * scale], scale),
     ],
   };
 }

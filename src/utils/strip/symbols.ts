@@ -1,33 +1,36 @@
-import { FINE, HEAVY, line, polygon, REGULAR, upright, type Point, type Shape } from './shapes';
+import { FINE, HEAVY, polygon, REGULAR, upright, type Point, type Shape } from './shapes';
 
+const TARGET_RADIUS = 0.75;
+/** Wide enough to go round a pin target where the two coincide. */
+const DIAMOND_REACH = 1.35;
+
+/** The only circle on the sheet. Its band's centre line completes the cross. */
 export const pinTarget = ([x, y]: Point): Shape[] => [
-  { kind: 'circle', center: [x, y], radius: 1.2, weight: REGULAR },
-  line([x - 1.6, y], [x + 1.6, y], FINE),
-  upright(x, y - 1.6, y + 1.6, FINE),
+  { kind: 'circle', center: [x, y], radius: TARGET_RADIUS, weight: REGULAR },
+  upright(x, y - 2 * TARGET_RADIUS, y + TARGET_RADIUS, FINE),
 ];
 
-/** A diamond wide enough to go round a pin target where the two coincide. */
 export const setupMark = ([x, y]: Point): Shape[] => [
   polygon(
     [
-      [x - 2.3, y],
-      [x, y - 2.3],
-      [x + 2.3, y],
-      [x, y + 2.3],
+      [x - DIAMOND_REACH, y],
+      [x, y - DIAMOND_REACH],
+      [x + DIAMOND_REACH, y],
+      [x, y + DIAMOND_REACH],
     ],
     REGULAR,
   ),
-  upright(x, y - 2.3, y + 2.3, FINE),
+  upright(x, y - DIAMOND_REACH, y + DIAMOND_REACH, FINE),
 ];
 
 /** Half a diamond on each side of the centre line. Both pairs close only when position and angle are right. */
-export const registrationMarks = ([x, y]: Point, offset: number, side: -1 | 1): Shape[] =>
-  [y - offset, y + offset].map((middle) =>
+export const registrationMarks = ([x, y]: Point, side: -1 | 1): Shape[] =>
+  [y - 1.35, y + 1.35].map((middle) =>
     polygon(
       [
-        [x, middle - 1],
-        [x + side * 1.2, middle],
-        [x, middle + 1],
+        [x, middle - 0.9],
+        [x + side, middle],
+        [x, middle + 0.9],
       ],
       0,
     ),
@@ -37,3 +40,7 @@ export const cutLine = (x: number, top: number, bottom: number): Shape => uprigh
 
 export const landingLine = (x: number, top: number, bottom: number): Shape =>
   upright(x, top, bottom, REGULAR, 0.6);
+
+/** Every fifth and tenth tick of a ruler is longer. */
+export const tickLength = (millimetre: number): number =>
+  millimetre % 10 === 0 ? 1.5 : millimetre % 5 === 0 ? 1.1 : 0.65;
