@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useReveal } from './ScrollPane';
 import { colors, CORNER, fonts, space, textSize, TOUCH_TARGET } from './theme';
@@ -36,6 +36,7 @@ export function Input(props: InputProps): ReactElement {
     isInvalid,
     keepsKeyboard,
     selectTextOnFocus,
+    autoFocus,
     value,
     style,
     ref,
@@ -50,12 +51,17 @@ export function Input(props: InputProps): ReactElement {
   const [text, setText] = useShownText(value);
   const [textHeight, setTextHeight] = useState<number>();
   useImperativeHandle(ref, () => input.current as TextInput, []);
+  // A browser's own autoFocus comes before the ref is set, when the box can be neither selected nor revealed.
+  useEffect(() => {
+    if (autoFocus && isWeb) input.current?.focus();
+  }, [autoFocus]);
   // A tablet's box grows with its text by itself.
   const growToText: TextInputProps['onContentSizeChange'] = ({ nativeEvent }) =>
     setTextHeight(nativeEvent.contentSize.height + 2 * BORDER);
   return (
     <TextInput
       ref={input}
+      autoFocus={autoFocus && !isWeb}
       value={text}
       aria-invalid={isInvalid}
       placeholderTextColor={colors.muted}

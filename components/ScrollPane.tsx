@@ -1,14 +1,15 @@
 import {
   createContext,
-  useCallback,
   useContext,
   useEffect,
   useRef,
+  useState,
   type ReactElement,
   type ReactNode,
   type RefObject,
 } from 'react';
 import {
+  Platform,
   ScrollView,
   StyleSheet,
   View,
@@ -22,8 +23,14 @@ import { space } from './theme';
 /** Scrolls a view into sight, and again when the keyboard shrinks the pane. Null lets go of it. */
 type Reveal = (target: HostInstance | null) => void;
 
-const RevealContext = createContext<Reveal>(() => undefined);
-export const useReveal = (): Reveal => useContext(RevealContext);
+/** Where a pane stands. `shift` is a new object each time that the pane has scrolled by itself. */
+export type ScrollState = { readonly offset: number; readonly shift: object };
+
+type Pane = { readonly reveal: Reveal; readonly scrollState: () => ScrollState | null };
+
+const PaneContext = createContext<Pane>({ reveal: () => undefined, scrollState: () => null });
+export const useReveal = (): Reveal => useContext(PaneContext).reveal;
+export const useScrollState = (): Pane['scrollState'] => useContext(PaneContext).scrollState;
 
 /** A ref for a view that scrolls into sight when `isWanted` turns true. */
 export function useRevealWhen(isWanted: boolean): RefObject<View | null> {
@@ -51,19 +58,29 @@ type Props = {
 export function ScrollPane({ children, style, label, isTight }: Props): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
-  const pane = useRef({ offset: 0, height: 0, target: null as HostInstance | null });
+  const known = useRef({ offset: 0, height: 0, shift: {}, target: null as HostInstance | null });
 
-  const reveal = useCallback<Reveal>((target) => {
-    pane.current.target = target;
-    // Before its first layout the pane has no height. That layout reveals again.
-    if (!target || !content.current || pane.current.height === 0) return;
-    target.measureLayout(content.current, (_left, top, _width, height) => {
-      const { offset, height: visible } = pane.current;
-      const margin = Math.min(MARGIN, Math.max(0, (visible - height) / 2));
-      const y = Math.min(top - margin, Math.max(offset, top + height + margin - visible));
-      if (y !== offset) scroller.current?.scrollTo({ y: Math.max(0, y), animated: false });
-    });
-  }, []);
+  const [pane] = useState((): Pane => {
+    // A browser reports a scroll a frame late, but can be asked.
+    const offsetNow = (): number =>
+      Platform.OS === 'web' ? (scroller.current?.getScrollableNode()?.scrollTop ?? 0) : known.current.offset;
+    return {
+      scrollState: () => ({ offset: offsetNow(), shift: known.current.shift }),
+      reveal: (target) => {
+        known.current.target = target;
+        // Before its first layout the pane has no height. That layout reveals again.
+        if (!target || !content.current || known.current.height === 0) return;
+        target.measureLayout(content.current, (_left, top, _width, height) => {
+          const [offset, visible] = [offsetNow(), known.current.height];
+          const margin = Math.min(MARGIN, Math.max(0, (visible - height) / 2));
+          const y = Math.max(0, Math.min(top - margin, Math.max(offset, top + height + margin - visible)));
+          if (y === offset) return;
+          known.current.shift = {};
+          scroller.current?.scrollTo({ y, animated: false });
+        });
+      },
+    };
+  });
 
   return (
     <ScrollView
@@ -71,10 +88,10 @@ export function ScrollPane({ children, style, label, isTight }: Props): ReactEle
       style={style}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
-      onScroll={(event) => (pane.current.offset = event.nativeEvent.contentOffset.y)}
+      onScroll={(event) => (known.current.offset = event.nativeEvent.contentOffset.y)}
       onLayout={(event) => {
-        pane.current.height = event.nativeEvent.layout.height;
-        reveal(pane.current.target);
+        known.current.height = event.nativeEvent.layout.height;
+        pane.reveal(known.current.target);
       }}
       {...(label && { role: 'group', 'aria-label': label, tabIndex: 0 })}
     >
@@ -83,7 +100,7 @@ export function ScrollPane({ children, style, label, isTight }: Props): ReactEle
         collapsable={false}
         style={isTight ? styles.tight : [layout.column, styles.content]}
       >
-        <RevealContext value={reveal}>{children}</RevealContext>
+        <PaneContext value={pane}>{children}</PaneContext>
       </View>
     </ScrollView>
   );

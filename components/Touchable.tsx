@@ -10,6 +10,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { acceptsTap } from './doubleTap';
+import { useScrollState } from './ScrollPane';
 import { TOUCH_TARGET } from './theme';
 
 export type TouchableProps = Omit<PressableProps, 'style' | 'onPress'> & {
@@ -29,11 +30,13 @@ export function Touchable({
   ...rest
 }: TouchableProps): ReactElement {
   const control = useId();
+  const scrollState = useScrollState();
   const press = (event?: GestureResponderEvent): void => {
     const { pageX: x = 0, pageY: y = 0 } = event?.nativeEvent ?? {};
     // A key or a screen reader presses at no place.
     const isFinger = event && (x !== 0 || y !== 0);
-    if (!isFinger || acceptsTap({ control, x, y, time: event.timeStamp }, isOneShot)) onPress(event);
+    if (!isFinger || acceptsTap({ control, x, y, time: event.timeStamp, scroll: scrollState() }, isOneShot))
+      onPress(event);
   };
   // react-native-web answers the space bar only on buttons.
   const onKeyDown = (event: KeyboardEvent): void => {

@@ -1,11 +1,11 @@
 import { acceptsTap } from './doubleTap';
 
 let clock = 0;
-/** Whether each of these taps, as [control, ms after the last, x], acts. */
+/** Whether each of these taps, as [control, ms after the last, x, scroll], acts. */
 function acting(taps, isOneShot = false) {
   clock += 10000;
-  return taps.map(([control, after, x = 100]) =>
-    acceptsTap({ control, x, y: 100, time: (clock += after) }, isOneShot),
+  return taps.map(([control, after, x = 100, scroll]) =>
+    acceptsTap({ control, x, y: 100, time: (clock += after), scroll }, isOneShot),
   );
 }
 
@@ -36,4 +36,11 @@ test('a quick tap elsewhere acts, and so does a second on the same control unles
       true,
     ),
   ).toEqual([true, false]);
+});
+
+test('a control that the maker scrolled under the finger takes the tap, and one that the app scrolled there does not', () => {
+  const shift = {};
+  const first = ['step 1', 0, 100, { offset: 0, shift }];
+  expect(acting([first, ['step 2', 200, 100, { offset: 60, shift }]])).toEqual([true, true]);
+  expect(acting([first, ['step 2', 200, 100, { offset: 60, shift: {} }]])).toEqual([true, false]);
 });

@@ -24,6 +24,7 @@ const balls = (count) => range(count).map((at) => sampleProject(`Ball ${at + 1}`
 /** Two taps on one spot. The first is on `control`, at the point nearest to `aim` if that is given. */
 async function doubleTap(page, control, aim) {
   await hesitate(page);
+  await control.scrollIntoViewIfNeeded();
   const { x, y, width, height } = await control.boundingBox();
   const spot = aim
     ? [clamp(aim.x, x + 2, x + width - 2), clamp(aim.y, y + 2, y + height - 2)]
@@ -53,26 +54,23 @@ async function doubleTap(page, control, aim) {
 test('a double tap on Delete stops at the question, and on Archive or Duplicate acts once', async ({
   page,
 }) => {
-  await startWith(page, balls(3));
+  await startWith(page, balls(5));
   await button(page, 'Delete').first().click();
   const answer = await page.getByTestId('dialog-confirm').boundingBox();
   await tap(page, 'dialog-cancel');
-  // The card whose Delete lies under the dialog's own.
-  const gaps = await Promise.all(
-    (await button(page, 'Delete').all()).map(async (one) => Math.abs((await one.boundingBox()).y - answer.y)),
-  );
-  expect(Math.min(...gaps)).toBeLessThan(answer.height - 4);
-  await doubleTap(page, button(page, 'Delete').nth(gaps.indexOf(Math.min(...gaps))), {
-    x: answer.x + answer.width / 2,
-    y: answer.y + answer.height / 2,
-  });
+  // Scrolls a card's Delete to where the dialog's own comes up.
+  const remove = button(page, 'Delete').nth(2);
+  await page.mouse.move(answer.x, answer.y);
+  await page.mouse.wheel(0, (await remove.boundingBox()).y - answer.y);
+  await expect.poll(async () => Math.abs((await remove.boundingBox()).y - answer.y)).toBeLessThan(2);
+  await doubleTap(page, remove, { x: answer.x + answer.width / 2, y: answer.y + answer.height / 2 });
   await tap(page, 'dialog-cancel');
-  await expect(cards(page)).toHaveCount(3);
+  await expect(cards(page)).toHaveCount(5);
 
-  await doubleTap(page, button(page, 'Archive').first());
-  await expect(cards(page)).toHaveCount(2);
-  await doubleTap(page, button(page, 'Duplicate').first());
-  await expect(cards(page)).toHaveCount(3);
+  await doubleTap(page, button(page, 'Archive').nth(2));
+  await expect(cards(page)).toHaveCount(4);
+  await doubleTap(page, button(page, 'Duplicate').nth(1));
+  await expect(cards(page)).toHaveCount(5);
 });
 
 test('a copy made far down the list comes into sight, and a long name stays in its card', async ({

@@ -19,7 +19,7 @@ export function AuditSummary(): ReactElement {
   }, [status, t]);
   return (
     <Stack testID="audit-summary" gap="xs">
-      <Row wraps aria-live="polite">
+      <Row wraps gap="xs" aria-live="polite">
         <StatusBadge testID="audit-status" status={status} />
         <Text variant="small" color={colors.muted} isFixed>
           {t('audit.tolerance', { toleranceMm: readings.toleranceMm })}

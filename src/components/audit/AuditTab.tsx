@@ -69,7 +69,7 @@ function DivisionAudit({ params }: { params: TabParams | undefined }): ReactElem
             <AuditGlobe desk={desk} findings={findingsOf(advice)} />
           </View>
           <Stack gap={hasFindingsPane ? 'sm' : 'xs'} style={panes.words}>
-            {isWide && (
+            {isWide && findingsOf(advice).length < 2 && (
               <Legend
                 entries={[
                   ['pass', t('audit.ok')],

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { layout, Row, Stack } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
@@ -66,25 +67,26 @@ function Advice({ advice, desk, onAct }: Props): ReactElement {
   const { text, tone } = conclusionOf(assessment, audit.status, words);
   return (
     <>
-      {text !== '' && (
+      <Row wraps>
         <Text
           variant={tone === 'neutral' ? 'small' : 'strong'}
           color={tone === 'neutral' ? colors.muted : tones[tone].color}
+          style={styles.conclusion}
         >
           {text}
         </Text>
-      )}
+        {findings.filter((finding) => movesOf(finding).length > 0).length > 1 && (
+          <Button
+            label={t('audit.repair.movedAll')}
+            icon="checkmark-done"
+            kind="quiet"
+            onPress={() => confirmMove(pinsMovedBy(findings))}
+          />
+        )}
+      </Row>
       {findings.map((finding, at) => (
         <FindingCard key={at} finding={finding} audit={audit} desk={desk} onAct={onAct} />
       ))}
-      {findings.filter((finding) => movesOf(finding).length > 0).length > 1 && (
-        <Button
-          label={t('audit.repair.movedAll')}
-          icon="checkmark-done"
-          style={layout.start}
-          onPress={() => confirmMove(pinsMovedBy(findings))}
-        />
-      )}
     </>
   );
 }
@@ -94,3 +96,5 @@ export const Findings = (props: Props): ReactElement => (
     <Advice {...props} />
   </Stack>
 );
+
+const styles = StyleSheet.create({ conclusion: { flexGrow: 1, flexBasis: 240 } });

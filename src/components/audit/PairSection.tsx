@@ -13,6 +13,7 @@ import { useDivision, useOpenEdit, useOpenProject } from '../../hooks/useProject
 import type { PinPair } from '../../utils/divisions/definition';
 import { baseLengths } from '../../utils/divisions/lengths';
 import { pairName } from '../../utils/divisions/pins';
+import { isPair } from '../../utils/project/checks';
 import { setPair } from '../../utils/project/edits';
 import { auditOf } from '../../utils/project/projectAudit';
 import { joined } from '../../utils/words/names';
@@ -30,9 +31,8 @@ function PairRow({
   const edit = useOpenEdit();
   const isConfirmed = useOpenProject((project) => auditOf(project).pairs[pairIndex]);
   const isInHand = useStore(desk.state, (state) => state.inHand === pairIndex);
-  const view = useRevealWhen(isInHand);
   return (
-    <View ref={view} collapsable={false} style={[styles.row, isInHand && styles.inHand]}>
+    <View style={[styles.row, isInHand && styles.inHand]}>
       <CheckRow
         ref={(box) => chain.register(pairIndex, box)}
         testID={`audit-pair-${pairIndex}`}
@@ -63,8 +63,10 @@ export function PairSection(props: Props): ReactElement {
   const { t } = useWords();
   const division = useDivision();
   const circumferenceMm = useOpenProject((project) => project.circumferenceMm);
+  // The pairs come into sight together, so that none slides under a finger that is ticking them.
+  const view = useRevealWhen(useStore(props.desk.state, ({ inHand }) => inHand !== null && isPair(inHand)));
   return (
-    <Stack gap="xs">
+    <Stack ref={view} collapsable={false} gap="xs">
       <Text variant="heading">{t('audit.pairs.title')}</Text>
       <Text variant="small" color={colors.muted}>
         {t('audit.pairs.how', { halfMm: baseLengths(division, circumferenceMm).pole })}

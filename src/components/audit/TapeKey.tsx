@@ -11,12 +11,25 @@ type Props = { valueMm: number; columns: number; onPress: () => void };
 
 export const cellStyle = (columns: number): ViewStyle => ({ width: `${Math.floor(10000 / columns) / 100}%` });
 
+/** The whole inches stand out, so that 2 9/32 is not read as 29/32. */
+function InchFigure({ figure }: { figure: string }): ReactElement {
+  const [, whole, fraction] = /^(\d+(?: |$))?(.*)$/.exec(figure) ?? [];
+  return (
+    <Text variant="small" isFixed style={styles.inches}>
+      <Text variant="strong" isFixed style={styles.inches}>
+        {whole}
+      </Text>
+      {fraction}
+    </Text>
+  );
+}
+
 /** Drawn like a mark of a tape. No key looks likelier than another, so that none sways the reading. */
 export function TapeKey({ valueMm, columns, onPress }: Props): ReactElement {
   const { length, unit } = useWords();
   // Every second mark of a tape is longer.
   const isMajor = Math.round(valueMm / TAPE_STEP_MM[unit]) % 2 === 0;
-  const isInch = unit === 'in';
+  const figure = length(Math.max(0, valueMm), 'tapeFigure');
   return (
     <Touchable
       testID="tape-key"
@@ -26,15 +39,19 @@ export function TapeKey({ valueMm, columns, onPress }: Props): ReactElement {
       onPress={onPress}
     >
       <View style={[styles.tick, isMajor && styles.longTick]} />
-      <Text
-        variant={isInch ? (isMajor ? 'label' : 'small') : isMajor ? 'strong' : 'body'}
-        isFixed
-        numberOfLines={isInch ? 2 : 1}
-        adjustsFontSizeToFit
-        style={styles.figure}
-      >
-        {length(Math.max(0, valueMm), 'tapeFigure')}
-      </Text>
+      {unit === 'in' ? (
+        <InchFigure figure={figure} />
+      ) : (
+        <Text
+          variant={isMajor ? 'strong' : 'body'}
+          isFixed
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.figure}
+        >
+          {figure}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -50,5 +67,6 @@ const styles = StyleSheet.create({
   },
   tick: { position: 'absolute', top: 0, width: 1, height: 5, backgroundColor: colors.ink },
   longTick: { width: 2, height: 10 },
-  figure: { letterSpacing: -0.3, textAlign: 'center' },
+  figure: { letterSpacing: -0.3 },
+  inches: { textAlign: 'center', lineHeight: 18 },
 });

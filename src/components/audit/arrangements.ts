@@ -20,7 +20,7 @@ export const ARRANGEMENTS = {
     hasFindingsPane: false,
     panes: StyleSheet.create({
       both: { flexDirection: 'row-reverse' },
-      overview: { width: '33%', borderLeftWidth: 1 },
+      overview: { width: '34%', borderLeftWidth: 1 },
       globe: { flex: 1, marginRight: TOUCH_TARGET },
       words: { padding: space.xs },
     }),
@@ -30,7 +30,7 @@ export const ARRANGEMENTS = {
     hasFindingsPane: true,
     panes: StyleSheet.create({
       both: {},
-      overview: { flexDirection: 'row', minHeight: '32%', maxHeight: '72%', borderBottomWidth: 1 },
+      overview: { flexDirection: 'row', minHeight: '32%', maxHeight: '76%', borderBottomWidth: 1 },
       globe: { width: '38%' },
       words: { flex: 1, padding: space.md },
     }),
@@ -40,8 +40,8 @@ export const ARRANGEMENTS = {
     hasFindingsPane: true,
     panes: StyleSheet.create({
       both: { flexDirection: 'row-reverse' },
-      overview: { width: '50%', borderLeftWidth: 1 },
-      globe: { flex: 1, minHeight: 150 },
+      overview: { width: '55%', borderLeftWidth: 1 },
+      globe: { flex: 1, minHeight: 130 },
       words: { flexShrink: 1, minHeight: '30%', paddingHorizontal: space.lg, paddingBottom: space.sm },
     }),
   },

@@ -113,6 +113,6 @@ export function ColorwayCard({ colorway, isNew }: Props): ReactElement {
 const styles = StyleSheet.create({
   body: { justifyContent: 'center' },
   slots: { flexGrow: 1, flexBasis: 300, flexShrink: 1, alignItems: 'flex-start' },
-  slot: { flexBasis: textWidth(72), flexGrow: 1, maxWidth: textWidth(104), alignItems: 'center' },
+  slot: { width: '23%', minWidth: textWidth(72), alignItems: 'center' },
   centered: { textAlign: 'center' },
 });

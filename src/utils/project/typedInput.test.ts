@@ -89,9 +89,9 @@ test('a bare number is in the maker’s unit', () => {
 
 test('a length too small to be a circumference may be a core’s diameter', () => {
   expect(errorOf(readCircumference('6 cm'))).toMatch(
-    /^Is 6 cm the diameter\? .*about 19 cm round.*wrapped ball/,
+    /^Is that the diameter\? A ball 6 cm across is about 19 cm round.*wrapped ball/,
   );
-  expect(errorOf(readCircumference('3', 'in'))).toMatch(/^Is 3 in the diameter\? .*about 9 3\/8 in round/);
+  expect(errorOf(readCircumference('3', 'in'))).toMatch(/3 in across is about 9 3\/8 in round/);
 });
 
 test('whatever a box shows in any unit is read back to within half its tape’s step, and unchanged text exactly', () => {

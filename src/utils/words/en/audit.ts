@@ -57,7 +57,7 @@ export const audit = {
   repair: {
     moved_one: 'I moved it',
     moved_other: 'I moved them',
-    movedAll: 'I moved all of these',
+    movedAll: 'I moved them all',
     emptied: 'Emptied the readings of {{pins}}.',
     waiting_one: '{{count}} check to repeat',
     waiting_other: '{{count}} checks to repeat',

@@ -6,7 +6,7 @@ export const input = {
   otherOffer: 'Or {{offer}} ({{valueMm, fine}})?',
   didYouMean: 'Did you mean {{offer}}?',
   diameter:
-    'Is {{typed}} the diameter? That is about {{round}} round. Measure once round the wrapped ball, and enter that.',
+    'Is that the diameter? A ball {{typed}} across is about {{round}} round. Measure once round the wrapped ball, and enter that.',
   fractions: 'Fractions of an inch',
   circumference:
     'The circumference must be {{leastMm, fineFigure}} to {{mostMm, fine}}, and no finer than 0.1 mm.',
