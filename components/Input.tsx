@@ -1,5 +1,6 @@
 import { useEffect, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { forgetTap } from './doubleTap';
 import { useReveal } from './ScrollPane';
 import { colors, CORNER, fonts, space, textSize, TOUCH_TARGET } from './theme';
 import { useSelectOnFocus } from './useSelectOnFocus';
@@ -72,6 +73,7 @@ export function Input(props: InputProps): ReactElement {
         style,
       ]}
       onChangeText={(typed) => {
+        forgetTap();
         setText(typed);
         onChangeText?.(typed);
       }}

@@ -16,6 +16,9 @@ export type Tap = {
 
 let previous: Tap | null = null;
 
+/** Typing between two taps makes them two. */
+export const forgetTap = (): void => void (previous = null);
+
 /** With a wheel, a tick, a scroll and the next tick can follow each other that quickly. */
 const isScrolledByHand = ({ scroll: before }: Tap, { scroll: after }: Tap): boolean =>
   before?.shift === after?.shift && before?.offset !== after?.offset;

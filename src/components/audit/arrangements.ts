@@ -31,7 +31,7 @@ export const ARRANGEMENTS = {
     panes: StyleSheet.create({
       both: {},
       overview: { flexDirection: 'row', minHeight: '32%', maxHeight: '76%', borderBottomWidth: 1 },
-      globe: { width: '38%' },
+      globe: { width: '32%' },
       words: { flex: 1, padding: space.md },
     }),
   },

@@ -4,10 +4,11 @@ import { formatLength } from '../length/formatLength';
 import { inOtherUnits, type Meaning } from '../length/likelyMeaning';
 import { parseLength, type LengthProblem } from '../length/parseLength';
 import type { Unit } from '../length/units';
-import * as fields from './fields';
+import { circumference, hex, name, noteText, reading } from './fields';
 import { MIN_CIRCUMFERENCE_MM } from './limits';
 
-type TypedField = 'name' | 'hex' | 'noteText' | 'circumference' | 'reading';
+const FIELDS = { name, hex, noteText, circumference, reading };
+type TypedField = keyof typeof FIELDS;
 
 export type InputProblem =
   | LengthProblem
@@ -21,10 +22,10 @@ export type Typed<T> =
 function check<Field extends TypedField>(
   field: Field,
   input: unknown,
-): Typed<z.output<(typeof fields)[Field]>> {
-  const parsed = fields[field].safeParse(input);
+): Typed<z.output<(typeof FIELDS)[Field]>> {
+  const parsed = FIELDS[field].safeParse(input);
   return parsed.success
-    ? { value: parsed.data as z.output<(typeof fields)[Field]> }
+    ? { value: parsed.data as z.output<(typeof FIELDS)[Field]> }
     : { problem: { code: field } };
 }
 
