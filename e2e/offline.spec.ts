@@ -1,4 +1,4 @@
-import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import { writeServiceWorker } from '../scripts/serviceWorker';
 import { idealBall, measure } from '../testing/simulateBall';
@@ -46,7 +46,8 @@ test('8: after one visit every feature works with the network off', async ({ pag
   await openFromMenu(page, 'backup');
   await pickBackup(page, await download(page, page.getByTestId('backup-export')));
   await tap(page, 'import-merge');
-  await page.reload();
+  await page.getByText('Imported 1 project.').waitFor();
+  await page.goto('./');
   await expect(page.getByTestId('project-card')).toHaveCount(2);
 });
 
@@ -67,27 +68,54 @@ test('it can be added to a home screen, and asks for persistent storage', async 
 
 test.describe('a new release', () => {
   const site = '.build/release';
+  const scripts = `${site}/_expo/static/js/web`;
   test.use({ site });
   test.beforeAll(() => {
     rmSync(site, { recursive: true, force: true });
     cpSync('dist', site, { recursive: true });
   });
 
-  test('waits for the next launch, then takes over with the data intact', async ({ page }) => {
+  const stateAfterUpdate = (page) =>
+    page.evaluate(async () => {
+      const { installing } = await (await navigator.serviceWorker.ready).update();
+      await new Promise((changed) => installing.addEventListener('statechange', changed));
+      return installing.state;
+    });
+
+  test('is taken only whole, and only once every window has closed', async ({ page, context }) => {
     await untilControlled(page);
     await createProject(page, 'S4', 400);
-    writeFileSync(
-      `${site}/index.html`,
-      readFileSync(`${site}/index.html`, 'utf8').replace('<title>', '<title>Next '),
-    );
+    await page.evaluate(() => (window.isSamePage = true));
+
+    // The release has another page, and no longer has the chunk that reads backups.
+    const html = readFileSync(`${site}/index.html`, 'utf8').replace('<title>', '<title>Next ');
+    writeFileSync(`${site}/index.html`, html);
+    rmSync(`${scripts}/${readdirSync(scripts).find((name) => name.startsWith('readBackup'))}`);
     await writeServiceWorker(site);
-    await page.evaluate(async () => void (await navigator.serviceWorker.ready).update());
-    await expect
-      .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state))
-      .toBe('installed');
-    await expect(page.getByTestId('globe')).toBeVisible();
-    await page.goto('./');
-    await expect(page).toHaveTitle('Next Temari Planning');
+    writeFileSync(`${site}/index.html`, html.slice(0, 500));
+    expect(await stateAfterUpdate(page)).toBe('redundant');
+    writeFileSync(`${site}/index.html`, html);
+    expect(await stateAfterUpdate(page)).toBe('installed');
+
+    // Release 1.0 sends this at every launch, and reloads all its windows if it is obeyed.
+    const other = await context.newPage();
+    await other.goto('./');
+    await other.evaluate(async () =>
+      (await navigator.serviceWorker.ready).waiting.postMessage({ type: 'SKIP_WAITING' }),
+    );
+    await openFromMenu(other, 'backup');
+    await pickBackup(other, await download(other, other.getByTestId('backup-export')));
+    await expect(other.getByText('This backup holds 1 project.')).toBeVisible();
+    await other.reload();
+    await expect(other).toHaveTitle('Temari Planning');
+    expect(await page.evaluate(() => window.isSamePage)).toBe(true);
+
+    await other.close();
+    await expect(async () => {
+      await page.goto('about:blank');
+      await page.goto('./');
+      expect(await page.title()).toBe('Next Temari Planning');
+    }).toPass();
     await expect(page.getByTestId('project-card')).toContainText('Kiku');
   });
 });

@@ -2,12 +2,16 @@ import * as fc from 'fast-check';
 import backupV1 from '../../../testing/cases/backup-v1.json';
 import { sampleProject } from '../../../testing/sampleProject';
 import { range } from '../collections';
-import { saveNote } from '../project/edits';
+import { english } from '../../../testing/words';
+import { saveNote } from '../project/childEdits';
+import { describeFailure } from '../words/failure';
 import { readBackup } from './readBackup';
 import { writeBackup } from './writeBackup';
 
 const clean = JSON.stringify(backupV1, null, 2);
-const read = (content) => readBackup({ size: null, read: async () => new Uint8Array(Buffer.from(content)) });
+const inWords = (error) => Promise.reject(new Error(describeFailure(error, english)));
+const read = (content) =>
+  readBackup({ size: null, read: async () => new Uint8Array(Buffer.from(content)) }).catch(inWords);
 
 /** The backup with the field at a dotted path set, or with undefined removed. */
 function edited(path, value) {
@@ -31,7 +35,7 @@ test('any text in a name or note survives the round trip', async () => {
       const projects = [saveNote(note)(sampleProject(name, 'S4'))];
       expect(await read(writeBackup(projects, backupV1.exportedAt).bytes)).toEqual(projects);
     }),
-    { numRuns: 30 },
+    { seed: 10, numRuns: 30 },
   );
 });
 
@@ -66,7 +70,7 @@ test.each([
   [
     'projects.1.division',
     'C12',
-    /^Project 2 \(“Practice ball”\): division must be one of S4, S6, S8, S10, C8, C10, but it is "C12"/,
+    /^Project 2 \(“Practice ball”\): division must be one of S4, S6, S8, S10, S12, S16, C8, C10, but it is "C12"/,
   ],
   ['projects.0.circumferenceMm', 99, /菊の手まり.*circumferenceMm must be 100 to 1000/],
   ['projects.0.toleranceMm', 1.2, /toleranceMm must be one of 1, 1.5/],
@@ -78,6 +82,7 @@ test.each([
   ['projects.0.measurements.3.valueMm', 0, /measurements\[3\].valueMm must be above 0/],
   ['projects.0.measurements.3.valueMm', undefined, /measurements\[3\].valueMm must be .* missing/],
   ['projects.0.measurements.3.index', 4, /measurements\[3\].index must be 0 to 3/],
+  ['projects.0.measurements.9.index', '1 cm', /index must be a whole number from 0, but it is "1 cm"/],
   ['projects.1.measurements.0.kind', 'edge', /measurements\[0\].index .* S8 has no edge rows/],
   ['projects.0.measurements.3.index', 2, /measurements\[3\].index must be used only once/],
   ['projects.0.pairs.5.pairIndex', 6, /pairs\[5\].pairIndex must be 0 to 5/],
@@ -104,9 +109,20 @@ test.each([
   await expect(read(content)).rejects.toThrow(message);
 });
 
+test('100,000 nested arrays as a name are refused like any bad name', async () => {
+  const nested = '['.repeat(100_000) + ']'.repeat(100_000);
+  await expect(read(clean.replace('"Practice ball"', nested))).rejects.toThrow(
+    'Project 2: name must be 1 to 60 characters long, but it is […].',
+  );
+});
+
+test('a name of only U+200B, which the first release allowed, still imports', async () => {
+  expect((await read(edited('projects.0.name', '\u200B')))[0].name).toBe('\u200B');
+});
+
 test('a file over 20 MB is refused unread, and a project over 1 MB by name', async () => {
   const readFile = jest.fn();
-  await expect(readBackup({ size: 21e6, read: readFile })).rejects.toThrow('20 MB');
+  await expect(readBackup({ size: 21e6, read: readFile }).catch(inWords)).rejects.toThrow('20 MB');
   expect(readFile).not.toHaveBeenCalled();
   await expect(read(Buffer.alloc(21e6))).rejects.toThrow('20 MB');
   const notes = range(75).map((at) => ({ ...first.notes[0], id: `note-${at}`, text: '糸'.repeat(5000) }));
@@ -129,5 +145,6 @@ test('any value in any field is either read or refused with the project’s posi
       );
       expect(outcome).toMatch(/^read 2$|^Project 1\b.* must be /s);
     }),
+    { seed: 10 },
   );
 });

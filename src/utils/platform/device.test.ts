@@ -10,6 +10,7 @@ jest.mock('expo-print', () => ({ printAsync: jest.fn(), Orientation: { landscape
 jest.mock('expo-sharing', () => ({ isAvailableAsync: jest.fn(), shareAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-haptics', () => ({ impactAsync: jest.fn(), ImpactFeedbackStyle: { Light: 'light' } }));
+jest.mock('expo-localization', () => ({ getLocales: () => [{ regionCode: 'US' }] }));
 
 const coded = (code) => Object.assign(new Error(code), { code });
 const bytes = new Uint8Array([37, 80, 68, 70]);
@@ -65,6 +66,15 @@ test('the picker takes any type, survives a missing size, and gives null on canc
   const { size, read } = await pickFile();
   expect([size, [...(await read())]]).toEqual([null, [...bytes]]);
   expect(getDocumentAsync).toHaveBeenCalledWith({ type: '*/*' });
+});
+
+test('a second tap opens no second picker, and a failed one does not lock it', async () => {
+  getDocumentAsync.mockRejectedValueOnce(new Error('No picker')).mockResolvedValue({ assets: null });
+  const { pickFile } = startDevice();
+  const [first, second] = await Promise.allSettled([pickFile(), pickFile()]);
+  expect([first.status, second.value, getDocumentAsync.mock.calls.length]).toEqual(['rejected', null, 1]);
+  await pickFile();
+  expect(getDocumentAsync).toHaveBeenCalledTimes(2);
 });
 
 test('only Android saves to a folder, and a cancel writes nothing', async () => {
