@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import UPNG from '@cantoo/pdf-lib/upng';
+import { encode } from '@cantoo/pdf-lib/upng';
 import type { FontLoader } from '../src/utils/services';
 import type { Lettering } from '../src/utils/strip/pdfText';
 import type { Box } from '../src/utils/strip/shapes';
@@ -20,5 +20,5 @@ export function inkedPng({ left, top, right, bottom }: Box): string {
   const [width, height] = [100, 26];
   const rgba = new Uint8Array(width * height * 4);
   for (let y = top; y < bottom; y++) for (let x = left; x < right; x++) rgba[(y * width + x) * 4 + 3] = 255;
-  return Buffer.from(UPNG.encode([rgba.buffer], width, height, 0)).toString('base64');
+  return Buffer.from(encode([rgba.buffer], width, height, 0)).toString('base64');
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { layout } from '../../../components/Layout';
@@ -24,6 +25,8 @@ export function StripTab(): ReactElement {
   const paper = useOpenProject((project) => project.paper);
   const correction = usePrinterCorrection(paper);
   const { drawText, next: drawing } = useTextDrawing();
+  // A hidden tab is not drawn, so a name that is changed elsewhere waits until this one shows.
+  const isFocused = useIsFocused();
   const sheetPdf = useSheetPdf(correction.scale, drawText);
   const stripExport = useStripExport(correction.scale, sheetPdf);
   const { width, height } = useWindowDimensions();
@@ -40,7 +43,7 @@ export function StripTab(): ReactElement {
       </ScrollPane>
       <View style={layout.fill}>
         <View style={styles.covered}>
-          {drawing && <TextCanvas drawing={drawing} />}
+          {isFocused && drawing && <TextCanvas key={drawing.widthEms} drawing={drawing} />}
           <SheetPreview sheet={sheetPdf.sheet} pdf={sheetPdf.pdf} />
         </View>
         <SheetActions {...stripExport} isCorrected={correction.scale !== 1} isNarrow={isCompact || isLow} />
@@ -53,6 +56,6 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },
   notices: { flexGrow: 0, backgroundColor: tones.caution.wash },
   above: { maxHeight: '50%' },
-  beside: { width: 276, maxWidth: '47%' },
+  beside: { width: 236 },
   covered: { flex: 1, overflow: 'hidden' },
 });

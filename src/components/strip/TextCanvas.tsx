@@ -10,11 +10,14 @@ const PIXELS_PER_EM = 96;
 /** The library never calls back when it fails. */
 const PATIENCE_MS = 5000;
 
+/** A browser runs SVG text left to right unless it is isolated, and would put an Arabic name's last mark first. */
+const inOwnDirection = (text: string): string => (Platform.OS === 'web' ? `\u2068${text}\u2069` : text);
+
 /** Draws one text in the device's own fonts and reports the picture. Its parent must cover it. */
 export function TextCanvas({ drawing }: { drawing: TextDrawing }): ReactElement {
   const { text, widthEms } = drawing;
   const svg = useRef<Svg>(null);
-  // In a hidden tab it has no size, and would give a blank picture.
+  // Until it is laid out it has no size, and would give a blank picture.
   const [isShown, setShown] = useState(false);
   useEffect(() => {
     if (!isShown) return;
@@ -45,7 +48,7 @@ export function TextCanvas({ drawing }: { drawing: TextDrawing }): ReactElement 
           textAnchor="middle"
           fill="black"
         >
-          <TSpan inlineSize={inlineSize}>{text}</TSpan>
+          <TSpan inlineSize={inlineSize}>{inOwnDirection(text)}</TSpan>
         </Text>
       </Svg>
     </View>

@@ -1,5 +1,5 @@
 import { clamp, maxBy } from '../collections';
-import type { Lane } from './band';
+import { EDGE_LANE, type Lane } from './band';
 import type { Piece } from './pieces';
 import { ASCENT, boxOf, DESCENT, snugLabel, type Box, type Shape, type TextShape } from './shapes';
 import type { Subject } from './subject';
@@ -45,9 +45,15 @@ export function nameplate(
   drawn: readonly Shape[],
 ): Shape[] {
   const taken = drawn.map(boxOf);
-  const gapsAround = (boxes: readonly Box[]): Gap[] => lanes.flatMap((lane) => gapsIn(lane, piece, boxes));
-  const named = fitted(name, gapsAround(taken), piece.from);
-  const nameBox = boxOf(named);
+  const gapsBeside = (...texts: TextShape[]): Gap[] =>
+    lanes.flatMap((lane) => gapsIn(lane, piece, [...taken, ...texts.map(boxOf)]));
+  const gaps = gapsBeside();
   const ball = words.t('sheet.ball', { code: division.code, circumferenceMm });
-  return [named, fitted(ball, gapsAround([...taken, nameBox]), nameBox.right)];
+  const named = fitted(name, gaps, piece.from);
+  const rest = gapsBeside(named);
+  if (rest.some((gap) => gap.width >= emsOf(ball) * EDGE_LANE.size))
+    return [named, fitted(ball, rest, boxOf(named).right)];
+  // A long name would take all the room, so it gets what the ball's size leaves.
+  const sized = fitted(ball, gaps, piece.from);
+  return [fitted(name, gapsBeside(sized), piece.from), sized];
 }

@@ -1,5 +1,5 @@
 import { decodeFromBase64 } from '@cantoo/pdf-lib';
-import UPNG from '@cantoo/pdf-lib/upng';
+import { decode, toRGBA8 } from '@cantoo/pdf-lib/upng';
 import { characterCount } from '../text';
 import { CANVAS, type DrawText } from './deviceText';
 
@@ -58,8 +58,8 @@ export async function pictureOf(text: string, drawText: DrawText): Promise<TextP
   for (const ems of EMS_PER_CHARACTER) {
     const base64 = await drawText({ text, widthEms: characterCount(text) * ems + 3 });
     if (base64 === null) return null;
-    const png = UPNG.decode(decodeFromBase64(base64).slice().buffer);
-    const picture = cropped(greysOf(new Uint8Array(UPNG.toRGBA8(png)[0])), png.width, png.height);
+    const png = decode(decodeFromBase64(base64).slice().buffer);
+    const picture = cropped(greysOf(new Uint8Array(toRGBA8(png)[0])), png.width, png.height);
     if (picture) return picture;
   }
   return null;

@@ -29,8 +29,8 @@ export const strip = {
   },
   check: {
     title: 'Check my print',
-    whichSheet: 'Which sheet did you measure? Look for a stamp at its top right.',
-    stamp: { none: 'No stamp', present: 'CORRECTED to {{percent}}', other: 'Another stamp' },
+    whichSheet: 'Which sheet did you measure? A corrected one is stamped at its top right.',
+    stamp: { none: 'No stamp', present: 'Stamped {{percent}}', other: 'Other' },
     chooseSheet: 'Choose the sheet above to get a result.',
     olderSheet: 'That sheet has an earlier correction. Print a new one and measure that.',
     length: 'Measured length of the {{rulerMm, fine}} ruler or the {{lineMm, fine}} line ({{unit}})',
