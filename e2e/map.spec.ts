@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { test } from './fixtures';
-import { button, createProject, tap } from './maker';
+import { button, createProject, tap, VIEWPORTS } from './maker';
 
 test.use({ hasTouch: true, contextOptions: { reducedMotion: 'reduce' } });
 test.beforeEach(({ page }) => createProject(page, 'C10', 327));
@@ -14,11 +14,17 @@ const distance = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
 const expectNear = (page, label, spot) =>
   expect.poll(async () => distance(await centerOf(pin(page, label)), spot)).toBeLessThan(2);
 
-async function touch(page, steps) {
+async function reopen(page) {
+  await page.goto('./');
+  await tap(page, 'project-card');
+}
+
+async function touch(page, steps, restMs = 0) {
   const session = await page.context().newCDPSession(page);
   for (const [at, touchPoints] of steps.entries()) {
     await session.send('Input.dispatchTouchEvent', { type: at ? 'touchMove' : 'touchStart', touchPoints });
   }
+  await page.waitForTimeout(restMs);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
@@ -36,8 +42,7 @@ test('the surface follows a finger and writes nothing; the switch keeps the view
   await expectNear(page, 'U1', steps.at(-1)[0]);
   await button(page, 'Reset view').click();
   await expectNear(page, 'U1', start);
-  await page.reload();
-  await tap(page, 'project-card');
+  await reopen(page);
   await expect(page.getByTestId('map-base')).toBeChecked();
 });
 
@@ -60,41 +65,61 @@ test('a pinch and the wheel zoom within limits, and the arrow keys turn the ball
   await expect.poll(async () => (await centerOf(pin(page, 'U1'))).x - start.x).toBeGreaterThan(60);
 });
 
-test('a tapped center shows its opposite and its neighbours, and the ball can turn to the opposite', async ({
+test('a slow press or a sliding tap selects a center, and the ball can turn to its opposite', async ({
   page,
 }) => {
+  const details = page.getByTestId('center-details');
   await expect(pin(page, 'L8')).toHaveCount(0);
+  await touch(page, [[await centerOf(pin(page, 'U1'))]], 800);
+  await expect(details).toContainText('U1 (yellow)');
   const { x, y } = await centerOf(pin(page, 'U3'));
-  await page.touchscreen.tap(x + 8, y + 8);
-  await expect(page.getByTestId('center-details')).toContainText(
-    /Opposite: L8, 163.5 mm.*57.5 mm to N, U1, U5, L2, L4/,
+  await touch(
+    page,
+    [0, 3, 6, 9].map((slide) => [{ x: x + slide, y }]),
   );
+  await expect(details).toContainText(/Opposite: L8, 163.5 mm.*57.5 mm to N, U1, U5, L2, L4/);
   await expect(pin(page, 'L8')).toBeVisible();
   await button(page, 'Turn to L8').click();
-  await expect(pin(page, 'L8')).toHaveCSS('color', 'rgb(255, 255, 255)');
+  // Only the pins on the near side are drawn, and the selected pair.
+  await expect(pin(page, 'L6')).toBeVisible();
+  await expect(pin(page, 'U1')).toHaveCount(0);
   await expect(pin(page, 'U3')).toBeVisible();
-  await expect(pin(page, 'U3')).not.toHaveCSS('color', 'rgb(255, 255, 255)');
 });
 
-test('stepping adds one wrap at a time, from the base to all 15 circles', async ({ page }) => {
-  const circles = () =>
-    page
-      .getByTestId('globe')
-      .locator('path[stroke-opacity="0.16"]')
-      .evaluateAll(
-        (paths) =>
-          paths
-            .map((path) => path.getAttribute('d'))
-            .join('')
-            .split('M').length - 1,
-      );
-  await tap(page, 'map-base');
-  await expect.poll(circles).toBe(6);
-  for (let wrap = 1; wrap <= 10; wrap++) {
-    await button(page, 'Next wrap').click();
-    await expect.poll(circles).toBe(5 + wrap);
-    if (wrap === 3) await expect(page.getByTestId('wrap-step')).toHaveText('Wrap 3 of 10: U1 → L2 → L6 → U7');
+test('at every size, choosing a center leaves the list in place and shows its details whole', async ({
+  page,
+}) => {
+  for (const viewport of [...Object.values(VIEWPORTS), { width: 667, height: 375 }]) {
+    await page.setViewportSize(viewport);
+    await reopen(page);
+    const choice = button(page, 'U1, opposite L6');
+    await pin(page, 'U1').waitFor();
+    const before = await choice.boundingBox();
+    await choice.click();
+    await expect(page.getByTestId('center-details')).toBeInViewport({ ratio: 0.99 });
+    expect(await choice.boundingBox()).toEqual(before);
   }
+});
+
+test('each wrap comes into sight, however far the ball was zoomed, and is kept over a restart', async ({
+  page,
+}) => {
+  const stepper = page.getByTestId('wrap-step');
+  const expectWrap = async (number, first, second) => {
+    await expect(stepper).toContainText(new RegExp(`Wrap ${number} of 10${first}→${second}→`));
+    for (const label of [first, second]) await expect(pin(page, label)).toBeInViewport({ ratio: 0.9 });
+  };
+  await tap(page, 'map-base');
+  for (let zoom = 0; zoom < 4; zoom++) await button(page, 'Zoom in').click();
+  await button(page, 'Next wrap').click();
+  await expectWrap(1, 'U1', 'U3');
+  for (let wrap = 2; wrap <= 10; wrap++) {
+    await button(page, 'Next wrap').click();
+    await expect(stepper).toContainText(`Wrap ${wrap} of 10`);
+  }
+  await reopen(page);
+  await expectWrap(10, 'U7', 'U9');
+  await expect(page.getByTestId('map-legend')).toContainText('9 wraps already added');
   await button(page, 'Next wrap').click();
   await expect(page.getByTestId('map-final')).toBeChecked();
   await expect(page.getByTestId('map-legend')).toContainText(/15 circles.*20 six-way.*30 four-way/);

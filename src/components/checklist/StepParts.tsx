@@ -30,12 +30,14 @@ export function StepParts({ step, notes, wrapShown, style, onShowWrap, onOpen }:
   const { key, opens } = step;
   const wraps = step.wraps.filter(({ route }) => route.length > 0);
   if (notes.length === 0 && wraps.length === 0 && !opens) return null;
+  // One width for all, so that they fall into columns.
+  const noteWidth = textWidth(18 + 7.6 * Math.max(...notes.map(({ text }) => text.length)));
   return (
     <Stack gap="xs" style={style}>
       {notes.length > 0 && (
         <Row wraps style={styles.notes}>
           {notes.map(({ pin, text }) => (
-            <Row key={pin.label} gap="xs" style={styles.note}>
+            <Row key={pin.label} gap="xs" style={{ minWidth: noteWidth }}>
               <PinDot pin={pin} />
               <Text variant="label">{text}</Text>
             </Row>
@@ -68,7 +70,7 @@ export function StepParts({ step, notes, wrapShown, style, onShowWrap, onOpen }:
 
 const styles = StyleSheet.create({
   notes: { rowGap: space.xs },
-  note: { minWidth: textWidth(88) },
+
   wrap: {
     maxWidth: 420,
     paddingHorizontal: space.sm,

@@ -82,7 +82,7 @@ export function StepRow(props: Props): ReactElement {
       {isOpen && (
         <StepParts
           step={step}
-          notes={isInHand ? pinNotes(step, division, circumferenceMm, words) : []}
+          notes={pinNotes(step, division, circumferenceMm, words)}
           wrapShown={wrapShown}
           style={styles.parts}
           onShowWrap={(wrap) => onShow({ step, wrap })}

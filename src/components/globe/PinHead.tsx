@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, CORNER } from '../../../components/theme';
-import type { Size } from '../../utils/globe/projection';
+import type { Plate } from '../../utils/globe/labels';
 import type { Marker } from '../../utils/globe/scene';
 import { PIN_COLORS } from '../pinColors';
 import { pill, PillText } from './pill';
 
 type Props = Pick<Marker, 'label' | 'color' | 'isGhost' | 'isHighlighted' | 'selection'> &
-  Size & { isBehind: boolean; hasLabel: boolean };
+  Plate & { isBehind: boolean; hasLabel: boolean };
 
 const UNLABELLED = 9;
 const HALO = 5;
@@ -34,7 +34,7 @@ export function PinHead(props: Props): ReactElement {
       )}
       {!isSolid && <View style={[pill(width, height), styles.backing]} />}
       <View style={[pill(width, height), styles.head, surface]}>
-        <PillText text={label} height={height} color={isSolid ? ink : colors.ink} />
+        <PillText text={label} fontSize={props.fontSize} color={isSolid ? ink : colors.ink} />
       </View>
     </>
   );

@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../../components/theme';
-import type { WrittenTag } from '../../utils/globe/labels';
-import type { Size } from '../../utils/globe/projection';
+import type { Plate, WrittenTag } from '../../utils/globe/labels';
 import { pill, PillText } from './pill';
 
-type Props = Size & Pick<WrittenTag, 'text' | 'isLength'>;
+type Props = Plate & Pick<WrittenTag, 'text' | 'look'>;
 
-export const TagLabel = ({ text, isLength, width, height }: Props): ReactElement => (
-  <View style={[pill(width, height), styles.tag, isLength && styles.length]}>
-    <PillText text={text} height={height} color={isLength ? colors.ink : colors.indigo} />
+export const TagLabel = ({ text, look, width, height, fontSize }: Props): ReactElement => (
+  <View style={[pill(width, height), styles[look]]}>
+    <PillText text={text} fontSize={fontSize} color={look === 'line' ? colors.indigo : colors.ink} />
   </View>
 );
 
 const styles = StyleSheet.create({
-  tag: { backgroundColor: colors.panel },
-  length: { borderRadius: 4, borderWidth: 1, borderColor: colors.outline },
+  tape: { backgroundColor: colors.white, borderRadius: 4, borderWidth: 1, borderColor: colors.ink },
+  caption: { backgroundColor: colors.panel, borderRadius: 4 },
+  line: { backgroundColor: colors.panel },
 });

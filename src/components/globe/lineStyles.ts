@@ -22,6 +22,7 @@ export const LINE_STYLES: Record<LineStyle, Stroke> = {
   highlight: { color: colors.highlight, width: 13 },
   spot: { color: colors.highlight, width: 28 },
   tape: { color: colors.ink, width: 3 },
+  slide: { color: colors.fail, width: 4, dash: 4, casing: 4 },
   wrap: { color: colors.fail, width: 5 },
   unmeasured: { color: colors.outline, width: 2 },
   pass: { color: colors.pass, width: 3.5 },

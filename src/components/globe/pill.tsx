@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type ViewStyle } from 'react-native';
 import { fonts } from '../../../components/theme';
-import { fontSizeOf } from '../../utils/globe/labels';
 
 /** A round-ended box, centered on its parent's origin. */
 export const pill = (width: number, height: number): ViewStyle => ({
@@ -15,11 +14,11 @@ export const pill = (width: number, height: number): ViewStyle => ({
   justifyContent: 'center',
 });
 
-type Props = { text: string; height: number; color: string };
+type Props = { text: string; fontSize: number; color: string };
 
 /** Its room is worked out beforehand, so it does not follow the system's text size. */
-export const PillText = ({ text, height, color }: Props): ReactElement => (
-  <NativeText allowFontScaling={false} style={[styles.text, { color, fontSize: fontSizeOf(height) }]}>
+export const PillText = ({ text, fontSize, color }: Props): ReactElement => (
+  <NativeText allowFontScaling={false} style={[styles.text, { color, fontSize }]}>
     {text}
   </NativeText>
 );

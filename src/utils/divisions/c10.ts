@@ -31,7 +31,7 @@ function sliding(pole: Pin, { obiPins, nextPins }: Marking): Partial<Step> {
     removes: slides.map(([pin]) => pin),
     listing: 'slides',
     tapes: [{ path: [pole, centers[0]], share: EDGE }],
-    traces: slides,
+
     guides: [NORTH],
   };
 }

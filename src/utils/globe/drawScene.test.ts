@@ -1,16 +1,21 @@
 import { geoOrthographic } from 'd3-geo';
 import * as fc from 'fast-check';
+import { english } from '../../../testing/words';
 import { judgeRows } from '../audit/evaluate';
 import { range } from '../collections';
+import { neighboursOf, pinNamed } from '../divisions/pins';
 import { DIVISION_CODES, divisionOf } from '../divisions/table';
 import { finalCirclesOf } from '../divisions/wraps';
 import { anyPerpendicular, cross, dot, fromSpherical, mix } from '../geometry/vector';
 import { auditScene } from './auditScene';
-import { drawScene, pinAt } from './drawScene';
-import { mapScene, viewpointOfWrap } from './mapScene';
+import { drawScene } from './drawScene';
+import { pinAt, writeTags } from './labels';
+import { mapScene } from './mapScene';
 import { facing, HOME, turned } from './orientation';
 import { arcPath, circlePaths, PATH_UNITS_PER_PX } from './paths';
 import { dragged, MAX_ZOOM, MIN_ZOOM, projectionOf, toScreen } from './projection';
+import { stepScene } from './stepScene';
+import { viewpointOfWrap } from './viewpoints';
 
 const C10 = divisionOf('C10');
 const SIZE = { width: 700, height: 642 };
@@ -106,13 +111,19 @@ test('each half of a circle, and each arc, stays within 0.25 px of the true curv
 });
 
 const scene = fc
-  .tuple(fc.constantFrom(...DIVISION_CODES), fc.nat(30), fc.nat(11), direction)
-  .map(([code, choice, pin, move]) => {
+  .tuple(fc.constantFrom(...DIVISION_CODES), fc.nat(40), fc.nat(60), direction)
+  .map(([code, choice, pick, move]) => {
     const division = divisionOf(code);
-    const selected = division.centers[pin % division.centers.length];
+    const one = (items) => items[pick % items.length];
     const stages = ['final', ...(division.isCombination ? ['base', ...division.addedWraps.keys()] : [])];
     if (choice < 24)
-      return mapScene(division, stages[choice % stages.length], 1000, choice % 2 ? selected : null);
+      return mapScene(
+        division,
+        stages[choice % stages.length],
+        1000,
+        choice % 2 ? one(division.centers) : null,
+      );
+    if (choice < 34) return stepScene(division, { step: one(division.steps), wrap: null }, 1000);
     const verdicts = judgeRows({
       division: code,
       circumferenceMm: 400,
@@ -121,8 +132,8 @@ const scene = fc
       segment: [],
       edge: [70],
     });
-    return auditScene(division, verdicts, [{ kind: 'pin', pin: selected.label, moveMm: move }], {
-      row: verdicts[pin % 8].row,
+    return auditScene(division, verdicts, [{ kind: 'pin', pin: one(division.centers).label, moveMm: move }], {
+      row: one(division.rows),
     });
   });
 const side = fc.oneof(fc.constant(0), between(0, 1400));
@@ -136,14 +147,20 @@ test('no view gives a NaN, a path that does not start with M, or labels that ove
       side,
       side,
       (shown, turn, zoom, width, height) => {
-        const { layers, markers } = drawScene(shown, { orientation: turn, zoom }, { width, height });
+        const written = writeTags(shown.tags, english.length);
+        const { layers, markers, tags } = drawScene(
+          shown,
+          written,
+          { orientation: turn, zoom },
+          { width, height },
+        );
         for (const path of layers.flatMap(({ near, far }) => [near, far]))
           expect(path).toMatch(/^(M[-\d MCSLh]+)?$/);
-        expect(markers.every(({ x, y }) => Number.isFinite(x + y))).toBe(true);
-        expect(markers.filter((placed) => placed.isBehind && !placed.marker.isEmphasised)).toEqual([]);
-        const boxes = markers.flatMap((placed) => placed.labelBox ?? []);
+        expect([...markers, ...tags].every(({ x, y }) => Number.isFinite(x + y))).toBe(true);
+        expect(markers.filter((placed) => placed.isBehind && !placed.marker.showsThrough)).toEqual([]);
+        const boxes = [...markers.filter(({ hasLabel }) => hasLabel), ...tags];
         const isApart = (a, b) =>
-          a.right <= b.left || b.right <= a.left || a.bottom <= b.top || b.bottom <= a.top;
+          Math.abs(a.x - b.x) >= (a.width + b.width) / 2 || Math.abs(a.y - b.y) >= (a.height + b.height) / 2;
         expect(boxes.every((a, at) => boxes.slice(0, at).every((b) => isApart(a, b)))).toBe(true);
       },
     ),
@@ -170,14 +187,29 @@ test('a drag keeps the touched spot under the finger', () => {
   );
 });
 
-test('a tap finds the nearest pin, and nothing when none is near', () => {
-  const drawn = drawScene(
-    mapScene(C10, 'final', 400, null),
-    { orientation: facing(C10.centers[2].point), zoom: 1 },
-    SIZE,
-  );
-  expect(pinAt(drawn, { x: 360, y: 330 })).toBe('U1');
-  expect(pinAt(drawn, { x: 420, y: 330 })).toBeNull();
+const placedFacing = (division, label, size) =>
+  drawScene(
+    mapScene(division, 'final', 400, null),
+    [],
+    { orientation: facing(pinNamed(label, division).point), zoom: 1 },
+    size,
+  ).markers;
+
+test('a tap finds the nearest pin, a C8’s middles too, and nothing when none is near', () => {
+  expect(pinAt(placedFacing(C10, 'U1', SIZE), { x: 360, y: 330 })).toBe('U1');
+  expect(pinAt(placedFacing(C10, 'U1', SIZE), { x: 420, y: 330 })).toBeNull();
+  expect(pinAt(placedFacing(divisionOf('C8'), 'M7', SIZE), { x: 360, y: 330 })).toBe('M7');
+});
+
+test('on a phone’s globe, a Simple 16’s pin and both its neighbours keep their labels', () => {
+  const S16 = divisionOf('S16');
+  for (const pin of S16.obiPins) {
+    const labelled = placedFacing(S16, pin.label, { width: 375, height: 220 }).filter(
+      ({ hasLabel }) => hasLabel,
+    );
+    const wanted = [pin, ...neighboursOf(pin, S16)].map(({ label }) => label);
+    expect(labelled.map(({ marker }) => marker.label)).toEqual(expect.arrayContaining(wanted));
+  }
 });
 
 test('each step shows the first two pins of its wrap in front', () => {

@@ -6,17 +6,21 @@ import type { Marker, Tag } from './scene';
 
 // Where pin heads and tags stand on screen, so that no label covers another.
 
-export type Box = ScreenPoint & Size;
+type Box = ScreenPoint & Size;
 
-export type PlacedMarker = Box & {
-  readonly marker: Marker;
-  readonly isBehind: boolean;
-  /** False where a label with a better claim has its room. */
-  readonly hasLabel: boolean;
-};
+/** The room that a piece of text takes. */
+export type Plate = Size & { readonly fontSize: number };
 
-export type WrittenTag = { readonly point: Vector; readonly text: string; readonly isLength: boolean };
-export type PlacedTag = Box & WrittenTag & { readonly order: number };
+export type PlacedMarker = ScreenPoint &
+  Plate & {
+    readonly marker: Marker;
+    readonly isBehind: boolean;
+    /** False where a label with a better claim has its room. */
+    readonly hasLabel: boolean;
+  };
+
+export type WrittenTag = { readonly point: Vector; readonly text: string; readonly look: Tag['look'] };
+export type PlacedTag = ScreenPoint & Plate & WrittenTag & { readonly order: number };
 
 /** A pin exactly on the rim counts as visible. */
 const RIM = -1e-6;
@@ -25,21 +29,25 @@ const MINOR_RADIUS = 12;
 /** Of the font's size, at which figures and capitals fit with a little to spare. */
 const CHARACTER_WIDTH = 0.64;
 
-/** For a head or tag of this height. */
-export const fontSizeOf = (height: number): number => Math.max(12, height * 0.44);
+const SMALLEST_FONT = 12;
+/** Captions repeat one length, so those toward the rim are only clutter. */
+const CAPTION_DEPTH = 0.45;
 
-const widthOf = (text: string, height: number): number =>
-  Math.max(height, text.length * fontSizeOf(height) * CHARACTER_WIDTH + 8);
+const plateOf = (text: string, height: number, fontSize: number): Plate => ({
+  width: Math.max(height, text.length * fontSize * CHARACTER_WIDTH + 8),
+  height,
+  fontSize,
+});
 
-export const overlaps = (a: Box, b: Box): boolean =>
+const overlaps = (a: Box, b: Box): boolean =>
   2 * Math.abs(a.x - b.x) < a.width + b.width && 2 * Math.abs(a.y - b.y) < a.height + b.height;
 
 export const writeTags = (tags: readonly Tag[], write: (lengthMm: Millimetres) => string): WrittenTag[] =>
-  tags.map((tag) =>
-    'line' in tag
-      ? { point: tag.point, text: `${tag.line}`, isLength: false }
-      : { point: tag.point, text: write(tag.lengthMm), isLength: true },
-  );
+  tags.map((tag) => ({
+    point: tag.point,
+    look: tag.look,
+    text: tag.look === 'line' ? `${tag.line}` : write(tag.lengthMm),
+  }));
 
 const claimOf = ({ selection, isHighlighted, isGhost, isMinor }: Marker, depth: number): number =>
   depth + (selection ? 16 : 0) + (isHighlighted ? 8 : 0) + (isGhost || isMinor ? 0 : 0.5);
@@ -57,7 +65,10 @@ export function placeMarkers(
     .sort((a, b) => claimOf(b.marker, b.inView[2]) - claimOf(a.marker, a.inView[2]))
     .map(({ marker, order, inView }) => {
       const height = 2 * (marker.isMinor ? MINOR_RADIUS : pinRadius);
-      const box = { ...toScreen(projection, inView), width: widthOf(marker.label, height), height };
+      const box = {
+        ...toScreen(projection, inView),
+        ...plateOf(marker.label, height, Math.max(SMALLEST_FONT, height * 0.44)),
+      };
       const hasLabel = !taken.some((other) => overlaps(box, other));
       if (hasLabel) taken.push(box);
       return { ...box, marker, order, isBehind: inView[2] <= RIM, hasLabel };
@@ -75,11 +86,11 @@ export function placeTags(
   const taken: Box[] = markers.filter(({ hasLabel }) => hasLabel);
   return tags.flatMap((tag, order) => {
     const inView = projection.toView(tag.point);
-    if (inView[2] <= 0) return [];
+    if (inView[2] <= (tag.look === 'caption' ? CAPTION_DEPTH : 0)) return [];
     const { x, y } = toScreen(projection, inView);
-    const height = tag.isLength ? 2 * pinRadius - 4 : 18;
-    const width = widthOf(tag.text, height);
-    const [across, down] = [pinRadius + width / 2 + 2, pinRadius + height / 2 + 2];
+    const fontSize = tag.look === 'tape' ? pinRadius + 2 : SMALLEST_FONT;
+    const plate = plateOf(tag.text, fontSize * 1.6, fontSize);
+    const [across, down] = [pinRadius + plate.width / 2 + 4, pinRadius + plate.height / 2 + 4];
     const asides = [
       [0, down],
       [0, -down],
@@ -88,8 +99,8 @@ export function placeTags(
       [0, 1.5 * down],
       [0, -1.5 * down],
     ];
-    const box = [[0, 0], ...(tag.isLength ? asides : [])]
-      .map(([right, below]) => ({ x: x + right, y: y + below, width, height }))
+    const box = [[0, 0], ...(tag.look === 'line' ? [] : asides)]
+      .map(([right, below]) => ({ x: x + right, y: y + below, ...plate }))
       .find((spot) => !taken.some((other) => overlaps(spot, other)));
     if (!box) return [];
     taken.push(box);

@@ -27,9 +27,14 @@ export const pinsAtStage = (division: DivisionDef, stage: MapStage): Pin[] =>
 
 function baseTags({ obiPins, nextPins, gaugeMark }: DivisionDef, circumferenceMm: number): Tag[] {
   const lengths = gaugeMark
-    ? nextPins.map(({ point }) => ({ point, lengthMm: lengthOf(gaugeMark.share, circumferenceMm) }))
+    ? nextPins.map(({ point }): Tag => ({
+        look: 'caption',
+        point,
+        lengthMm: lengthOf(gaugeMark.share, circumferenceMm),
+      }))
     : [];
-  const lineNumbers = obiPins.map(({ point }, at) => ({
+  const lineNumbers = obiPins.map(({ point }, at): Tag => ({
+    look: 'line',
     point: mix(NORTH, Math.cos(LINE_NUMBER_POLAR), point, Math.sin(LINE_NUMBER_POLAR)),
     line: at + 1,
   }));

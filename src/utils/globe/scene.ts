@@ -13,6 +13,7 @@ export type LineStyle =
   | 'highlight'
   | 'spot'
   | 'tape'
+  | 'slide'
   | 'wrap'
   | 'unmeasured'
   | 'pass'
@@ -45,9 +46,10 @@ export type Marker = Pin & {
   readonly showsThrough: boolean;
 };
 
-/** A figure written on the ball: a length, or the number of a line. */
+/** A figure written on the ball: the length in hand, a length under a pin, or the number of a line. */
 export type Tag = { readonly point: Vector } & (
-  { readonly lengthMm: Millimetres } | { readonly line: number }
+  | { readonly look: 'tape' | 'caption'; readonly lengthMm: Millimetres }
+  | { readonly look: 'line'; readonly line: number }
 );
 
 /** What a globe shows, in the ball's own frame. Layers run from bottom to top. */

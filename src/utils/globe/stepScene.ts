@@ -16,13 +16,16 @@ export function viewpointOfStep({ step, wrap }: StepFocus): Vector {
       ? viewpointOfWrap(only)
       : viewpointOfGroups([step.wraps.map(({ route }) => route[0])]);
   }
-  return viewpointOfGroups([step.pins, step.tapes.flatMap(({ path }) => path)]);
+  // A path of half a turn or more is in sight from anywhere.
+  const shortPaths = step.tapes.flatMap(({ path }) => (path.length === 2 ? path : []));
+  return viewpointOfGroups([step.pins, shortPaths]);
 }
 
 /** A tape's length stands on the stretch of it that is best in sight. */
 function tagOf({ path, share }: Tape, viewpoint: Vector, circumferenceMm: number): Tag {
   const middles = arcsAlong(path).map(([from, to]) => midpoint(from, to));
   return {
+    look: 'tape',
     point: maxBy(middles, (point) => dot(point, viewpoint)),
     lengthMm: lengthOf(share, circumferenceMm),
   };
@@ -49,6 +52,10 @@ export function stepScene(division: DivisionDef, focus: StepFocus, circumference
       ...threadLayers(normalsOf(wrapped), division),
       { style: 'wrap', circles: normalsOf(wrap ? [wrap] : step.wraps) },
       { style: 'tape', arcs: tapeArcs },
+      {
+        style: 'slide',
+        arcs: isSlide ? step.removes.map((pin, at) => [pin.point, step.sets[at].point]) : [],
+      },
       { style: 'sixWay', dots: [...earlier, step].flatMap(({ crossings }) => crossings) },
     ],
     markers: markersOf(pins, division, {

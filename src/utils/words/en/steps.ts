@@ -110,14 +110,14 @@ export const steps = {
     wrapThrough: {
       title_one: 'Add {{count}} wrap through {{first}} and {{last}}',
       title_other: 'Add {{count}} wraps through {{first}} and {{last}}',
-      text: 'Anchor the thread at {{first}}, the {{color}} pin nearer N, and go right round, back to it.',
+      text: 'Anchor the thread at {{first}} ({{color}}). Each wrap goes right round, back to it.',
     },
     countSpokes: {
       title: 'Count the spokes',
-      text: 'Each of the {{pins, plain}} centers now has ten. Two with only eight are missing the wrap between them.',
+      text: 'Each of the {{pins, plain}} centers now has ten threads running out from it. If some have fewer, a wrap is missing.',
     },
     tackCenters: {
-      title: 'Tack the {{pins, plain}} centers that are still loose',
+      title: 'Tack the {{pins, plain}} loose centers',
       text: 'Gather the threads at each pin and take one stitch over them all.',
     },
     closeCrossings: {
