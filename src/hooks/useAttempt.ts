@@ -11,21 +11,22 @@ export type Attempt = (write: Promise<unknown>, receipt?: Receipt) => Promise<bo
 export function useAttempt(): Attempt {
   const showToast = useToast();
   const words = useWords();
-  return function attempt(write, receipt?): Promise<boolean> {
-    return write.then(
-      () => {
-        if (!receipt) return true;
-        const { message, undo } = receipt;
-        showToast({
-          message,
-          action: undo && { label: words.t('common.undo'), onPress: () => void attempt(undo()) },
-        });
-        return true;
-      },
-      (error) => {
-        showToast({ message: words.t('common.notSaved', { reason: describeFailure(error, words) }) });
-        return false;
-      },
-    );
-  };
+  const { t } = words;
+
+  function fail(error: unknown): false {
+    showToast({ message: t('common.notSaved', { reason: describeFailure(error, words) }) });
+    return false;
+  }
+
+  function succeed(receipt?: Receipt): true {
+    if (!receipt) return true;
+    const { message, undo } = receipt;
+    showToast({
+      message,
+      action: undo && { label: t('common.undo'), onPress: () => void undo().catch(fail) },
+    });
+    return true;
+  }
+
+  return (write, receipt) => write.then(() => succeed(receipt), fail);
 }
