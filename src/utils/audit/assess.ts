@@ -51,7 +51,7 @@ export function assess(readings: Readings): Assessment {
   const evidence = evidenceOf(readings);
   const facts = {
     isObiUnchecked: evidence.blankRows.some(({ kind }) => kind === 'height'),
-    hasOutliers: evidence.observations.some(({ isOutlier }) => isOutlier),
+    hasOutliers: [...evidence.observations, ...evidence.earlier].some(({ isOutlier }) => isOutlier),
   };
   if (evidence.observations.length === 0)
     return { findings: [], withinMm: null, pinBeyondTolerance: null, ...facts };

@@ -50,7 +50,10 @@ export function roundnessFinding(explanation: Explanation, evidence: Evidence): 
     : { kind: 'roundness', spreadMm: toPlaces(widestMm, 1), girths: null };
 }
 
-export function sizeFinding(explanation: Explanation, evidence: Evidence): Finding | undefined {
+export function sizeFinding(
+  explanation: Explanation,
+  evidence: Evidence,
+): (Finding & { kind: 'circumference' }) | undefined {
   const extraMm = explanation.ball[SIZE];
   const matters =
     Math.abs(extraMm) > NOTABLE_SIZE_MM ||

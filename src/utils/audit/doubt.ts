@@ -57,9 +57,12 @@ export function doubtAboutBall(fit: Fit, evidence: Evidence): Finding | undefine
   if (measure.length === 0) return undefined;
   for (const suspect of fit.blamed.filter(({ cause }) => WHOLE_BALL.includes(cause.kind))) {
     const rivals = rivalsOf(fit, suspect);
-    // No row says whether an unseen obi is high or low.
-    if (rivals.length > 0 || suspect.cause.kind === 'obi-height')
-      return ambiguity([suspicionOf(suspect.cause), ...rivals], measure);
+    // No row says whether an unseen obi is high or low, and only a girth tells it from a ball that is slim there.
+    const isUnseen = suspect.cause.kind === 'obi-height';
+    const slim: Suspicion[] =
+      isUnseen && measure.some(({ kind }) => kind === 'girth') ? [{ kind: 'roundness' }] : [];
+    if (isUnseen || rivals.length > 0)
+      return ambiguity([...slim, suspicionOf(suspect.cause), ...rivals], measure);
   }
   return undefined;
 }

@@ -22,8 +22,10 @@ export type Evidence = {
   readonly circumferenceMm: number;
   readonly toleranceMm: number;
   readonly tapeStepMm: number;
-  /** The filled rows. Every vector over rows in the engine is in this order. */
+  /** The filled rows that tell of the ball as it is. Every vector over rows in the engine is in this order. */
   readonly observations: readonly Observation[];
+  /** The filled rows whose pins have since been taken out: a C10's base segments. */
+  readonly earlier: readonly Observation[];
   readonly blankRows: readonly AuditRow[];
   readonly stage: AuditRow['stage'];
   readonly pinsOnBall: readonly Pin[];
@@ -44,21 +46,24 @@ function tapeStepOf(readings: Readings, observations: readonly Observation[]): n
 export function evidenceOf(readings: Readings): Evidence {
   const division = divisionOf(readings.division);
   const verdicts = judgeRows(readings);
-  const observations = verdicts.flatMap(({ row, valueMm, expectedMm, limitMm, isOutlier }) =>
+  const filled = verdicts.flatMap(({ row, valueMm, expectedMm, limitMm, isOutlier }) =>
     valueMm === null
       ? []
       : [{ row, valueMm, expectedMm, deviationMm: valueMm - expectedMm, limitMm, isOutlier }],
   );
   const stage = stageOf(readings);
+  const pinsOnBall = stage === 'centers' ? division.centers : [...division.poles, ...division.obiPins];
+  const isCurrent = ({ row }: Observation): boolean => row.pins.every((pin) => pinsOnBall.includes(pin));
   return {
     division,
     circumferenceMm: readings.circumferenceMm,
     toleranceMm: readings.toleranceMm,
-    tapeStepMm: tapeStepOf(readings, observations),
-    observations,
+    tapeStepMm: tapeStepOf(readings, filled),
+    observations: filled.filter(isCurrent),
+    earlier: filled.filter((observation) => !isCurrent(observation)),
     blankRows: verdicts.filter(({ valueMm }) => valueMm === null).map(({ row }) => row),
     stage,
-    pinsOnBall: stage === 'centers' ? division.centers : [...division.poles, ...division.obiPins],
+    pinsOnBall,
   };
 }
 

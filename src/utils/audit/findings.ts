@@ -25,6 +25,9 @@ export type Suspicion =
   | { readonly kind: 'reading' | 'circumference' | 'roundness' | 'tape-zero' | 'chords' }
   | { readonly kind: 'ring' | 'obi-height' | 'drift' };
 
+/** Why a flagged row is to be read again: it fits nothing around it, no pin is worth moving for it, or its pins are gone. */
+export type Rereading = 'stray' | 'borderline' | 'earlier';
+
 export type PinFinding = Move & {
   readonly kind: 'pin';
   /** Only for S: whether the pins that were set from it share its error. */
@@ -39,8 +42,7 @@ export type Finding =
   | { readonly kind: 'ring'; readonly moves: readonly Move[]; readonly awayMm: number }
   /** Small errors add up along the obi. */
   | { readonly kind: 'drift'; readonly moves: readonly Move[] }
-  /** A `stray` reading fits nothing around it. A `borderline` one is flagged though no pin is worth moving. */
-  | ({ readonly kind: 'reading'; readonly reason: 'stray' | 'borderline' } & RowKey)
+  | ({ readonly kind: 'reading'; readonly reason: Rereading } & RowKey)
   | { readonly kind: 'circumference'; readonly impliedMm: number }
   /** `girths` names the longest and shortest girth rows, unless the bulge lies between them. */
   | {
@@ -52,7 +54,7 @@ export type Finding =
   | { readonly kind: 'chords'; readonly rows: readonly RowKind[] }
   /** Every reading is `offsetMm` too long, whatever its length. */
   | { readonly kind: 'tape-zero'; readonly offsetMm: number }
-  /** The blank rows in `measure` would tell. With none left, the flagged rows are to be read again. */
+  /** The blank rows in `measure` would tell. */
   | {
       readonly kind: 'ambiguous';
       readonly suspects: readonly Suspicion[];

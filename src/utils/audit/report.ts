@@ -1,8 +1,9 @@
 import type { AuditRow } from '../divisions/definition';
+import { TURN } from '../geometry/vector';
 import { methodFinding, roundnessFinding, sizeFinding } from './ballFindings';
 import { ambiguity, doubtAboutBall, rowsThatTell } from './doubt';
 import type { Evidence, Observation } from './evidence';
-import type { Finding } from './findings';
+import type { Finding, Rereading } from './findings';
 import { causesOf, isBlamed, type Explanation } from './fit/explain';
 import { SIZE } from './model/ball';
 import { moveFindings } from './plan/group';
@@ -15,7 +16,7 @@ export type Report = { readonly findings: readonly Finding[]; readonly offsets?:
 /** More stray readings than this are no longer single slips, and the rest cannot be trusted either. */
 const MOST_STRAYS = 3;
 
-const rereading = ({ kind, index }: AuditRow, reason: 'stray' | 'borderline'): Finding => ({
+const rereading = ({ kind, index }: AuditRow, reason: Rereading): Finding => ({
   kind: 'reading',
   row: kind,
   index,
@@ -29,7 +30,12 @@ function waitingFindings({ waiting, awaited }: MovePlan, evidence: Evidence): Fi
 }
 
 /** Gives every flagged row a way forward: a move of one of its pins, more rows to read, or a second reading. */
-function reportOnPins(explanation: Explanation, flagged: readonly Observation[], evidence: Evidence): Report {
+function reportOnPins(
+  explanation: Explanation,
+  flagged: readonly Observation[],
+  circumferenceMm: number,
+  evidence: Evidence,
+): Report {
   const plan = planMoves(explanation, flagged, evidence);
   const suspected = [...plan.pins, ...plan.waiting];
   const leftOver = flagged.filter(({ row }) => !row.pins.some((pin) => suspected.includes(pin)));
@@ -37,7 +43,7 @@ function reportOnPins(explanation: Explanation, flagged: readonly Observation[],
     explanation.hand.name === 'shaky' && leftOver.length > 0
       ? [{ kind: 'unexplained' }]
       : leftOver.map(({ row }) => rereading(row, 'borderline'));
-  const moves = moveFindings(plan, causesOf(explanation), evidence);
+  const moves = moveFindings({ ...plan, radiusMm: circumferenceMm / TURN }, causesOf(explanation), evidence);
   return { findings: [...moves, ...waitingFindings(plan, evidence), ...rereadings], offsets: plan.offsets };
 }
 
@@ -58,10 +64,15 @@ export function report(explanation: Explanation, evidence: Evidence): Report {
   if (obstacle) return { findings: [...strays, obstacle] };
 
   const extraMm = size ? explanation.ball[SIZE] : 0;
-  const flagged = outliers.filter(
-    ({ row, deviationMm, limitMm }) =>
-      !misread.includes(row) && Math.abs(deviationMm - (extraMm * row.share[0]) / row.share[1]) > limitMm,
+  const staysFlagged = ({ row, isOutlier, deviationMm, limitMm }: Observation): boolean =>
+    isOutlier && Math.abs(deviationMm - (extraMm * row.share[0]) / row.share[1]) > limitMm;
+  const flagged = outliers.filter((outlier) => staysFlagged(outlier) && !misread.includes(outlier.row));
+  const earlier = evidence.earlier.filter(staysFlagged).map(({ row }) => rereading(row, 'earlier'));
+  const { findings, offsets } = reportOnPins(
+    explanation,
+    flagged,
+    size?.impliedMm ?? evidence.circumferenceMm,
+    evidence,
   );
-  const { findings, offsets } = reportOnPins(explanation, flagged, evidence);
-  return { findings: [...strays, ...(size ? [size] : []), ...findings], offsets };
+  return { findings: [...strays, ...(size ? [size] : []), ...findings, ...earlier], offsets };
 }

@@ -1,4 +1,3 @@
-import { stageOf } from '../audit/evidence';
 import type { Finding, RowKey, Suspicion } from '../audit/findings';
 import { readingOf, type Readings } from '../audit/readings';
 import type { AuditRow, RowKind } from '../divisions/definition';
@@ -33,11 +32,10 @@ export const hasBlanks = (kind: RowKind, readings: Readings): boolean =>
 
 /** The same readings bring the same advice, so it has to say how to go on if the reading stands. */
 function nextStepFor(row: AuditRow, { reason }: Rereading, readings: Readings): NextStep {
-  const { centers } = divisionOf(readings.division);
+  if (reason === 'earlier') return 'betweenLines';
   if (row.over.length > 0 || row.pins.length === 0) return 'shape';
   if (row.kind === 'height') return 'height';
-  if (stageOf(readings) === 'centers' && !row.pins.every((pin) => centers.includes(pin)))
-    return 'betweenLines';
+
   if (reason === 'borderline') return 'ease';
   const isLong = lengthOf(row.share, readings.circumferenceMm).lt(readingOf(row, readings) ?? 0);
   return isLong && hasBlanks('height', readings) ? 'heights' : 'around';

@@ -19,7 +19,7 @@ const FIRST_PIN = 1 + SHAPE_TERMS;
 /** Small enough to give a derivative, in radians. */
 const NUDGE = 1e-6;
 
-export const auditedPins = memoize(({ centers, obiPins }: Division): Pin[] => [
+const auditedPins = memoize(({ centers, obiPins }: Division): Pin[] => [
   ...new Set([...centers, ...obiPins]),
 ]);
 
@@ -33,7 +33,7 @@ export const perfectBall = (division: Division): number[] =>
 export const shapeOf = (ball: Ball): number[] => SHAPE.map((slot) => ball[slot]);
 
 /** Absurd readings must not shrink the ball to nothing. */
-export const radiusOf = (ball: Ball, { circumferenceMm }: Evidence): number =>
+const radiusOf = (ball: Ball, { circumferenceMm }: Evidence): number =>
   Math.max(circumferenceMm + ball[SIZE], circumferenceMm / 10) / TURN;
 
 export function offsetOf(pin: Pin, ball: Ball, division: Division): Vector {
@@ -68,9 +68,9 @@ export type Survey = {
 };
 
 export function surveyOf(ball: Ball, evidence: Evidence): Survey {
-  const { observations, division } = evidence;
+  const { observations, pinsOnBall } = evidence;
   const radiusMm = radiusOf(ball, evidence);
-  const places = new Map(auditedPins(division).map((pin) => [pin, placed(pin, ball, evidence)]));
+  const places = new Map(pinsOnBall.map((pin) => [pin, placed(pin, ball, evidence)]));
   const pointOf = (stop: Waypoint): Vector => (places.get(stop as Pin) ?? stop).point;
   const slopes = ball.map(() => ({ at: [] as number[], by: [] as number[] }));
   const record = (slot: number, at: number, slope: number): void => {

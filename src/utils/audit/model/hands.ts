@@ -1,5 +1,5 @@
 import type { Evidence } from '../evidence';
-import { auditedPins, SHAPE, SIZE, slotOf } from './ball';
+import { SHAPE, SIZE, slotOf } from './ball';
 import { slotTerm, type Term } from './cause';
 
 /** A maker's everyday scatter, as standard deviations. The readings choose among these. */
@@ -29,10 +29,8 @@ export const readingVarianceOf = ({ readingMm }: Hand, { tapeStepMm }: Evidence)
   readingMm ** 2 + tapeStepMm ** 2 / 12;
 
 /** All that is a little off on any ball. N has no part in it, since it is what the rest is measured against. */
-export function scatterOf({ pinMm }: Hand, { division, circumferenceMm }: Evidence): Term[] {
-  const slots = auditedPins(division)
-    .filter((pin) => pin !== division.poles[0])
-    .map((pin) => slotOf(pin, division));
+export function scatterOf({ pinMm }: Hand, { division, pinsOnBall, circumferenceMm }: Evidence): Term[] {
+  const slots = pinsOnBall.filter((pin) => pin !== division.poles[0]).map((pin) => slotOf(pin, division));
   return [
     ...slots.flatMap((slot) => [slotTerm(slot, pinMm), slotTerm(slot + 1, pinMm)]),
     slotTerm(SIZE, SIZE_MM),

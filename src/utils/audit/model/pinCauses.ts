@@ -4,7 +4,7 @@ import type { Division } from '../../divisions/table';
 import { EPSILON } from '../../geometry/precision';
 import { cross, dot, poleOf, scale, tangentToward, type Vector } from '../../geometry/vector';
 import type { Evidence } from '../evidence';
-import { auditedPins, perfectBall, slotOf } from './ball';
+import { perfectBall, slotOf } from './ball';
 import { slotTerm, type Cause, type Term } from './cause';
 import { axesOf } from './place';
 import { sparseOf } from './sparse';
@@ -90,6 +90,6 @@ function misplaced(pin: Pin, { division, observations }: Evidence): Cause[] {
 
 /** The slips that put pins in the wrong place. */
 export const pinCauses = (evidence: Evidence): Cause[] => [
-  ...auditedPins(evidence.division).flatMap((pin) => misplaced(pin, evidence)),
+  ...evidence.pinsOnBall.flatMap((pin) => misplaced(pin, evidence)),
   ...sharedSlipsOf(evidence.division),
 ];

@@ -44,10 +44,8 @@ export function pinsToMove(offsets: Offsets, flagged: readonly Observation[], ev
   return chosen;
 }
 
-/** The rows still to be read before a pin may be moved: none, once it has all of its required rows at either stage. */
-export function rowsAwaited(pin: Pin, { division, blankRows, stage }: Evidence): AuditRow[] {
-  const own = division.rows.filter((row) => row.isRequired && row.pins.includes(pin));
-  const blank = own.filter((row) => blankRows.includes(row));
-  const isFixed = own.some((row) => blank.every((other) => other.stage !== row.stage));
-  return isFixed ? [] : blank.filter((row) => row.stage === stage);
+/** The rows still to be read before a pin may be moved: the rest of its required rows, at the last stage that has any read. */
+export function rowsAwaited(pin: Pin, { observations, blankRows }: Evidence): AuditRow[] {
+  const stage = observations.filter(({ row }) => row.pins.includes(pin)).pop()?.row.stage;
+  return blankRows.filter((row) => row.isRequired && row.stage === stage && row.pins.includes(pin));
 }

@@ -30,7 +30,9 @@ function untwisted(offsets: Offsets, limitMm: number): Offsets {
         ({ east, north, reach }) => Math.min(Math.hypot(east - twist * reach, north) / limitMm, 1) ** 2,
       ),
     );
-  const best = maxBy([0, ...ring.map(({ east, reach }) => east / reach)], (twist) => -troubleAt(twist));
+  const twists = ring.map(({ east, reach }) => east / reach).sort((a, b) => a - b);
+  const between = twists.slice(1).map((twist, at) => (twist + twists[at]) / 2);
+  const best = maxBy([0, ...twists, ...between], (twist) => -troubleAt(twist));
   return turnedBy(offsets, scale(NORTH, best));
 }
 

@@ -6,7 +6,7 @@ import { rowsToCome, type Evidence, type Observation } from '../evidence';
 import type { Explanation } from '../fit/explain';
 import type { Suspect } from '../fit/problem';
 import { rivalWithout } from '../fit/search';
-import { offsetOf, radiusOf } from '../model/ball';
+import { offsetOf } from '../model/ball';
 import type { Cause } from '../model/cause';
 import { shareFromSouth } from '../model/pinCauses';
 import { moveLimitOf, pinsToMove, rowsAwaited } from './choose';
@@ -32,7 +32,7 @@ function isNorthAtFault({ fit, ball }: Explanation, evidence: Evidence): boolean
   return isFar && rivalWithout(fit, only).cost > fit.cost + NORTH_MARGIN;
 }
 
-export type MovePlan = Plan & {
+export type MovePlan = Pick<Plan, 'pins' | 'offsets'> & {
   /** Pins that seem to be off, but whose rows are too few to say so. */
   readonly waiting: readonly Pin[];
   readonly awaited: readonly AuditRow[];
@@ -68,7 +68,7 @@ export function planMoves(
   return {
     pins: wanted.filter((pin) => !waiting.includes(pin)),
     offsets,
-    radiusMm: radiusOf(ball, evidence),
+
     waiting,
     awaited: waiting.flatMap((pin) => rowsAwaited(pin, evidence)),
   };

@@ -58,6 +58,7 @@ export const advice = {
       'It reads {{value, fine}} where {{expected, fine}} is expected, and no other reading bears that out.',
     borderline:
       'It reads {{value, fine}} where {{expected, fine}} is expected, but the other readings show nothing worth changing there.',
+    earlier: 'It reads {{value, fine}} where {{expected, fine}} is expected.',
     ifSame: {
       shape: 'If it reads the same, look for a bump or a flat place along the way.',
       height: 'If it reads the same, move {{pin}} along its line until it is {{expected, tape}} from N.',
