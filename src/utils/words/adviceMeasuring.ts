@@ -3,13 +3,15 @@ import { readingOf, type Readings } from '../audit/readings';
 import type { AuditRow, RowKind } from '../divisions/definition';
 import { rowAt, rowsOfKind } from '../divisions/rows';
 import { divisionOf } from '../divisions/table';
+import { likelyMeaning } from '../length/likelyMeaning';
 import { lengthOf } from '../length/share';
+import type { Unit } from '../length/units';
 import { twoSentences, type AdviceText } from './adviceText';
 import { joined, rowName } from './names';
 import type { Words } from './words';
 
 type Rereading = Extract<Finding, { kind: 'reading' }>;
-type NextStep = 'shape' | 'height' | 'heights' | 'around' | 'ease' | 'betweenLines';
+type NextStep = 'shape' | 'height' | 'heights' | 'around' | 'ease' | 'betweenLines' | 'typing';
 
 /** More rows than this are named by their sections. */
 const MOST_ROWS_TO_NAME = 4;
@@ -31,14 +33,16 @@ export const hasBlanks = (kind: RowKind, readings: Readings): boolean =>
   rowsOfKind(divisionOf(readings.division), kind).some((row) => readingOf(row, readings) === null);
 
 /** The same readings bring the same advice, so it has to say how to go on if the reading stands. */
-function nextStepFor(row: AuditRow, { reason }: Rereading, readings: Readings): NextStep {
+function nextStepFor(row: AuditRow, { reason }: Rereading, readings: Readings, unit: Unit): NextStep {
+  const valueMm = readingOf(row, readings) ?? 0;
+  const expectedMm = lengthOf(row.share, readings.circumferenceMm).toNumber();
   if (reason === 'earlier') return 'betweenLines';
+  if (reason === 'stray' && likelyMeaning(valueMm, expectedMm, unit)) return 'typing';
   if (row.over.length > 0 || row.pins.length === 0) return 'shape';
   if (row.kind === 'height') return 'height';
 
   if (reason === 'borderline') return 'ease';
-  const isLong = lengthOf(row.share, readings.circumferenceMm).lt(readingOf(row, readings) ?? 0);
-  return isLong && hasBlanks('height', readings) ? 'heights' : 'around';
+  return valueMm > expectedMm && hasBlanks('height', readings) ? 'heights' : 'around';
 }
 
 export function rereadingText(finding: Rereading, readings: Readings, words: Words): AdviceText {
@@ -50,7 +54,7 @@ export function rereadingText(finding: Rereading, readings: Readings, words: Wor
     headline: t(`advice.reading.headline.${row.kind}`, { row: rowName(row, words) }),
     detail: twoSentences(
       t(`advice.reading.${finding.reason}`, { value: readingOf(row, readings) ?? 0, expected }),
-      t(`advice.reading.ifSame.${nextStepFor(row, finding, readings)}`, { pin, expected }),
+      t(`advice.reading.ifSame.${nextStepFor(row, finding, readings, words.unit)}`, { pin, expected }),
       words,
     ),
   };

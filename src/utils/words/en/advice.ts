@@ -65,7 +65,9 @@ export const advice = {
       heights: 'If it reads the same, measure the heights: a pin that is off the obi lengthens its segments.',
       around: 'If it reads the same, measure the other rows of its two pins again too.',
       ease: 'If it reads the same, ease its two pins just enough for it to pass.',
-      betweenLines: 'The pins have left the obi, so read it between the lines, halfway from N to S.',
+      betweenLines:
+        'The pins have left the obi, so read it between the lines, halfway from N to S. If it reads the same, ease those two lines into place.',
+      typing: 'Check the unit and the decimal point as you type it.',
     },
   },
   circumference: {
@@ -120,7 +122,7 @@ export const advice = {
   unexplained: {
     headline: 'The readings disagree with each other. Measure the flagged rows again first.',
     detail:
-      'No placing of the pins would give them all. Keep the tape flat on the ball, and read from the middle of each pin.',
+      'No placing of the pins would give them all. Keep the tape flat on the ball, and read from the middle of each pin. If they read the same, look for bumps on the ball.',
   },
   conclusion: {
     beyondThoughPassing:
