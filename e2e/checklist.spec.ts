@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import axe from 'axe-core';
 import { divisionOf } from '../src/utils/divisions/table';
 import { test } from './fixtures';
 import { button, createProject, tap, VIEWPORTS } from './maker';
@@ -34,7 +34,8 @@ test('a wrap can be seen alone without a tick, and steps open Strip and Audit wi
   await button(page, 'Show U5 → L4 → L10 → U9 on the ball').click();
   for (const label of ['U5', 'L4', 'L10', 'U9']) await expect(onBall(page, label)).toBeVisible();
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(0);
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  await page.evaluate(axe.source);
+  expect(await page.evaluate(async () => (await window.axe.run()).violations)).toEqual([]);
   for (const [key, landing] of [
     ['print-strip', 'strip-print'],
     ['audit-centers', 'audit-row-edge-0'],

@@ -79,13 +79,7 @@ export function ChecklistTab(): ReactElement {
   useKeepAwake();
   const { code } = useDivision();
   const circumferenceMm = useOpenProject((project) => project.circumferenceMm);
-  return (
-    <BallChecklist
-      key={`${code} ${circumferenceMm}`}
-
-      circumferenceMm={circumferenceMm}
-    />
-  );
+  return <BallChecklist key={`${code} ${circumferenceMm}`} circumferenceMm={circumferenceMm} />;
 }
 
 const styles = StyleSheet.create({

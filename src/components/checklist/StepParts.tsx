@@ -70,7 +70,6 @@ export function StepParts({ step, notes, wrapShown, style, onShowWrap, onOpen }:
 
 const styles = StyleSheet.create({
   notes: { rowGap: space.xs },
-
   wrap: {
     maxWidth: 420,
     paddingHorizontal: space.sm,

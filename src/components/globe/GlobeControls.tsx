@@ -9,7 +9,7 @@ import type { GlobeCamera } from '../../utils/globe/camera';
 
 type Props = { camera: GlobeCamera; hasZoom: boolean; onReset?: () => void };
 
-export function GlobeControls({ camera, hasZoom, onReset = camera.reset }: Props): ReactElement {
+export function GlobeControls({ camera, hasZoom, onReset }: Props): ReactElement {
   const { t } = useWords();
   return (
     <Stack gap="xs" style={styles.corner}>
@@ -24,7 +24,7 @@ export function GlobeControls({ camera, hasZoom, onReset = camera.reset }: Props
           />
         </>
       )}
-      <Button label={t('map.resetView')} icon="refresh" iconOnly onPress={onReset} />
+      <Button label={t('map.resetView')} icon="refresh" iconOnly onPress={onReset ?? camera.reset} />
     </Stack>
   );
 }

@@ -16,13 +16,12 @@ type Props = { wraps: readonly Wrap[]; stage: MapStage; onChange: (stage: MapSta
 export function WrapStepper({ wraps, stage, onChange }: Props): ReactElement {
   const { t } = useWords();
   const count = wraps.length;
+  const spoken = (at: number): string =>
+    t('map.wrapWithRoute', { number: at + 1, wraps: count, route: routeName(wraps[at]) });
   const go = (to: MapStage): void => {
     if (typeof to === 'number') announce(spoken(to));
     onChange(to);
   };
-  function spoken(at: number): string {
-    return t('map.wrapWithRoute', { number: at + 1, wraps: count, route: routeName(wraps[at]) });
-  }
   // From either end, Next starts at the first wrap.
   const next = typeof stage !== 'number' ? 0 : stage + 1 < count ? stage + 1 : 'final';
   const previous = typeof stage !== 'number' ? count - 1 : stage > 0 ? stage - 1 : 'base';
