@@ -1,3 +1,5 @@
-import { createWords } from '../src/utils/words/words';
+import type { Unit } from '../src/utils/length/units';
+import { createWords, type Words } from '../src/utils/words/words';
 
-export const english = createWords({ unit: 'mm' });
+export const englishIn = (unit: Unit): Words => createWords({ unit });
+export const english = englishIn('mm');

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useWords } from '../context/WordsContext';
 import { parseLength } from '../utils/length/parseLength';
+import { MM_PER } from '../utils/length/units';
 import { checkPrint } from '../utils/strip/printCheck';
 import { describeInputProblem } from '../utils/words/inputProblem';
 import { describePrintCheck, LINE_LENGTHS, type PrintVerdict } from '../utils/words/printCheck';
@@ -26,6 +27,8 @@ export type PrintCheckForm = {
 
 /** A shorter text may still be on its way to a reading, and gets no error yet. */
 const FULL_READING_LENGTH = 3;
+/** A true reading in inches begins so, and alone that would fail the print. */
+const RULER_WHOLE_INCHES = String(Math.floor(LINE_LENGTHS.rulerMm / MM_PER.in));
 
 export function usePrintCheck(presentScale: number): PrintCheckForm {
   const project = useOpenProject(({ circumferenceMm, toleranceMm, paper }) => ({
@@ -40,9 +43,10 @@ export function usePrintCheck(presentScale: number): PrintCheckForm {
   const [chosenStamp, setStamp] = useState<Stamp | null>(null);
   const stamp = presentScale === 1 ? 'none' : chosenStamp;
 
-  const parsed = parseLength(text);
+  const parsed = parseLength(text, words.unit);
   const sheet = { ...project, presentScale, stampedScale: stamp === 'present' ? presentScale : 1 };
-  const check = parsed.kind === 'length' ? checkPrint(parsed.valueMm, sheet) : null;
+  const awaitsFraction = !isEntered && words.unit === 'in' && text.trim() === RULER_WHOLE_INCHES;
+  const check = parsed.kind === 'length' && !awaitsFraction ? checkPrint(parsed.valueMm, sheet) : null;
   const judged = stamp === 'none' || stamp === 'present' ? check : null;
   const problem =
     parsed.kind === 'invalid'

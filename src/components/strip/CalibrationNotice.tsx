@@ -15,9 +15,11 @@ import { PrintCheckDialog } from './PrintCheckDialog';
 type Props = PrinterCorrection & { paper: Paper };
 
 export function CalibrationNotice({ paper, scale, setScale }: Props): ReactElement {
-  const { t } = useWords();
+  const { t, unit } = useWords();
   const [isChecking, setChecking] = useState(false);
   const isCorrected = scale !== 1;
+  // In inches the short line ends on a thirty-second, which is hard to read off a rule.
+  const lineMm = unit === 'in' ? LINE_LENGTHS.rulerMm : LINE_LENGTHS.lineMm;
   return (
     <Notice
       testID="calibration-notice"
@@ -28,7 +30,7 @@ export function CalibrationNotice({ paper, scale, setScale }: Props): ReactEleme
     >
       <Row wraps gap="xs">
         <Text variant="small" isFixed style={styles.words}>
-          {t('strip.notice.body', { ...LINE_LENGTHS, paper: t(`sheet.paper.${paper}`) })}
+          {t('strip.notice.body', { lineMm, paper: t(`sheet.paper.${paper}`) })}
           {isCorrected && t('strip.sentenceSeparator')}
           {isCorrected && (
             <Text variant="label" isFixed>

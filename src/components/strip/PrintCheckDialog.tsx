@@ -10,6 +10,7 @@ import { useWords } from '../../context/WordsContext';
 import { STAMPS, usePrintCheck } from '../../hooks/usePrintCheck';
 import { formatScale } from '../../utils/strip/correction';
 import { LINE_LENGTHS } from '../../utils/words/printCheck';
+import { FractionKeys } from '../length/FractionKeys';
 
 type Props = { scale: number; onCorrect: (scale: number) => void; onClose: () => void };
 
@@ -46,6 +47,7 @@ export function PrintCheckDialog({ scale, onCorrect, onClose }: Props): ReactEle
         onChangeText={form.setText}
         onBlur={form.finishTyping}
       />
+      {unit === 'in' && <FractionKeys text={form.text} onChange={form.setText} />}
       {form.needsStamp && <Notice role="alert" title={t('strip.check.chooseSheet')} />}
       {form.stamp === 'other' && <Notice role="alert" tone="caution" title={t('strip.check.olderSheet')} />}
       {verdict && (

@@ -6,6 +6,7 @@ import { openTab, press, renderApp, settle, tap, type } from '../../../testing/r
 import { sampleProject } from '../../../testing/sampleProject';
 import { createMemoryStore } from '../../utils/storage/memoryStore';
 import { loadCorrection } from '../../utils/storage/printerCorrection';
+import { saveSettings } from '../../utils/storage/settings';
 import { loadStartingPaper } from '../../utils/storage/startingPaper';
 
 jest.useFakeTimers();
@@ -119,6 +120,20 @@ test('the check takes either line, and a correction that cannot be saved is expl
   expect(screen.getByTestId('calibration-notice')).not.toHaveTextContent(/Print is corrected/);
   await press('Correct for this printer');
   expect(screen.getByTestId('calibration-notice')).toHaveTextContent(/Print is corrected to 104.2%/);
+});
+
+test('in inches the check names the inch ruler, and takes its length with no slash', async () => {
+  const store = createMemoryStore();
+  await saveSettings(store, { unit: 'in' });
+  await openStrip('Kiku', { store });
+  expect(screen.getByTestId('calibration-notice')).toHaveTextContent(/Measure the 7 7\/8 in/);
+  await measure('7');
+  expect(screen.queryByTestId('print-check-result')).toBeNull();
+  await press('7/8');
+  expect(screen.getByTestId('print-check-result')).toHaveTextContent(/Good to use/);
+  await press('9/16');
+  await press('Correct for this printer');
+  expect(await loadCorrection(store, 'a4')).toBeCloseTo(7.874 / 7.5625, 3);
 });
 
 test('the paper chosen last is offered for the next project', async () => {

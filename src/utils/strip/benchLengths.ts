@@ -6,7 +6,7 @@ import type { Subject } from './subject';
 import { BODY, heading, paragraph } from './typography';
 
 const ROW_HEIGHT = 4.6;
-const VALUE_WIDTH = 15;
+const VALUE_WIDTH = 18;
 const NAME_LEFT = VALUE_WIDTH + 3;
 const GUTTER = 8;
 
@@ -37,6 +37,8 @@ function positionsOf({ division, circumferenceMm, words }: Subject): string {
   const positions = obiPositions(division, circumferenceMm);
   const others = division.obiPins
     .map(({ label }, at) => words.t('sheet.lengths.position', { label, atMm: positions[at] }))
+    // A line must not break between whole inches and their fraction.
+    .map((position) => position.replace(/ /g, '\u00A0'))
     .slice(1);
   return words.t('sheet.lengths.positions', { unit: words.unit, positions: joined(others, words) });
 }

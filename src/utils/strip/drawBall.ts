@@ -10,6 +10,8 @@ export type BallView = {
   readonly orientation: Orientation;
   readonly lines: readonly (Pick<PathShape, 'weight' | 'dash'> & { readonly normals: readonly Vector[] })[];
   readonly pins: readonly Pin[];
+  /** Tagged where the others leave room. */
+  readonly minorPins?: readonly Pin[];
 };
 
 /** Short straight steps, so that a pin target stays the only curve in the file. They stray 0.04 mm at most. */
@@ -42,7 +44,7 @@ function tag(text: string, [x, y]: Point): Shape[] {
 }
 
 /** The near side of the ball about the origin, as the globe projects it. */
-export function drawBall({ orientation, lines, pins }: BallView, radius: number): Shape[] {
+export function drawBall({ orientation, lines, pins, minorPins = [] }: BallView, radius: number): Shape[] {
   const globe = projectionOf({ orientation, zoom: 1 }, { width: 0, height: 0 });
   const projection = { ...globe, centerX: 0, centerY: 0, radius };
   const onPaper = (inView: Vector): Point => {
@@ -58,12 +60,13 @@ export function drawBall({ orientation, lines, pins }: BallView, radius: number)
   );
 
   // Toward the rim the pins crowd, and the nearer one keeps its tag.
-  const nearFirst = pins
-    .map((pin) => ({ text: pin.label, inView: globe.toView(pin.point) }))
-    .filter(({ inView }) => inView[2] > -EPSILON)
-    .sort((a, b) => b.inView[2] - a.inView[2]);
+  const nearFirst = (group: readonly Pin[]) =>
+    group
+      .map((pin) => ({ text: pin.label, inView: globe.toView(pin.point) }))
+      .filter(({ inView }) => inView[2] > -EPSILON)
+      .sort((a, b) => b.inView[2] - a.inView[2]);
   const tagged: { text: string; at: Point }[] = [];
-  for (const { text, inView } of nearFirst) {
+  for (const { text, inView } of [pins, minorPins].flatMap(nearFirst)) {
     const [x, y] = onPaper(inView);
     const isClear = tagged.every(
       ({ at }) => Math.abs(at[0] - x) > 2 * TAG.x || Math.abs(at[1] - y) > 2 * TAG.y,

@@ -1,3 +1,4 @@
+import { middlesOf } from '../divisions/pins';
 import { finalCirclesOf } from '../divisions/wraps';
 import { NORTH } from '../geometry/vector';
 import { facing, HOME } from '../globe/orientation';
@@ -34,6 +35,7 @@ function mapsOf({ division, words: { t } }: Subject): TitledView[] {
     {
       ...final,
       note: t('sheet.drawing.added'),
+      minorPins: middlesOf(division),
       lines: [kept, { normals: addedWraps.map((wrap) => wrap.normal), weight: HEAVY }],
     },
   ];

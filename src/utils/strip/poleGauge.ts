@@ -1,10 +1,11 @@
-import { clamp, range } from '../collections';
+import { clamp } from '../collections';
 import { baseLengths } from '../divisions/lengths';
 import { lengthOf } from '../length/share';
 import { captionKey, HALF_WIDTH, LOWER_LANE, UPPER_LANE, type Band, type Feature } from './band';
+import { ticksAlong } from './graduation';
 import { FINE, snugLabel, upright, type Point, type Shape } from './shapes';
 import type { Subject } from './subject';
-import { pinTarget, setupMark, tickLength } from './symbols';
+import { pinTarget, setupMark } from './symbols';
 import { emsOf } from './textWidth';
 
 const LEAD_MM = 4;
@@ -24,7 +25,7 @@ function namedMark(text: string, atMm: number, symbol: (spot: Point) => Shape[],
 }
 
 export function poleGauge({ name, division, circumferenceMm, words }: Subject, roomMm: number): Band {
-  const { t, length } = words;
+  const { t, length, unit } = words;
   const { gaugeMark } = division;
   const obiMm = baseLengths(division, circumferenceMm).obi.toNumber();
   const markMm = gaugeMark ? lengthOf(gaugeMark.share, circumferenceMm).toNumber() : obiMm;
@@ -40,7 +41,7 @@ export function poleGauge({ name, division, circumferenceMm, words }: Subject, r
       : []),
     namedMark(t('sheet.gauge.mark.obi'), obiMm, setupMark, tailMm - 1.6),
   ];
-  const millimetres = range(Math.ceil(rulerEndMm - 0.4));
+  const ticks = ticksAlong(rulerEndMm, unit);
   const hasRoomForFigure = (atMm: number): boolean =>
     atMm < rulerEndMm - 4 && marks.every((mark) => mark.atMm < atMm - 1.2 || mark.atMm > atMm + 4.9);
   const summary = t(`sheet.gauge.marks.${gaugeMark?.sets ?? 'obi'}`, { markMm, obiMm });
@@ -48,13 +49,13 @@ export function poleGauge({ name, division, circumferenceMm, words }: Subject, r
     startMm: -LEAD_MM,
     endMm: Math.max(rulerEndMm, Math.min(rulerEndMm + handleMm, roomMm - LEAD_MM)),
     marks,
-    ticks: millimetres.map((atMm) => ({
+    ticks: ticks.map(({ atMm, length: reach }) => ({
       atMm,
-      shapes: [upright(atMm, HALF_WIDTH - tickLength(atMm), HALF_WIDTH, FINE)],
+      shapes: [upright(atMm, HALF_WIDTH - reach, HALF_WIDTH, FINE)],
     })),
-    tickLabels: millimetres
-      .filter((atMm) => atMm % 10 === 0 && hasRoomForFigure(atMm))
-      .map((atMm) => ({
+    tickLabels: ticks
+      .filter(({ atMm, isWhole }) => isWhole && hasRoomForFigure(atMm))
+      .map(({ atMm }) => ({
         atMm,
         shapes: [snugLabel(length(atMm, 'fineFigure'), [atMm + 0.3, 1.6], { size: 1.8, width: 3.2 })],
       })),

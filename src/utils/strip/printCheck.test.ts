@@ -1,15 +1,16 @@
 import * as fc from 'fast-check';
-import { english } from '../../../testing/words';
+import { english, englishIn } from '../../../testing/words';
+import { parseLength } from '../length/parseLength';
 import { describePrintCheck } from '../words/printCheck';
 import { checkPrint } from './printCheck';
 
 const PLAIN = { circumferenceMm: 400, toleranceMm: 2, paper: 'a4', stampedScale: 1, presentScale: 1 };
 const CORRECTED = 200 / 192;
 
-function checked(measuredMm, changes = {}) {
+function checked(measuredMm, changes = {}, words = english) {
   const sheet = { ...PLAIN, ...changes };
   const check = checkPrint(measuredMm, sheet);
-  return { ...check, ...describePrintCheck(check, sheet, english) };
+  return { ...check, ...describePrintCheck(check, sheet, words) };
 }
 
 test('a ruler within 0.5 mm is good, and the result says how fine the check is', () => {
@@ -84,4 +85,30 @@ test('whichever sheet is measured, Print is true once the remedy is taken', () =
     }),
     { numRuns: 500 },
   );
+});
+
+test.each([
+  ['7 7/8', 400, /^Good to use.*15 3\/4 in strip to about 0.04 in/],
+  ['7 9/16', 400, /5\/8 in too short.*resize the sheet to 104.1%/],
+  ['7 27/32', 100, /0.02 in too short.*within your 0.08 in tolerance/],
+  ['1 7/8', 400, /3\/4 in too short.*measure the 7 7\/8 in ruler/],
+])('%s inches on a %d mm ball is answered in inches', (typed, circumferenceMm, answer) => {
+  const { headline, detail } = checked(
+    parseLength(typed, 'in').valueMm,
+    { circumferenceMm },
+    englishIn('in'),
+  );
+  expect(`${headline} ${detail}`).toMatch(answer);
+  expect(headline + detail).not.toContain('mm');
+});
+
+test('from half size to 141%, a line read off an inch rule is known for itself, and corrects to 0.25%', () => {
+  const readOff = (lengthMm) => parseLength(`${Math.round((lengthMm / 25.4) * 32) / 32}`, 'in').valueMm;
+  for (let percent = 50; percent <= 141; percent++) {
+    const [ruler, line] = [2, 0.5].map((mm) => checkPrint(readOff(mm * percent), PLAIN));
+    expect([ruler.isLongLine, line?.isLongLine ?? false]).toEqual([true, false]);
+    expect(ruler.isGood).toBe(percent === 100);
+    if (percent !== 100 && Math.abs(percent - 100) < 10)
+      expect(Math.abs(ruler.remedy.scale * percent - 100)).toBeLessThan(0.25);
+  }
 });

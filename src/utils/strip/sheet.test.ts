@@ -1,8 +1,9 @@
 import { PDFDocument, StandardFonts } from '@cantoo/pdf-lib';
 import * as fc from 'fast-check';
-import { english } from '../../../testing/words';
+import { english, englishIn } from '../../../testing/words';
 import { range } from '../collections';
 import { DIVISION_CODES } from '../divisions/table';
+import { UNITS } from '../length/units';
 import { layOutSheet } from './sheet';
 
 const LIMITS = { a4: 277, letter: 259 };
@@ -34,8 +35,8 @@ const sweep = (check) =>
   fc.assert(fc.property(fc.noBias(requests), check), { examples: corners, numRuns: corners.length + 80 });
 
 const lengthOf = ({ from, to, hasTab }) => to - from + (hasTab ? 10 : 0);
-const textsOf = (request) =>
-  layOutSheet({ ...KIKU, ...request }, english).shapes.flatMap((shape) => shape.text ?? []);
+const textsOf = (request, words = english) =>
+  layOutSheet({ ...KIKU, ...request }, words).shapes.flatMap((shape) => shape.text ?? []);
 
 /** [left, top, right, bottom]. A text counts at the full width that it may take, as in any language. */
 function boxOf({ kind, text, at, size, width, anchor, points, center, radius, weight }) {
@@ -88,8 +89,9 @@ function cutPieces({ shapes, stripPieces, gaugePieces }, scale) {
   });
 }
 
-test('all ink is inside 10 mm margins, and no label touches another or a line', () => {
-  sweep((request) => void expect(faultsOf(layOutSheet(request, english))).toEqual([]));
+test.each(UNITS)('in %s all ink is inside 10 mm margins, and no label touches another or a line', (unit) => {
+  const words = englishIn(unit);
+  sweep((request) => void expect(faultsOf(layOutSheet(request, words))).toEqual([]));
 });
 
 test('that holds too in a language of full-width letters, as many as English has', () => {
@@ -121,28 +123,32 @@ test('pieces fit the paper, meet end to end, leave no sliver, and join 5 mm or m
   });
 });
 
-test('every piece is 5 mm wide and names its ball, and English shrinks no label below legibility', async () => {
-  const pdf = await PDFDocument.create();
-  const fonts = [StandardFonts.Helvetica, StandardFonts.HelveticaBold].map((font) =>
-    pdf.embedStandardFont(font),
-  );
-  const printedSize = ({ text, size, width, isBold }) =>
-    Math.min(size, width / fonts[Number(!!isBold)].widthOfTextAtSize(text, 1));
-  sweep((request) => {
-    const { name, division, circumferenceMm, scale } = request;
-    for (const { box, labels } of cutPieces(layOutSheet(request, english), scale)) {
-      expect((box[3] - box[1]) / scale).toBeCloseTo(5, 6);
-      expect(labels.map(({ text }) => text)).toEqual(
-        expect.arrayContaining([name, `${division} · ${circumferenceMm} mm`]),
-      );
-      const leastFor = (text) => (/^[EJ]\d+$/.test(text) ? 1.8 : text === LONG_NAME ? 1.2 : 1.4);
-      const tiny = labels.filter(
-        (label) => !/^(WW|菊)/.test(label.text) && printedSize(label) < leastFor(label.text) * scale,
-      );
-      expect(tiny).toEqual([]);
-    }
-  });
-});
+test.each(UNITS)(
+  'in %s every piece is 5 mm wide and names its ball, with no label shrunk past legibility',
+  async (unit) => {
+    const words = englishIn(unit);
+    const pdf = await PDFDocument.create();
+    const fonts = [StandardFonts.Helvetica, StandardFonts.HelveticaBold].map((font) =>
+      pdf.embedStandardFont(font),
+    );
+    const printedSize = ({ text, size, width, isBold }) =>
+      Math.min(size, width / fonts[Number(!!isBold)].widthOfTextAtSize(text, 1));
+    sweep((request) => {
+      const { name, division, circumferenceMm, scale } = request;
+      for (const { box, labels } of cutPieces(layOutSheet(request, words), scale)) {
+        expect((box[3] - box[1]) / scale).toBeCloseTo(5, 6);
+        expect(labels.map(({ text }) => text)).toEqual(
+          expect.arrayContaining([name, `${division} · ${words.length(circumferenceMm, 'fine')}`]),
+        );
+        const leastFor = (text) => (/^[EJ]\d+$/.test(text) ? 1.8 : text === LONG_NAME ? 1.2 : 1.4);
+        const tiny = labels.filter(
+          (label) => !/^(WW|菊)/.test(label.text) && printedSize(label) < leastFor(label.text) * scale,
+        );
+        expect(tiny).toEqual([]);
+      }
+    });
+  },
+);
 
 test.each(['a4', 'letter'])('C = 400 on %s is two pieces, 15 mm from the short edges', (paper) => {
   for (const division of DIVISION_CODES) {
@@ -177,10 +183,40 @@ test.each([
   expect([inBase, arcs.length - inBase]).toEqual([base, final]);
 });
 
+test('a C8’s final map shows where its flagged edge middles go', () => {
+  expect(textsOf({ division: 'C8' }).join('|')).toMatch(/Final map.*\|E1\|.*\|M1\|/);
+});
+
 test('as room runs out the maps go first, then the lengths, and the flags stay', () => {
   const partsOf = (request) =>
     textsOf(request).filter((text) => ['Pin flags', 'Bench lengths', 'Final map'].includes(text));
   expect(partsOf({ circumferenceMm: 700 })).toEqual(['Pin flags', 'Bench lengths', 'Final map']);
   expect(partsOf({ circumferenceMm: 1000, paper: 'letter' })).toEqual(['Pin flags', 'Bench lengths']);
   expect(partsOf({ circumferenceMm: 1000, paper: 'letter', scale: 1 / 0.9 })).toEqual(['Pin flags']);
+});
+
+test('a maker in centimetres sees no millimetres, and one in inches only beside the calibration lines', () => {
+  const inMillimetres = (unit) => textsOf({}, englishIn(unit)).filter((text) => /\bmm\b/.test(text));
+  expect([inMillimetres('cm'), inMillimetres('in')]).toEqual([[], ['200 mm', '50 mm']]);
+  expect(textsOf({}, englishIn('in')).join('|')).toMatch(
+    /7 7\/8 in\|1\|2\|3\|4\|5\|6\|7\|.*1 31\/32 in.*2 25\/32 in\|Center to center.*E2\u00A0at\u00A01\u00A09\/16/,
+  );
+});
+
+test('in inches the ruler and the gauge have a tick at every thirty-second', () => {
+  const sheet = layOutSheet(KIKU, englishIn('in'));
+  const uprights = sheet.shapes.flatMap(({ points }) =>
+    points?.length === 2 && points[0][0] === points[1][0] ? [points] : [],
+  );
+  const ruler = sheet.shapes.find(
+    ({ points }) => points && Math.abs(points[1][0] - points[0][0] - 200) < 1e-9,
+  );
+  const [zero, y] = ruler.points[0];
+  const gauge = cutPieces(sheet, 1).at(-1).box;
+  const thirtySeconds = (ticks, from) => ticks.map(([[x]]) => Number((((x - from) / 25.4) * 32).toFixed(6)));
+  const onRuler = uprights.filter(([foot, tip]) => foot[1] === y && tip[1] < y);
+  const onGauge = uprights.filter(([tip, foot]) => foot[1] === gauge[3] && tip[1] > gauge[3] - 2.5);
+  expect(thirtySeconds(onRuler, zero)).toEqual(range(252).slice(1));
+  // The gauge's pole is 4 mm from its end, and its ruler runs 9.5 mm past the obi at 100 mm.
+  expect(thirtySeconds(onGauge, gauge[0] + 4)).toEqual(range(138));
 });

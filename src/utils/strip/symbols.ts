@@ -40,7 +40,3 @@ export const cutLine = (x: number, top: number, bottom: number): Shape => uprigh
 
 export const landingLine = (x: number, top: number, bottom: number): Shape =>
   upright(x, top, bottom, REGULAR, 0.6);
-
-/** Every fifth and tenth tick of a ruler is longer. */
-export const tickLength = (millimetre: number): number =>
-  millimetre % 10 === 0 ? 1.5 : millimetre % 5 === 0 ? 1.1 : 0.65;

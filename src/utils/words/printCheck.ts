@@ -41,12 +41,15 @@ export function describePrintCheck(check: PrintCheck, sheet: MeasuredSheet, word
     };
   }
   const errorMm = Math.abs(check.errorMm);
+  const isWithinTolerance = errorMm <= toleranceMm;
+  // It is then compared with the tolerance, and may be less than the finest mark of an inch tape.
+  const error = words.length(errorMm, isWithinTolerance ? 'tolerance' : 'fine');
   const papers = { paper: t(`sheet.paper.${paper}`), otherPaper: t(`sheet.paper.${otherPaperThan(paper)}`) };
   return {
     tone: 'fail',
-    headline: t(check.errorMm < 0 ? 'strip.check.tooShort' : 'strip.check.tooLong', { errorMm }),
+    headline: t(check.errorMm < 0 ? 'strip.check.tooShort' : 'strip.check.tooLong', { error }),
     detail: detailOf(
-      errorMm <= toleranceMm && t('strip.check.withinTolerance', facts),
+      isWithinTolerance && t('strip.check.withinTolerance', facts),
       check.cause && t(`strip.check.cause.${check.cause}`, papers),
     ),
   };

@@ -4,6 +4,7 @@ export const map = {
   final: 'Final map',
   globe: '{{division}} ball. Drag or use the arrow keys to turn it.',
   resetView: 'Reset view',
+  showColorway: 'Show colorway',
   previousWrap: 'Previous wrap',
   nextWrap: 'Next wrap',
   stepThrough: 'Step through the {{wraps, plain}} added wraps',

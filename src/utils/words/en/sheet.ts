@@ -35,7 +35,7 @@ export const sheet = {
   },
   lengths: {
     heading: 'Bench lengths',
-    positions: 'Each obi pin from E1, in {{unit}}: {{positions}}.',
+    positions: 'Each obi pin from E1 ({{unit}}): {{positions}}.',
     position: '{{label}}\u00A0at\u00A0{{atMm, tapeFigure}}',
   },
   drawing: {

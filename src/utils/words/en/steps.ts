@@ -49,7 +49,7 @@ export const steps = {
     },
     obiSpacing: {
       title: 'Space the obi pins',
-      text: 'Lay the strip round the obi with its mark 1 at {{first}}, the {{color}} pin. Move each pin to its number, {{opposite}} first. They end up {{length, tape}} apart, and this far from {{first}}:',
+      text: 'Lay the strip round the obi with its {{first}} target on the {{color}} pin. Move each pin to its own target, {{opposite}} first. They end up {{length, tape}} apart, and this far from {{first}}:',
     },
     auditBase: {
       title: 'Audit the pins',

@@ -39,16 +39,16 @@ export const strip = {
     neitherLine: 'That fits neither line. It should be near {{rulerMm, fine}} or {{lineMm, fine}}.',
     good: 'Good to use.',
     lineIsRight: 'The {{lineMm, fine}} line is right.',
-    tooShort: 'This strip is {{errorMm, fine}} too short; do not use it.',
-    tooLong: 'This strip is {{errorMm, fine}} too long; do not use it.',
+    tooShort: 'This strip is {{error}} too short; do not use it.',
+    tooLong: 'This strip is {{error}} too long; do not use it.',
     precision:
-      'A reading to {{stepMm, fine}} checks this {{circumferenceMm, fine}} strip to about {{doubtMm, fine}}.',
+      'A reading to {{stepMm, tolerance}} checks this {{circumferenceMm, fine}} strip to about {{doubtMm, tolerance}}.',
     coarseLine:
-      'That is coarser than your {{toleranceMm, fine}} tolerance, so measure the {{rulerMm, fine}} ruler too.',
+      'That is coarser than your {{toleranceMm, tolerance}} tolerance, so measure the {{rulerMm, fine}} ruler too.',
     coarseRuler:
-      'That is coarser than your {{toleranceMm, fine}} tolerance, so measure the joined strip too.',
+      'That is coarser than your {{toleranceMm, tolerance}} tolerance, so measure the joined strip too.',
     withinTolerance:
-      'That is within your {{toleranceMm, fine}} tolerance, but a true ruler reads within {{stepMm, fine}}. This print is out of scale, and would use up tolerance that the pins need.',
+      'That is within your {{toleranceMm, tolerance}} tolerance, but a true ruler reads within {{stepMm, tolerance}}. This print is out of scale, and would use up tolerance that the pins need.',
     cause: {
       otherPaper:
         'Likely cause: this {{paper}} sheet was fitted to {{otherPaper}} paper. Choose the paper that is in the printer.',
