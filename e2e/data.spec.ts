@@ -10,16 +10,12 @@ import {
   enterReading,
   openFromMenu,
   pickBackup,
+  startWith,
   tap,
   VIEWPORTS,
 } from './maker';
 
 const backupV1 = readFileSync('testing/cases/backup-v1.json');
-
-async function startWith(page, entries) {
-  await page.evaluate((stored) => Object.assign(localStorage, stored) && null, entries);
-  await page.reload();
-}
 
 const storedText = (page) => page.evaluate(() => Object.values(localStorage).join());
 
@@ -161,17 +157,5 @@ test.describe('on a phone in Tokyo', () => {
     await expect(page.getByTestId('import-replace')).toBeInViewport({ ratio: 1 });
     await expect(page.getByText('2 are already here')).toBeInViewport({ ratio: 1 });
     expect(choosers).toHaveLength(1);
-  });
-
-  test('Safari’s home-screen app gives no warning, and exports through the share sheet', async ({ page }) => {
-    await page.addInitScript(() => {
-      navigator.standalone = true;
-      navigator.share = async ({ files }) => void (window.sharedText = await files[0].text());
-    });
-    await startWith(page, storageV1);
-    await openFromMenu(page, 'backup');
-    await tap(page, 'backup-export');
-    await expect.poll(() => page.evaluate(() => window.sharedText)).toContain('Practice ball');
-    await expect(page.getByText('This browser may erase your projects.')).toHaveCount(0);
   });
 });

@@ -18,6 +18,12 @@ export const tap = (page: Page, testId: string): Promise<void> => page.getByTest
 export const button = (scope: Page | Locator, name: string): Locator =>
   scope.getByRole('button', { name, exact: true });
 
+/** Launches the app again with these keys in its storage. */
+export async function startWith(page: Page, entries: Record<string, string>): Promise<void> {
+  await page.evaluate((stored) => void Object.assign(localStorage, stored), entries);
+  await page.reload();
+}
+
 export async function createProject(
   page: Page,
   division: string,

@@ -11,13 +11,17 @@ const PRINT_LOAD_TIMEOUT_MS = 10_000;
 const urlOf = (bytes: Uint8Array, type: string): string =>
   URL.createObjectURL(new Blob([bytes as BlobPart], { type }));
 
+/** Only Apple's WebKit has this flag, which is false in a tab. Every browser on an iPad is built on it. */
+const isAppleWebKit = (): boolean => 'standalone' in navigator;
+const isAppleHomeScreenApp = (): boolean => (navigator as { standalone?: boolean }).standalone === true;
+
 /** The frame has to outlive the dialog, so it stays until the next print. */
 let printFrame: HTMLIFrameElement | undefined;
 
-/** Prints the PDF itself, through the browser's viewer in a hidden frame. */
+/** Prints the PDF itself, through the browser's viewer in a hidden frame. An iPad would print that frame blank. */
 const print: Services['print'] = (pdf) =>
   new Promise<Outcome>((resolve) => {
-    if (navigator.pdfViewerEnabled === false) return resolve('unavailable');
+    if (navigator.pdfViewerEnabled === false || isAppleWebKit()) return resolve('unavailable');
     if (printFrame) URL.revokeObjectURL(printFrame.src);
     printFrame?.remove();
     const frame = (printFrame = document.createElement('iframe'));
@@ -37,16 +41,15 @@ const print: Services['print'] = (pdf) =>
     document.body.append(frame);
   });
 
-/** Only Safari has this flag. */
-const isAppleHomeScreenApp = (): boolean => (navigator as { standalone?: boolean }).standalone === true;
-
 /** Safari's seven-day rule spares a home-screen app. */
 const isStoragePersistent = async (): Promise<boolean> =>
   isAppleHomeScreenApp() || ((await navigator.storage?.persisted?.().catch(() => false)) ?? false);
 
 const share: Services['share'] = async ({ name, mimeType, bytes }) => {
   // In such an app a download does nothing, or opens a page with no way back.
-  if (isAppleHomeScreenApp() && navigator.share) {
+  if (isAppleHomeScreenApp()) {
+    // Over plain HTTP there is no share sheet either.
+    if (!navigator.share) return 'unavailable';
     return navigator.share({ files: [new File([bytes as BlobPart], name, { type: mimeType })] }).then(
       (): Outcome => 'done',
       (error): Outcome => (error?.name === 'AbortError' ? 'cancelled' : 'unavailable'),
