@@ -1,9 +1,12 @@
 import * as fc from 'fast-check';
+import additions from '../../../testing/cases/backup-v1-additions.json';
 import backupV1 from '../../../testing/cases/backup-v1.json';
 import { sampleProject } from '../../../testing/sampleProject';
 import { range } from '../collections';
 import { english } from '../../../testing/words';
 import { saveNote } from '../project/childEdits';
+import { createMemoryStore } from '../storage/memoryStore';
+import { createRepository } from '../storage/repository';
 import { describeFailure } from '../words/failure';
 import { readBackup } from './readBackup';
 import { writeBackup } from './writeBackup';
@@ -24,6 +27,28 @@ function edited(path, value) {
 test('the version 1 fixture imports, and exports again with identical fields', async () => {
   const { bytes } = writeBackup(await read(clean), backupV1.exportedAt);
   expect(Buffer.from(bytes).toString()).toBe(`${clean}\n`);
+});
+
+test('the additions to version 1 pass through import, storage and export with every field', async () => {
+  const store = createMemoryStore();
+  await createRepository(store).replaceAll(await read(JSON.stringify(additions)));
+  const { projects } = await createRepository(store).list();
+  expect(JSON.parse(Buffer.from(writeBackup(projects, additions.exportedAt).bytes))).toEqual(additions);
+  const [s12, s16, c8] = projects;
+  expect([s12.division, s12.possibleMove.pins]).toEqual(['S12', ['E4']]);
+  expect(new Set(s12.measurements.map(({ kind }) => kind))).toEqual(
+    new Set(['girth', 'pole', 'height', 'segment']),
+  );
+  expect(s16).toMatchObject({
+    division: 'S16',
+    circumferenceMm: 412.5,
+    checklist: [{ circumferenceMm: 400 }],
+  });
+  expect([c8.mapWrap, c8.measurements[0].outdated, c8.pairs.some((pair) => pair.outdated)]).toEqual([
+    2,
+    true,
+    true,
+  ]);
 });
 
 test('any text in a name or note survives the round trip', async () => {
@@ -50,6 +75,8 @@ test.each([
   ['another key order and no spacing', JSON.stringify(backupV1, reversedKeys)],
   ['an unknown key', edited('projects.0.notes.0.mood', 'calm')],
   ['a division in lower case', edited('projects.0.division', 'c10')],
+  ['a division in full-width letters', edited('projects.0.division', 'Ｃ１０')],
+  ['an index in full-width digits', edited('projects.0.measurements.3.index', '３')],
   ['a slot key in upper case', edited('projects.0.colorways.0.slots.0.key', 'BASEWRAP')],
   ['a colour in lower case', edited('projects.0.colorways.0.slots.0.hex', '#1f2f54')],
   [

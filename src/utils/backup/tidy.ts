@@ -11,12 +11,15 @@ import { BACKUP_FORMAT } from './backupFormat';
 
 type Tidy = (text: string) => unknown;
 
+/** A Japanese keyboard types C10 as Ｃ１０. */
+const plain = (text: string): string => text.normalize('NFKC').trim().toLowerCase();
+
 const anyCaseOf =
   (values: readonly string[]): Tidy =>
   (text) =>
-    values.find((value) => value.toLowerCase() === text.trim().toLowerCase());
+    values.find((value) => value.toLowerCase() === plain(text));
 
-const wholeNumber: Tidy = (text) => (/^\s*\d+\s*$/.test(text) ? Number(text) : undefined);
+const wholeNumber: Tidy = (text) => (/^\d+$/.test(plain(text)) ? Number(plain(text)) : undefined);
 
 const length: Tidy = (text) => {
   const parsed = parseLength(text);
