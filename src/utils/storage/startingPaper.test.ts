@@ -1,3 +1,4 @@
+import { faultyStore } from '../../../testing/faultyStore';
 import { createMemoryStore } from './memoryStore';
 import { loadStartingPaper, rememberPaper } from './startingPaper';
 
@@ -15,4 +16,11 @@ test.each([
   ['unreadable', () => Promise.reject(new Error('No access'))],
 ])('a choice that is %s counts as none', async (_, get) => {
   expect(await loadStartingPaper({ ...createMemoryStore(), get }, 'US')).toBe('letter');
+});
+
+test('a choice that fails to save leaves the earlier one, also in the iOS cache', async () => {
+  const store = faultyStore(new Map(), 1, 'fails but caches');
+  await rememberPaper(store, 'a4');
+  await expect(rememberPaper(store, 'letter')).rejects.toThrow('refused');
+  expect(await loadStartingPaper(store, 'US')).toBe('a4');
 });

@@ -1,5 +1,6 @@
 import type { KeyValueStore } from '../services';
 import { PAPERS, paperOfRegion, type Paper } from '../strip/paper';
+import { writeOrRestore } from './writeKey';
 
 const KEY = 'temari:paper';
 
@@ -9,4 +10,5 @@ export async function loadStartingPaper(store: KeyValueStore, region: string | n
   return PAPERS.find((paper) => paper === stored) ?? paperOfRegion(region);
 }
 
-export const rememberPaper = (store: KeyValueStore, paper: Paper): Promise<void> => store.set(KEY, paper);
+export const rememberPaper = (store: KeyValueStore, paper: Paper): Promise<void> =>
+  writeOrRestore(store, KEY, paper);
