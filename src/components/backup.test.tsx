@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import backupV1 from '../../testing/cases/backup-v1.json';
 import { press, renderApp, settle, tap } from '../../testing/renderApp';
 import { sampleProject } from '../../testing/sampleProject';
@@ -64,6 +65,29 @@ test('the preview counts what is already here, and Merge names its copy', async 
   await tap('import-merge');
   expect(screen.getByText('Imported 2 projects.')).toBeVisible();
   expect(namesIn(await stored())).toEqual(['Kiku', 'Kiku (imported)', 'Hana']);
+});
+
+test('a refusal, the preview and the result of an import are each read out', async () => {
+  const lastHeard = () => AccessibilityInfo.announceForAccessibility.mock.lastCall[0];
+  const { device } = await renderApp();
+  await choose(device, '');
+  expect(lastHeard()).toBe('Nothing was imported\nThe file is empty.');
+  device.pickedText = backupOf(hana);
+  await tap('backup-import');
+  expect(lastHeard()).toMatch(/^This backup holds 1 project/);
+  await tap('import-merge');
+  expect(lastHeard()).toBe('Imported 1 project.');
+});
+
+test('undoing a deletion never overwrites the same project imported since', async () => {
+  const { device, stored } = await renderApp([kiku]);
+  await press('Delete');
+  await tap('dialog-confirm');
+  await choose(device, backupOf({ ...kiku, name: 'Kiku, later' }));
+  await tap('import-merge');
+  await press('Undo');
+  expect(screen.getByText(/Another stored project has this id/)).toBeVisible();
+  expect(namesIn(await stored())).toEqual(['Kiku, later']);
 });
 
 test('Backup shows the date of the last export, and a cancel is no export', async () => {

@@ -16,6 +16,7 @@ import { fileNameFor } from '../../utils/fileName';
 import { duplicateProject, now, setFields } from '../../utils/project/edits';
 import type { Project } from '../../utils/project/schema';
 import type { Anchor, Outcome } from '../../utils/services';
+import { toDocument } from '../../utils/storage/document';
 import { ShareButton } from '../ShareButton';
 
 export function CardActions({ project }: { project: Project }): ReactElement {
@@ -46,7 +47,7 @@ export function CardActions({ project }: { project: Project }): ReactElement {
   const remove = (): Promise<boolean> =>
     attempt(projectStore.remove(id), {
       message: t('common.deleted', { name }),
-      undo: () => projectStore.add(project),
+      undo: () => projectStore.restore(id, toDocument(project)),
     });
 
   return (
