@@ -24,6 +24,8 @@ const config: ExpoConfig = {
     ['expo-splash-screen', { image: './assets/foreground.png', imageWidth: 280, backgroundColor: PAPER }],
     // An app built with the iOS 27 SDK stops at launch without a scene manifest.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    // The system's own dialogs, such as Print, speak only the languages that an app declares.
+    ['expo-localization', { supportedLocales: ['en', 'ja'] }],
     './plugins/withOfflineRelease.js',
     './plugins/withLargerStorage.js',
   ],

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { colors, FIXED_TEXT_SCALE, fonts, textSize } from './theme';
 
 const VARIANTS = {
@@ -22,6 +22,8 @@ const sheetFor = (isFixed: boolean): Record<string, TextStyle> =>
         {
           color: colors.ink,
           fontFamily,
+          // Plex has no Japanese, and a browser picks the stand-in's weight by this. The page forbids a faked bold.
+          fontWeight: Platform.OS === 'web' && fontFamily === fonts.strong ? '600' : undefined,
           fontSize: textSize(size, isFixed),
           lineHeight: textSize(lineHeight, isFixed),
           flexShrink: 1,

@@ -40,6 +40,7 @@ test('the generated tablet projects are private, named and ready for every orien
 
   const plist = read('ios/TemariPlanning/Info.plist');
   expect(plist).not.toContain('UsageDescription');
+  expect(plist).toMatch(/CFBundleLocalizations<\/key>\s*<array>\s*<string>en<\/string>\s*<string>ja</);
   expect(plist).toContain('<key>UIApplicationSceneManifest</key>');
   expect(/Orientations~ipad<\/key>\s*<array>(.*?)<\/array>/s.exec(plist)[1].match(/<string>/g)).toHaveLength(
     4,

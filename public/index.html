@@ -23,6 +23,13 @@
         overflow: hidden;
         overscroll-behavior: none;
       }
+      * {
+        font-synthesis: none;
+      }
+      :lang(ja) {
+        line-break: strict;
+        word-break: auto-phrase;
+      }
       #root {
         display: flex;
       }

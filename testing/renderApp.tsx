@@ -28,6 +28,7 @@ export async function renderApp(projects: readonly Project[] = [], overrides: Pa
     loadFont: loadFontFromDisk,
     keepAwake: () => (device.awakeCount++, () => void device.awakeCount--),
     region: 'GB',
+    languages: ['en'],
     ...overrides,
   };
   render(<Root services={services} />);

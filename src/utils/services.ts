@@ -15,6 +15,10 @@ export type Services = {
   readonly keepAwake: () => () => void;
   /** The device's ISO 3166 region, such as US. */
   readonly region: string | null;
+  /** The device's ISO 639 language codes, such as ja, the most preferred first. */
+  readonly languages: readonly string[];
+  /** Only where the app is a page, whose language picks the forms of kanji and a screen reader's voice. */
+  readonly labelPage?: (language: string, title: string) => void;
 };
 
 export type KeyValueStore = {

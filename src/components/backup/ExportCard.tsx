@@ -8,13 +8,12 @@ import { useProjectsState } from '../../context/ProjectsContext';
 import { useWords } from '../../context/WordsContext';
 import { useExport } from '../../hooks/useExport';
 import { useLastExport } from '../../hooks/useLastExport';
-import { formatDateTime } from '../../utils/text';
 import { ShareButton } from '../ShareButton';
 
 const LEFT_OUT = ['damaged', 'newer', 'strays'] as const;
 
 export function ExportCard(): ReactElement {
-  const { t } = useWords();
+  const { t, dateTime } = useWords();
   const listing = useProjectsState((state) => state);
   const { exportAll, saveToFolder } = useExport();
   const { exportedAt, refresh } = useLastExport();
@@ -50,9 +49,7 @@ export function ExportCard(): ReactElement {
       </Row>
       {exportedAt !== undefined && (
         <Text variant="small" color={colors.muted}>
-          {exportedAt
-            ? t('backup.export.last', { date: formatDateTime(exportedAt) })
-            : t('backup.export.never')}
+          {exportedAt ? t('backup.export.last', { date: dateTime(exportedAt) }) : t('backup.export.never')}
         </Text>
       )}
     </Card>

@@ -8,6 +8,7 @@ import { useProjectsState } from '../../context/ProjectsContext';
 import { useWords } from '../../context/WordsContext';
 import type { Project } from '../../utils/project/schema';
 import type { Listing } from '../../utils/storage/repository';
+import { sentences } from '../../utils/words/names';
 import type { Words } from '../../utils/words/words';
 
 type Props = {
@@ -17,17 +18,18 @@ type Props = {
   onCancel: () => void;
 };
 
-function replaceConsequence({ projects, damaged, newer, strays }: Listing, { t }: Words): string {
+function replaceConsequence({ projects, damaged, newer, strays }: Listing, words: Words): string {
+  const { t } = words;
   const groups = [
     ['deletes', projects],
     ['deletesDamaged', damaged],
     ['keepsNewer', newer],
     ['keepsStrays', strays],
   ] as const;
-  const sentences = groups
+  const fates = groups
     .filter(([, group]) => group.length > 0)
     .map(([fate, group]) => t(`backup.replace.${fate}`, { count: group.length }));
-  return sentences.join(t('backup.replace.gap')) || t('backup.replace.deletesNothing');
+  return sentences(fates, words) || t('backup.replace.deletesNothing');
 }
 
 export function ImportPreview({ incoming, onMerge, onReplace, onCancel }: Props): ReactElement {

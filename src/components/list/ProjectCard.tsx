@@ -8,7 +8,6 @@ import { useStoredProject } from '../../context/ProjectsContext';
 import { useWords } from '../../context/WordsContext';
 import { ballColorsOf, chosenColorway } from '../../utils/project/ballColors';
 import { auditOf } from '../../utils/project/projectAudit';
-import { formatDateTime } from '../../utils/text';
 import { StatusBadge } from '../audit/StatusBadge';
 import { DivisionPicture } from '../globe/DivisionPicture';
 import { CardActions } from './CardActions';
@@ -16,7 +15,7 @@ import { CardActions } from './CardActions';
 type Props = { id: string; onOpen: (projectId: string) => void };
 
 export function ProjectCard({ id, onOpen }: Props): ReactElement | null {
-  const { t } = useWords();
+  const { t, dateTime } = useWords();
   const project = useStoredProject(id);
   if (!project) return null;
   const { name, division, circumferenceMm, stage, updatedAt } = project;
@@ -35,7 +34,7 @@ export function ProjectCard({ id, onOpen }: Props): ReactElement | null {
             {t('projects.card.facts', { division, circumferenceMm, stage: t(`projects.stage.${stage}`) })}
           </Text>
           <Text variant="small" color={colors.muted}>
-            {t('projects.card.edited', { date: formatDateTime(updatedAt) })}
+            {t('projects.card.edited', { date: dateTime(updatedAt) })}
           </Text>
         </Stack>
       </Touchable>

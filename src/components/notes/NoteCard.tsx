@@ -8,11 +8,10 @@ import { useWords } from '../../context/WordsContext';
 import { useOpenEdit } from '../../hooks/useProject';
 import { deleteChild, restoreChild } from '../../utils/project/childEdits';
 import type { Note } from '../../utils/project/schema';
-import { formatDateTime } from '../../utils/text';
 
 /** Without `onEdit`, another note is being edited. */
 export function NoteCard({ note, onEdit }: { note: Note; onEdit?: () => void }): ReactElement {
-  const { t } = useWords();
+  const { t, dateTime } = useWords();
   const edit = useOpenEdit();
   const remove = (): Promise<boolean> =>
     edit(deleteChild('notes', note.id), {
@@ -22,7 +21,7 @@ export function NoteCard({ note, onEdit }: { note: Note; onEdit?: () => void }):
   return (
     <Card testID="note">
       <Text variant="small" color={colors.muted}>
-        {formatDateTime(note.createdAt)}
+        {dateTime(note.createdAt)}
       </Text>
       <Text selectable>{note.text}</Text>
       <Row wraps style={layout.spread}>

@@ -3,11 +3,13 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import ColorPicker, { HueSlider, Panel1 } from 'reanimated-color-picker';
 import { space } from '../../../components/theme';
+import { useWords } from '../../context/WordsContext';
 
 type Props = { start: string; onPick: (hex: string) => void };
 
 /** A dialog is a window of its own on Android, so it needs its own gesture root. */
 export function Picker({ start, onPick }: Props): ReactElement {
+  const { t } = useWords();
   const pick = ({ hex }: { hex: string }): void => onPick(hex.slice(0, 7).toUpperCase());
   return (
     <GestureHandlerRootView style={styles.root}>
@@ -20,8 +22,12 @@ export function Picker({ start, onPick }: Props): ReactElement {
         onChangeJS={pick}
         onCompleteJS={pick}
       >
-        <Panel1 style={styles.panel} />
-        <HueSlider />
+        <Panel1
+          accessibilityLabel={t('palette.picker.shade')}
+          accessibilityHint={t('palette.picker.shadeHint')}
+          style={styles.panel}
+        />
+        <HueSlider accessibilityLabel={t('palette.picker.hue')} />
       </ColorPicker>
     </GestureHandlerRootView>
   );

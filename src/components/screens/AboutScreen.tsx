@@ -6,7 +6,7 @@ import { Text } from '../../../components/Text';
 import { useWords } from '../../context/WordsContext';
 import type { ScreenProps } from '../routes';
 
-const TOPICS = ['reference', 'scope', 'privacy', 'backup', 'fonts'] as const;
+const TOPICS = ['reference', 'scope', 'privacy', 'backup', 'translation', 'fonts'] as const;
 
 export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement {
   const { t } = useWords();

@@ -31,7 +31,7 @@ export function CalibrationNotice({ paper, scale, setScale }: Props): ReactEleme
       <Row wraps gap="xs">
         <Text variant="small" isFixed style={styles.words}>
           {t('strip.notice.body', { lineMm, paper: t(`sheet.paper.${paper}`) })}
-          {isCorrected && t('strip.sentenceSeparator')}
+          {isCorrected && t('common.sentenceSeparator')}
           {isCorrected && (
             <Text variant="label" isFixed>
               {t('strip.notice.corrected', { percent: formatScale(scale) })}

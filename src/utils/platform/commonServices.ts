@@ -11,7 +11,8 @@ const keepAwake: Services['keepAwake'] = () => {
 };
 
 /** The services that one Expo module gives on tablets and in a browser alike. */
-export const commonServices = (): Pick<Services, 'keepAwake' | 'region'> => ({
+export const commonServices = (): Pick<Services, 'keepAwake' | 'region' | 'languages'> => ({
   keepAwake,
   region: getLocales()[0]?.regionCode ?? null,
+  languages: getLocales().flatMap(({ languageCode }) => languageCode ?? []),
 });

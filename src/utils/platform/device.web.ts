@@ -26,7 +26,7 @@ const print: Services['print'] = (pdf) =>
     printFrame?.remove();
     const frame = (printFrame = document.createElement('iframe'));
     const timeout = setTimeout(() => resolve('unavailable'), PRINT_LOAD_TIMEOUT_MS);
-    frame.title = 'Marking strip to print';
+    frame.title = document.title;
     frame.style.cssText = 'position:fixed;top:0;width:1px;height:1px;border:0;visibility:hidden';
     frame.onload = () => {
       clearTimeout(timeout);
@@ -66,6 +66,11 @@ const pickFile: Services['pickFile'] = async () => {
   return file ? { size: file.size, read: async () => new Uint8Array(await file.arrayBuffer()) } : null;
 };
 
+const labelPage: Services['labelPage'] = (language, title) => {
+  document.documentElement.lang = language;
+  document.title = title;
+};
+
 export function startDevice(): Services {
   // Either may be refused, as in a private window. The app then works for as long as it is open.
   keepOffline().catch(() => undefined);
@@ -74,6 +79,7 @@ export function startDevice(): Services {
     ...commonServices(),
     store: browserStore,
     isStoragePersistent,
+    labelPage,
     print,
     share,
     pickFile,

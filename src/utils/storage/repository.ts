@@ -1,5 +1,6 @@
 import { now, type Edit } from '../project/edits';
 import type { Project } from '../project/schema';
+import { createQueue } from '../queue';
 import type { KeyValueStore } from '../services';
 import { projectsIn, readDocument, storableDocument, type StoredDocument } from './document';
 import { createDocumentReader, type KeyedDocument } from './documentReader';
@@ -39,14 +40,7 @@ const keysOf = (documents: readonly KeyedDocument[]): string[] => documents.map(
 
 export function createRepository(store: KeyValueStore): Repository {
   const reader = createDocumentReader(store);
-  let lastTask: Promise<unknown> = Promise.resolve();
-
-  function inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = lastTask.then(task);
-    lastTask = result.catch(() => undefined);
-    return result;
-  }
-
+  const inTurn = createQueue();
   const writing = <Result>(task: () => Promise<Result>): Promise<Result> =>
     inTurn(() => store.withLock?.(task) ?? task());
 

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { UNITS } from '../length/units';
 import type { KeyValueStore } from '../services';
+import { LANGUAGES } from '../words/language';
 import { writeOrRestore } from './writeKey';
 
 // Settings belong to this device, so they are kept apart from projects and out of backups.
@@ -8,7 +9,11 @@ import { writeOrRestore } from './writeKey';
 export const SETTINGS_KEY = 'temari:settings';
 
 /** A value that this release does not know gives way to the default. */
-const settingsSchema = z.object({ unit: z.catch(z.enum(UNITS), 'mm') });
+const settingsSchema = z.object({
+  unit: z.catch(z.enum(UNITS), 'mm'),
+  /** Absent until the maker chooses one, so that until then the app follows the device. */
+  language: z.catch(z.optional(z.enum(LANGUAGES)), undefined),
+});
 
 export type Settings = z.output<typeof settingsSchema>;
 

@@ -1,3 +1,4 @@
+import { sentences } from './names';
 import type { Words } from './words';
 
 /** A finding in bench words, with one step for each pin that it moves. */
@@ -10,6 +11,5 @@ export type Advice = {
 
 export type AdviceText = Pick<Advice, 'headline' | 'detail'>;
 
-/** Not every language puts a space between sentences. */
-export const twoSentences = (first: string, second: string | undefined, { t }: Words): string =>
-  second ? t('advice.twoSentences', { first, second }) : first;
+export const twoSentences = (first: string, second: string | undefined, words: Words): string =>
+  sentences([first, second], words);

@@ -8,9 +8,10 @@ function allowedBy(violation: Violation, words: Words): string {
   const { t } = words;
   switch (violation.rule) {
     case 'oneOf': {
-      const count = violation.values.length;
-      const values = violation.values.map((value) => (count === 1 ? JSON.stringify(value) : String(value)));
-      return t('refusal.allowed.oneOf', { count, values: joined(values, words) });
+      const { values } = violation;
+      return values.length === 1
+        ? t('refusal.allowed.only', { value: JSON.stringify(values[0]) })
+        : t('refusal.allowed.oneOf', { values: joined(values.map(String), words) });
     }
     case 'below': {
       const { count, of, division } = violation;

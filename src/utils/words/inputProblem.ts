@@ -8,6 +8,7 @@ import {
 } from '../project/limits';
 import type { InputProblem } from '../project/typedInput';
 import { firstCharacters } from '../text';
+import { sentences } from './names';
 import type { Words } from './words';
 
 export const LIMITS = {
@@ -42,7 +43,7 @@ function describeMeanings(
       valueMm: offer.valueMm,
     }),
   );
-  return [...asDiameter, ...asOffers].join(t('common.sentenceSeparator'));
+  return sentences([...asDiameter, ...asOffers], words);
 }
 
 export function describeInputProblem(problem: InputProblem, words: Words): string {

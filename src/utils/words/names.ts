@@ -11,6 +11,10 @@ export const pinWithColor = ({ label, color }: Pin, { t }: Words): string =>
 export const joined = (items: readonly string[], { t }: Words): string =>
   items.join(t('common.listSeparator'));
 
+/** Leaves out the absent ones. Not every language puts a space between sentences. */
+export const sentences = (parts: readonly (string | false | null | undefined)[], { t }: Words): string =>
+  parts.filter(Boolean).join(t('common.sentenceSeparator'));
+
 /** By its pins and, where those do not fix the path, by where it crosses the obi. */
 export function rowName({ pins, over }: AuditRow, { t }: Words): string {
   if (over.length === 0) return pins.length > 0 ? pairName(pins) : t('division.roundObi');

@@ -2,6 +2,7 @@ import { formatScale, MAX_PRINTER_ERROR } from '../strip/correction';
 import { otherPaperThan } from '../strip/paper';
 import { READING_STEP_MM, type MeasuredSheet, type PrintCheck, type Remedy } from '../strip/printCheck';
 import { CALIBRATION_LINE_MM, RULER_MM } from '../strip/rulers';
+import { sentences } from './names';
 import type { Words } from './words';
 
 export const LINE_LENGTHS = { rulerMm: RULER_MM, lineMm: CALIBRATION_LINE_MM };
@@ -21,10 +22,8 @@ export function describePrintCheck(check: PrintCheck, sheet: MeasuredSheet, word
   const { t } = words;
   const { circumferenceMm, toleranceMm, paper } = sheet;
   const facts = { ...LINE_LENGTHS, circumferenceMm, toleranceMm, stepMm: READING_STEP_MM };
-  const detailOf = (...sentences: (string | false | null)[]): string =>
-    [...sentences, check.remedy && describeRemedy(check.remedy, words)]
-      .filter(Boolean)
-      .join(t('strip.sentenceSeparator'));
+  const detailOf = (...parts: (string | false | null)[]): string =>
+    sentences([...parts, check.remedy && describeRemedy(check.remedy, words)], words);
 
   if (check.isGood) {
     const isCoarse = check.doubtMm > toleranceMm;

@@ -1,9 +1,10 @@
 import { createInstance, type TFunction } from 'i18next';
+import { memoize } from '../collections';
 import type { Millimetres } from '../length/decimal';
 import { formatLength, LENGTH_STYLES, type LengthStyle } from '../length/formatLength';
 import type { Unit } from '../length/units';
-import type { Settings } from '../storage/settings';
 import { en } from './en';
+import type { Language, Translation } from './language';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -19,13 +20,45 @@ export type Words = {
   readonly length: typeof formatLength;
   /** What a typed number without a unit means. */
   readonly unit: Unit;
+  readonly language: Language;
+  readonly dateTime: (iso: string) => string;
 };
 
-export function createWords({ unit }: Settings): Words {
+export type Catalog = { readonly language: Language; readonly translation: typeof en | Translation };
+
+export const ENGLISH: Catalog = { language: 'en', translation: en };
+
+const TRANSLATIONS: Record<Language, () => Promise<Catalog['translation']>> = {
+  en: async () => en,
+  ja: async () => (await import('./ja')).ja,
+};
+
+export const loadCatalog = async (language: Language): Promise<Catalog> => ({
+  language,
+  translation: await TRANSLATIONS[language](),
+});
+
+const dateTimeFormat = memoize(
+  (locale: string) =>
+    new Intl.DateTimeFormat(locale, {
+      year: 'numeric',
+      month: 'short',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: '2-digit',
+    }),
+);
+
+/** The region settles what the language leaves open, such as the order of day and month. */
+export function createWords(
+  { language, translation }: Catalog,
+  unit: Unit,
+  region: string | null = null,
+): Words {
   const i18n = createInstance();
   void i18n.init({
-    lng: 'en',
-    resources: { en: { translation: en } },
+    lng: language,
+    resources: { [language]: { translation } },
     initAsync: false,
     showSupportNotice: false,
     // Nothing here is HTML.
@@ -35,5 +68,11 @@ export function createWords({ unit }: Settings): Words {
     i18n.services.formatter?.add(style, (value) => formatLength(value, style, unit));
   // The library's own number format needs Intl, which Hermes may lack.
   i18n.services.formatter?.add('plain', String);
-  return { t: i18n.t, length: (lengthMm, style, other = unit) => formatLength(lengthMm, style, other), unit };
+  return {
+    t: i18n.t,
+    length: (lengthMm, style, other = unit) => formatLength(lengthMm, style, other),
+    unit,
+    language,
+    dateTime: (iso) => dateTimeFormat(region ? `${language}-${region}` : language).format(new Date(iso)),
+  };
 }

@@ -16,6 +16,10 @@ export const about = {
     title: 'Keep a backup',
     text: 'Projects are stored on this device alone and are not part of its cloud backup. Only an export survives a lost tablet: choose Backup in the menu.',
   },
+  translation: {
+    title: 'Japanese',
+    text: 'The Japanese translation is model-made, and has not been read by a native speaker.',
+  },
   fonts: {
     title: 'Fonts',
     text: 'IBM Plex Sans and Zen Kaku Gothic New are used under the SIL Open Font License.',

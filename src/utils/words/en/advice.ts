@@ -1,5 +1,4 @@
 export const advice = {
-  twoSentences: '{{first}} {{second}}',
   heading: {
     toward: 'toward {{near}}',
     gap: 'toward the gap between {{first}} and {{second}}',

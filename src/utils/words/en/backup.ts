@@ -53,7 +53,5 @@ export const backup = {
     keepsNewer_other: 'It keeps {{count}} projects that need a newer release.',
     keepsStrays_one: 'It keeps {{count}} project found outside your list.',
     keepsStrays_other: 'It keeps {{count}} projects found outside your list.',
-    /** Stands between two of these sentences. */
-    gap: ' ',
   },
 } as const;

@@ -10,6 +10,11 @@ export const palette = {
   renameTitle: 'Rename colorway',
   hex: 'Hex colour',
   notSet: 'Not set',
+  picker: {
+    shade: 'Saturation and brightness',
+    shadeHint: 'Double tap to switch between saturation and brightness',
+    hue: 'Hue',
+  },
   slot: {
     baseWrap: 'Base wrap',
     markingThread: 'Marking thread',

@@ -1,7 +1,6 @@
 /** The Strip tab. The sheet's own text is in `sheet`. */
 export const strip = {
   paper: { label: 'Paper', a4: 'A4', letter: 'Letter' },
-  sentenceSeparator: ' ',
   print: 'Print',
   share: 'Share',
   shareTrueSize: 'Share true size',

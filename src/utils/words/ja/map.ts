@@ -1,0 +1,48 @@
+import type { Translated } from '../language';
+
+export const map: Translated<'map'> = {
+  modes: '地割り図',
+  base: '基本の地割り',
+  final: '完成図',
+  globe: '{{division}}のまり。ドラッグか矢印キーで回せます。',
+  resetView: '向きを戻す',
+  showColorway: '配色を表示',
+  previousWrap: '前の1周',
+  nextWrap: '次の1周',
+  stepThrough: 'かけ足す{{wraps, plain}}周を順に見る',
+  wrapNumber: '{{number, plain}}周目（全{{wraps, plain}}周）',
+  wrapWithRoute: '{{number, plain}}周目（全{{wraps, plain}}周）：{{route}}',
+  group: {
+    pairs: '中心（向かい合う組）',
+    points: '両極と赤道上の点',
+    obi: '赤道の待ち針',
+    middles: '辺の中点',
+  },
+  pinChoice: '{{pin}}、真裏は{{opposite}}',
+  turnTo: '{{pin}}を正面に',
+  opposite: '真裏の{{pin}}まで{{length, tape}}',
+  neighbours: '{{pins}}まで{{length, tape}}',
+  legend: {
+    baseTitle: '基本の地割り：単純{{segments, plain}}等分',
+    baseAllKept: '等分線1〜{{segments, plain}}と赤道の計{{circles, plain}}周。すべて残します',
+    baseLines: '両極を通る{{circles, plain}}周（等分線1〜{{segments, plain}}）',
+    temporary: '赤道は仮糸です',
+    ghosts: {
+      middle: '破線の丸は、次に打つ待ち針です。各辺の中点で、両端から{{length, tape}}の位置です。',
+      center:
+        '破線の丸は、赤道の待ち針を移す先です。奇数番は北極から、偶数番は南極から{{length, tape}}の位置です。',
+    },
+    wrapTitle: '基本の地割りから完成まで',
+    wrap: '今かける1周。金色の輪の待ち針4本を通ります。',
+    kept: '基本の地割りから残す{{circles, plain}}周',
+    addedSoFar: 'かけ終えた{{count}}周',
+    behind: '薄い点線の待ち針は、まりの裏側にあります。',
+    finalTitle: '{{division}}：全{{circles, plain}}周',
+    simple: '両極を通る{{circles, plain}}周と赤道',
+    added: 'かけ足す{{circles, plain}}周',
+    edges: '{{centers, plain}}か所の中心を結ぶ、点検する辺{{edges, plain}}本（太線）',
+    sixWay: '6方向の交点{{crossings, plain}}か所',
+    fourWay: '4方向の交点{{crossings, plain}}か所',
+    middles: '4方向の交点{{crossings, plain}}か所は、辺の中点{{first}}〜{{last}}です。',
+  },
+};
