@@ -37,6 +37,25 @@ test('Print sends the same file as Share, once for a double tap, and the paper i
   await expect(page.getByTestId('paper-letter')).toBeChecked();
 });
 
+for (const [locale, first, other] of [
+  ['en-US', 'letter', 'a4'],
+  ['en-GB', 'a4', 'letter'],
+]) {
+  test.describe(locale, () => {
+    test.use({ locale });
+    test(`the first project is on ${first}, and the next on the paper chosen last`, async ({ page }) => {
+      for (const paper of [first, other]) {
+        await createProject(page, 'S8', 300);
+        await tap(page, 'tab-strip');
+        await expect(page.getByTestId(`paper-${paper}`)).toBeChecked();
+        await tap(page, `paper-${other}`);
+        await expect(page.getByTestId(`paper-${other}`)).toBeChecked();
+        await page.goto('./');
+      }
+    });
+  });
+}
+
 async function correctFor(page, measured) {
   await button(page, 'Check my print').click();
   await page.getByTestId('print-check-length').fill(measured);
@@ -78,6 +97,7 @@ test('a correction changes Print but not Share, stays on the device for one pape
   const notice = page.getByTestId('calibration-notice');
   await createProject(page, 'C10', 400);
   await tap(page, 'tab-strip');
+  await tap(page, 'paper-a4');
   await correctFor(page, '192');
   await page.goto('./');
   await openFromMenu(page, 'backup');

@@ -21,16 +21,18 @@ export function DivisionPicture({
   size,
   ballColor = colors.panel,
   lineColor = colors.indigo,
-  obiColor = lineColor,
+  obiColor,
 }: Props): ReactElement {
-  const { lines, obi, centers } = thumbnailOf(divisionOf(code));
+  const { lines, obi, keepsObi, centers } = thumbnailOf(divisionOf(code));
+  // A C10's marking ends with no obi, but its maker may still stitch one, and a colorway has its thread.
+  const hasObi = keepsObi || obiColor !== undefined;
   const width = ((2 * REACH) / size) * Math.max(0.8, size / 72);
   return (
     <Svg aria-hidden width={size} height={size} viewBox={`${-REACH} ${-REACH} ${2 * REACH} ${2 * REACH}`}>
       <Circle r={THUMBNAIL_RADIUS} fill={ballColor} stroke={colors.outline} strokeWidth={width} />
       <G fill="none" stroke={lineColor} strokeWidth={width}>
         <Path d={lines} />
-        {obi !== '' && <Path d={obi} stroke={obiColor} strokeWidth={1.6 * width} />}
+        {hasObi && <Path d={obi} stroke={obiColor ?? lineColor} strokeWidth={1.6 * width} />}
         <Path d={centers} strokeWidth={4.5 * width} strokeLinecap="round" />
       </G>
     </Svg>

@@ -9,6 +9,7 @@ import { PATH_UNITS_PER_PX } from '../../utils/globe/paths';
 import { ballRadiusOf, type ScreenPoint, type Size } from '../../utils/globe/projection';
 import type { Scene } from '../../utils/globe/scene';
 import { Ball } from './Ball';
+import type { Paint } from './paint';
 import { PinHead } from './PinHead';
 import { Stroke } from './Stroke';
 import { TagLabel } from './TagLabel';
@@ -16,29 +17,29 @@ import { TagLabel } from './TagLabel';
 /** The radius at which lines reach their full width. */
 const FULL_RADIUS = 220;
 
-type Props = { scene: Scene; tags: readonly WrittenTag[]; camera: GlobeCamera; size: Size };
+type Props = { scene: Scene; tags: readonly WrittenTag[]; camera: GlobeCamera; size: Size; paint: Paint };
 
 const at = ({ x, y }: ScreenPoint): ViewStyle => ({ transform: [{ translateX: x }, { translateY: y }] });
 
 /** The only part that renders while the ball turns. */
-export function Drawing({ scene, tags, camera, size }: Props): ReactElement {
+export function Drawing({ scene, tags, camera, size, paint }: Props): ReactElement {
   const view = useSyncExternalStore(camera.subscribe, camera.getView);
   const { layers, markers, tags: placedTags } = drawScene(scene, tags, view, size);
   const radius = ballRadiusOf(size, view.zoom);
   const weight = clamp(radius / FULL_RADIUS, 0.6, 1);
   return (
     <View aria-hidden style={styles.drawing}>
-      <Ball {...size} radius={radius} />
+      <Ball {...size} radius={radius} color={paint.ball} />
       <Svg
         {...size}
         viewBox={`0 0 ${size.width * PATH_UNITS_PER_PX} ${size.height * PATH_UNITS_PER_PX}`}
         style={StyleSheet.absoluteFill}
       >
         {layers.map(({ style, far }) => (
-          <Stroke key={style} path={far} style={style} weight={weight} isFar />
+          <Stroke key={style} path={far} pen={paint.pens[style]} weight={weight} isFar />
         ))}
         {layers.map(({ style, near }) => (
-          <Stroke key={style} path={near} style={style} weight={weight} />
+          <Stroke key={style} path={near} pen={paint.pens[style]} weight={weight} />
         ))}
       </Svg>
       {markers.map(({ marker, x, y, ...placing }) => (

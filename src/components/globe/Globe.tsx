@@ -11,17 +11,26 @@ import { pinAt, writeTags } from '../../utils/globe/labels';
 import type { Scene } from '../../utils/globe/scene';
 import { Drawing } from './Drawing';
 import { globeGestures } from './globeGestures';
+import { PLAIN_PAINT, type Paint } from './paint';
 
 type Props = {
   scene: Scene;
   camera: GlobeCamera;
   description: string;
   testID: string;
+  paint?: Paint;
   /** Gets null for a tap that is near no pin. */
   onTapPin?: (label: string | null) => void;
 };
 
-export function Globe({ scene, camera, description, testID, onTapPin }: Props): ReactElement {
+export function Globe({
+  scene,
+  camera,
+  description,
+  testID,
+  paint = PLAIN_PAINT,
+  onTapPin,
+}: Props): ReactElement {
   const [size, onLayout] = useSize();
   const surface = useRef<View>(null);
   const { length } = useWords();
@@ -45,7 +54,7 @@ export function Globe({ scene, camera, description, testID, onTapPin }: Props): 
           style={styles.surface}
         >
           {size.width > 0 && size.height > 0 && (
-            <Drawing scene={scene} tags={tags} camera={camera} size={size} />
+            <Drawing scene={scene} tags={tags} camera={camera} size={size} paint={paint} />
           )}
         </View>
       </GestureDetector>

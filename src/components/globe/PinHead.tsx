@@ -14,6 +14,8 @@ const HALO = 5;
 const FRAME = 7;
 /** The alpha, in hex, at which any head is pale enough for dark letters. */
 const TINT = '40';
+/** Enough to show a frame on a dark ball, and too little to hide a wrap. */
+const VEIL = '80';
 
 /** Drawn about its parent's origin, so that a turn of the ball only moves the parent. */
 export function PinHead(props: Props): ReactElement {
@@ -23,7 +25,8 @@ export function PinHead(props: Props): ReactElement {
   const surface = isSolid
     ? { backgroundColor: head, borderColor: ink }
     : [styles.faint, isBehind && styles.behind, { backgroundColor: head + TINT }];
-  if (!hasLabel) return <View style={[pill(UNLABELLED, UNLABELLED), styles.bare, surface]} />;
+  if (!hasLabel)
+    return <View style={[pill(UNLABELLED, UNLABELLED), styles.bare, surface, !isSolid && styles.backing]} />;
   return (
     <>
       {selection && (
@@ -51,5 +54,5 @@ const styles = StyleSheet.create({
   farHalo: { opacity: 0.4 },
   frame: { borderRadius: CORNER, borderColor: colors.indigo },
   chosen: { borderWidth: 3, backgroundColor: colors.indigoWash },
-  opposite: { borderWidth: 1.5, borderStyle: 'dashed' },
+  opposite: { borderWidth: 1.5, borderStyle: 'dashed', backgroundColor: colors.panel + VEIL },
 });

@@ -9,12 +9,14 @@ import type { MapState } from '../../hooks/useMap';
 import type { Division } from '../../utils/divisions/table';
 import { explainMap } from '../../utils/words/mapLegend';
 import { Legend } from '../globe/Legend';
+import type { Paint } from '../globe/paint';
 import { PinDetails } from './PinDetails';
 import { PinList } from './PinList';
 
 type Props = Pick<MapState, 'stage' | 'selection' | 'turnTo'> & {
   division: Division;
   circumferenceMm: number;
+  paint: Paint;
   isCramped: boolean;
 };
 
@@ -25,6 +27,7 @@ export function MapPanel({
   stage,
   selection,
   turnTo,
+  paint,
   isCramped,
 }: Props): ReactElement {
   const { title, entries, note } = explainMap(division, stage, circumferenceMm, useWords());
@@ -57,7 +60,7 @@ export function MapPanel({
       </View>
       <Stack testID="map-legend" gap="xs" style={styles.column}>
         <Text variant="heading">{title}</Text>
-        <Legend entries={entries} />
+        <Legend entries={entries} paint={paint} />
         {note !== undefined && <Text variant="small">{note}</Text>}
       </Stack>
     </View>

@@ -7,12 +7,15 @@ import { colors, space } from '../../../components/theme';
 import { useWords } from '../../context/WordsContext';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useMap } from '../../hooks/useMap';
+import { useMapColorway } from '../../hooks/useMapColorway';
 import { useDivision, useOpenProject } from '../../hooks/useProject';
 import { mapScene } from '../../utils/globe/mapScene';
 import { divisionName } from '../../utils/words/names';
 import { Globe } from '../globe/Globe';
 import { GlobeControls } from '../globe/GlobeControls';
+import { paintOf, PLAIN_PAINT } from '../globe/paint';
 import { useGlobeLayout } from '../globe/useGlobeLayout';
+import { ColorwaySwitch } from './ColorwaySwitch';
 import { MapPanel } from './MapPanel';
 import { WrapStepper } from './WrapStepper';
 
@@ -25,6 +28,8 @@ export function MapTab(): ReactElement {
   const division = useDivision();
   const circumferenceMm = useOpenProject((project) => project.circumferenceMm);
   const { camera, stage, showStage, selection, tapPin, turnTo } = useMap();
+  const { isChosen, shown, show } = useMapColorway();
+  const paint = shown ? paintOf(shown) : PLAIN_PAINT;
   const { isBeside, isCramped } = useGlobeLayout();
   return (
     <View style={[layout.fill, isBeside && styles.sideBySide]}>
@@ -44,8 +49,10 @@ export function MapTab(): ReactElement {
             scene={mapScene(division, stage, circumferenceMm, selection?.pin ?? null)}
             camera={camera}
             description={t('map.globe', { division: divisionName(division, words) })}
+            paint={paint}
             onTapPin={tapPin}
           />
+          {isChosen && <ColorwaySwitch isOn={shown !== null} onChange={show} />}
           <GlobeControls camera={camera} hasZoom={!(isCramped && isBeside)} />
         </View>
       </View>
@@ -60,6 +67,7 @@ export function MapTab(): ReactElement {
             stage={stage}
             selection={selection}
             turnTo={turnTo}
+            paint={paint}
             isCramped={isCramped}
           />
         </ScrollPane>

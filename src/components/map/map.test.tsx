@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { Path } from 'react-native-svg';
+import { Circle, Path } from 'react-native-svg';
 import { openTab, press, renderApp, settle, tap } from '../../../testing/renderApp';
 import { sampleProject } from '../../../testing/sampleProject';
 
@@ -49,4 +49,26 @@ test('a stored wrap that the division lacks is ignored, and a C8’s middle name
   expect(shown('map-final')).toBeChecked();
   await press('M5, opposite M7');
   expect(shown('center-details')).toHaveTextContent(/Opposite: M7, 200 mm away50 mm to E1, E2$/);
+});
+
+test('the Map offers a colorway once one is chosen, draws the obi in its own thread, and keeps the choice', async () => {
+  const { stored } = await renderApp([sampleProject('Kiku', 'C8', 400)]);
+  await openTab('Kiku', 'map');
+  fireEvent(shown('globe'), 'layout', { nativeEvent: { layout: { width: 600, height: 600 } } });
+  expect(screen.queryByTestId('map-colorway')).toBeNull();
+  await tap('tab-palette');
+  await press('Choose');
+  await tap('tab-map');
+  const inks = () =>
+    [Circle, Path].flatMap((type) =>
+      shown('globe')
+        .findAllByType(type)
+        .flatMap(({ props }) => [props.fill, props.stroke]),
+    );
+  expect(inks()).not.toContain('#C9A227');
+  await tap('map-colorway');
+  expect(inks()).toEqual(expect.arrayContaining(['#27406B', '#C9A227', '#B23A22']));
+  expect((await stored())[0].mapColorway).toBe(true);
+  await tap('map-colorway');
+  expect(inks()).not.toContain('#C9A227');
 });

@@ -1,12 +1,15 @@
 import type { DivisionDef, Pin } from '../divisions/definition';
 import { allPins, finalPinsOf } from '../divisions/pins';
 import { crossingsWith, finalCirclesOf } from '../divisions/wraps';
-import { isPerpendicular, mix, NORTH } from '../geometry/vector';
+import { circleThrough } from '../geometry/circles';
+import { mix, NORTH } from '../geometry/vector';
 import { lengthOf } from '../length/share';
 import {
   arcsAlong,
   markersOf,
   threadLayers,
+  threadOf,
+  THREADS,
   type Arc,
   type Emphasis,
   type Layer,
@@ -45,12 +48,13 @@ function finalLayers(division: DivisionDef): Layer[] {
   const threads = threadLayers(finalCirclesOf(division), division);
   if (!division.isCombination) return threads;
   const edges = division.edges.flatMap(arcsAlong);
-  const isKept = (arc: Arc): boolean =>
-    division.keptCircles.some((circle) => arc.every((end) => isPerpendicular(circle, end)));
+  const threadUnder = (arc: Arc): string => threadOf(circleThrough(...arc), division);
   return [
     ...threads,
-    { style: 'addedEdge', arcs: edges.filter((arc) => !isKept(arc)) },
-    { style: 'keptEdge', arcs: edges.filter(isKept) },
+    ...THREADS.map((thread): Layer => ({
+      style: `${thread}Edge`,
+      arcs: edges.filter((arc) => threadUnder(arc) === thread),
+    })),
     { style: 'sixWay', dots: crossingsWith(6, division) },
     { style: 'fourWay', dots: crossingsWith(4, division) },
   ];

@@ -1,14 +1,16 @@
 import type { DivisionDef, Pin, Waypoint } from '../divisions/definition';
 import { middlesOf, oppositeOf } from '../divisions/pins';
-import { isSameAxis, type Vector } from '../geometry/vector';
+import { isSameAxis, NORTH, type Vector } from '../geometry/vector';
 import type { Millimetres } from '../length/decimal';
 
 export type LineStyle =
   | 'guide'
   | 'kept'
+  | 'obi'
   | 'added'
   | 'temporary'
   | 'keptEdge'
+  | 'obiEdge'
   | 'addedEdge'
   | 'highlight'
   | 'spot'
@@ -92,11 +94,18 @@ export function markersOf(
 export const arcsAlong = (path: readonly Waypoint[]): Arc[] =>
   path.slice(1).map((to, at) => [path[at].point, to.point]);
 
-/** Threads that are on the ball, in the colours of the base and of the added wraps. */
-export const threadLayers = (circles: readonly Vector[], { keptCircles }: DivisionDef): Layer[] => {
-  const isKept = (circle: Vector): boolean => keptCircles.some((kept) => isSameAxis(kept, circle));
-  return [
-    { style: 'added', circles: circles.filter((circle) => !isKept(circle)) },
-    { style: 'kept', circles: circles.filter(isKept) },
-  ];
-};
+/** Which thread a circle is: the obi, another of the base, or an added wrap. */
+export function threadOf(circle: Vector, { keptCircles }: DivisionDef): 'obi' | 'kept' | 'added' {
+  if (isSameAxis(circle, NORTH)) return 'obi';
+  return keptCircles.some((kept) => isSameAxis(kept, circle)) ? 'kept' : 'added';
+}
+
+/** From bottom to top. */
+export const THREADS = ['added', 'kept', 'obi'] as const;
+
+/** Threads that are on the ball, each in its own colour. */
+export const threadLayers = (circles: readonly Vector[], division: DivisionDef): Layer[] =>
+  THREADS.map((style) => ({
+    style,
+    circles: circles.filter((circle) => threadOf(circle, division) === style),
+  }));

@@ -6,8 +6,13 @@ import { facing } from './orientation';
 import { circlePaths, dotsPath, PATH_UNITS_PER_PX } from './paths';
 import { projectionOf } from './projection';
 
-/** Path data for the near side of a finished ball. `obi` is empty where the division keeps none. */
-export type Thumbnail = { readonly lines: string; readonly obi: string; readonly centers: string };
+/** Path data for the near side of a finished ball. `obi` is there even if the division keeps none. */
+export type Thumbnail = {
+  readonly lines: string;
+  readonly obi: string;
+  readonly keepsObi: boolean;
+  readonly centers: string;
+};
 
 /** The ball is centered on the origin, and has this radius in path units. */
 export const THUMBNAIL_RADIUS = 1000;
@@ -26,7 +31,8 @@ export const thumbnailOf = memoize((division: DivisionDef): Thumbnail => {
   const centers = division.isCombination ? division.centers : division.poles;
   return {
     lines: pathOf(circles.filter((normal) => !isSameAxis(normal, NORTH))),
-    obi: pathOf(circles.filter((normal) => isSameAxis(normal, NORTH))),
+    obi: pathOf([NORTH]),
+    keepsObi: circles.some((normal) => isSameAxis(normal, NORTH)),
     centers: dotsPath(
       projection,
       centers.map((pin) => pin.point),

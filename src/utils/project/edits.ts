@@ -95,7 +95,8 @@ const stampTicks: Edit = (project) => ({
   ),
 });
 
-type Fields = ProjectSettings & Pick<Project, 'stage' | 'archived' | 'mapMode' | 'mapWrap' | 'paper'>;
+type Fields = ProjectSettings &
+  Pick<Project, 'stage' | 'archived' | 'mapMode' | 'mapWrap' | 'mapColorway' | 'paper'>;
 
 export const setFields =
   (fields: Partial<Fields>): Edit =>

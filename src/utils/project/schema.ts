@@ -21,6 +21,8 @@ export const projectSchema = objectOf({
   mapMode: oneOf(MAP_MODES),
   /** The added wrap that the Map shows in place of `mapMode`, counted from 0. */
   mapWrap: z.optional(fields.index),
+  /** The Map shows the ball in the chosen colorway. */
+  mapColorway: z.optional(fields.flag),
   paper: oneOf(PAPERS),
   createdAt: fields.date,
   updatedAt: fields.date,
