@@ -110,3 +110,15 @@ test.each([
   expect(await reading(0)).toBe(205);
   expect(shown('audit-row-pole-0')).not.toHaveTextContent(/saved/);
 });
+
+test('Next in the row that the focus has moved on to also tries the failed write again', async () => {
+  const store = createMemoryStore();
+  const { reading } = await open('audit', { store });
+  const set = jest.spyOn(store, 'set').mockRejectedValue(new Error('Locked'));
+  await enterReading('pole-0', '205');
+  await enterReading('pole-1', '201');
+  set.mockRestore();
+  await enterReading('pole-2', '199');
+  expect(await Promise.all([0, 1, 2].map(reading))).toEqual([205, 201, 199]);
+  expect(screen.queryByText(/could not be saved/)).toBeNull();
+});

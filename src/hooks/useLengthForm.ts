@@ -23,6 +23,8 @@ export type LengthForm = {
   readonly type: <T extends number | null>(name: string, field: LengthField<T>, text: string) => void;
   readonly pause: () => void;
   readonly finish: () => void;
+  /** Next: also tries each failed write again, since the focus has moved on from its box. */
+  readonly submit: () => void;
   /** Drops the drafts and errors of one box, or of all. */
   readonly forget: (name?: string) => void;
 };
@@ -30,25 +32,29 @@ export type LengthForm = {
 function createLengthForm(form: UseFormReturn<Drafts>, setTyping: (isTyping: boolean) => void): LengthForm {
   const { control, getValues, setValue, setError, clearErrors, getFieldState } = form;
   let typing: Typing | null = null;
+  const failed = new Map<string, Typing>();
 
   function forget(name?: string): void {
     for (const box of name ? [name] : Object.keys(getValues())) {
+      failed.delete(box);
       if (getValues(box) != null) setValue(box, undefined);
       if (getFieldState(box).error) clearErrors(box);
     }
   }
 
-  async function settle(how: 'pause' | 'finish'): Promise<void> {
-    if (!typing) return;
-    const { name, edit, timer } = typing;
+  async function settle(how: 'pause' | 'finish', spell = typing): Promise<void> {
+    if (!spell) return;
+    const { name, edit, timer } = spell;
     const text = getValues(name) ?? '';
     clearTimeout(timer);
-    if (how === 'finish') typing = null;
+    failed.delete(name);
+    if (how === 'finish' && spell === typing) typing = null;
     const outcome = await edit[how]();
     setTyping(typing !== null);
     if (getValues(name) !== text) return;
     // Text that storage refused to write stays, so that Next can try again.
     if (outcome !== 'failed' && typing?.name !== name) forget(name);
+    if (outcome === 'failed' && typing?.name !== name) failed.set(name, spell);
     if (outcome === 'failed' || outcome === 'refused') setError(name, { type: outcome, message: text });
   }
 
@@ -57,6 +63,7 @@ function createLengthForm(form: UseFormReturn<Drafts>, setTyping: (isTyping: boo
     type: (name, field, text) => {
       if (typing?.name !== name) void settle('finish');
       typing ??= { name, edit: beginLengthEdit(field) };
+      failed.delete(name);
       setTyping(true);
       setValue(name, text);
       if (getFieldState(name).error) clearErrors(name);
@@ -66,6 +73,7 @@ function createLengthForm(form: UseFormReturn<Drafts>, setTyping: (isTyping: boo
     },
     pause: () => void settle('pause'),
     finish: () => void settle('finish'),
+    submit: () => [...failed.values(), typing].forEach((spell) => void settle('finish', spell)),
     forget,
   };
 }

@@ -49,10 +49,7 @@ export function useLengthInput<T extends number | null>(
     refusal: problem ? { text, problem } : null,
     typedMm: typed.problem ? null : typed.value,
     isUnsaved: typed.problem !== undefined || typed.value !== saved,
-    submit: () => {
-      if (draft !== null && trouble === 'failed') type(draft);
-      form.finish();
-    },
+    submit: form.submit,
     props: { value: draft ?? savedText, onChangeText: type, onBlur: form.finish, inputMode: 'decimal' },
   };
 }
