@@ -44,11 +44,8 @@ test('the additions to version 1 pass through import, storage and export with ev
     circumferenceMm: 412.5,
     checklist: [{ circumferenceMm: 400 }],
   });
-  expect([c8.mapWrap, c8.measurements[0].outdated, c8.pairs.some((pair) => pair.outdated)]).toEqual([
-    2,
-    true,
-    true,
-  ]);
+  expect(c8).toMatchObject({ mapWrap: 2, mapColorway: true, measurements: [{ outdated: true }, {}] });
+  expect(c8.pairs.filter((pair) => pair.outdated)).toHaveLength(1);
 });
 
 test('any text in a name or note survives the round trip', async () => {
