@@ -114,3 +114,7 @@ export async function waitForPdfPreview(page: Page): Promise<void> {
   await page.getByTestId('strip-pdf').locator('canvas').waitFor();
   await page.getByTestId('strip-artwork').waitFor({ state: 'detached' });
 }
+
+/** From then on the service worker has every file. */
+export const untilControlled = (page: Page): Promise<unknown> =>
+  page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');

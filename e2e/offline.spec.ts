@@ -13,14 +13,12 @@ import {
   openFromMenu,
   pickBackup,
   tap,
+  untilControlled,
   waitForPdfPreview,
 } from './maker';
 import { readPdf, textOf } from './readPdf';
 
 test.use({ serviceWorkers: 'allow' });
-
-const untilControlled = (page) =>
-  page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
 
 test('8: after one visit every feature works with the network off', async ({ page, context }) => {
   await untilControlled(page);
@@ -88,7 +86,7 @@ test.describe('a new release', () => {
     await page.evaluate(() => (window.isSamePage = true));
 
     // The release has another page, and no longer has the chunk that reads backups.
-    const html = readFileSync(`${site}/index.html`, 'utf8').replace('<title>', '<title>Next ');
+    const html = readFileSync(`${site}/index.html`, 'utf8').replace('<body>', '<body class="next">');
     writeFileSync(`${site}/index.html`, html);
     rmSync(`${scripts}/${readdirSync(scripts).find((name) => name.startsWith('readBackup'))}`);
     await writeServiceWorker(site);
@@ -107,14 +105,14 @@ test.describe('a new release', () => {
     await pickBackup(other, await download(other, other.getByTestId('backup-export')));
     await expect(other.getByText('This backup holds 1 project.')).toBeVisible();
     await other.reload();
-    await expect(other).toHaveTitle('Temari Planning');
+    await expect(other.locator('body.next')).toHaveCount(0);
     expect(await page.evaluate(() => window.isSamePage)).toBe(true);
 
     await other.close();
     await expect(async () => {
       await page.goto('about:blank');
       await page.goto('./');
-      expect(await page.title()).toBe('Next Temari Planning');
+      expect(await page.locator('body.next').count()).toBe(1);
     }).toPass();
     await expect(page.getByTestId('project-card')).toContainText('Kiku');
   });

@@ -4,8 +4,8 @@ const UNTRANSLATED = [
   // The language's own name, in Settings.
   /^English$/g,
   /#[\dA-F]{6}/g,
-  /\b(JSON|UTF|ISO|MB|AI|A4)\b/g,
-  /(?<=[\d（/]|\d\s|を)(mm|cm|in|m|yd)\b/g,
+  /\b(JSON|UTF|ISO|MB|AI|A4|mm|cm)\b/g,
+  /(?<=[\d（]\s?)(in|m|yd)\b/g,
   // Pins, joins, division codes, and C for the circumference.
   /(?<![A-Za-z])([NSCJ]|[EULM](?=\d))(?![A-Za-z])/g,
 ];
