@@ -11,6 +11,8 @@ const centerOf = async (locator) => {
   return { x: x + width / 2, y: y + height / 2 };
 };
 const distance = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
+const overlaps = (a, b) =>
+  a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
 const expectNear = (page, label, spot) =>
   expect.poll(async () => distance(await centerOf(pin(page, label)), spot)).toBeLessThan(2);
 
@@ -100,6 +102,29 @@ test('at every size, choosing a center leaves the list in place and shows its de
     expect(await choice.boundingBox()).toEqual(before);
   }
 });
+
+for (const code of ['S16', 'C8', 'C10']) {
+  test(`at every size, no control covers a pin of a ${code}, and the longest list leaves its details in sight`, async ({
+    page,
+  }) => {
+    await page.goto('./');
+    await createProject(page, code, 327, code);
+    if (code !== 'S16') await tap(page, 'map-base');
+    for (const viewport of [...Object.values(VIEWPORTS), { width: 667, height: 375 }]) {
+      await page.setViewportSize(viewport);
+      await button(page, 'Reset view').click();
+      const boxesOf = async (locator) => Promise.all((await locator.all()).map((one) => one.boundingBox()));
+      await expect(async () => {
+        const labels = await boxesOf(page.getByTestId('globe').getByText(/^[NSEULM]\d*$/));
+        const controls = await boxesOf(page.getByRole('button', { name: /^Zoom|^Reset view/ }));
+        expect(labels.length).toBeGreaterThan(4);
+        expect(labels.filter((label) => controls.some((control) => overlaps(label, control)))).toEqual([]);
+      }).toPass({ timeout: 10_000 });
+      await page.getByRole('button', { name: /^E2, opposite/ }).click();
+      await expect(page.getByTestId('center-details')).toBeInViewport({ ratio: 0.99 });
+    }
+  });
+}
 
 test('each wrap comes into sight, however far the ball was zoomed, and is kept over a restart', async ({
   page,

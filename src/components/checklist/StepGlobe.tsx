@@ -37,7 +37,12 @@ export function StepGlobe({ division, circumferenceMm, focus, isCramped }: Props
           camera={camera}
           description={step ? t('steps.globe', step) : t('steps.finished')}
         />
-        <GlobeControls camera={camera} hasZoom={!isCramped} onReset={() => camera.face(viewpoint)} />
+        <GlobeControls
+          camera={camera}
+          hasZoom={!isCramped}
+          isCramped={isCramped}
+          onReset={() => camera.face(viewpoint)}
+        />
       </View>
     </>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, CORNER } from '../../../components/theme';
-import type { Plate } from '../../utils/globe/labels';
+import { BARE_SIZE, FRAME, type Plate } from '../../utils/globe/labels';
 import type { Marker } from '../../utils/globe/scene';
 import { PIN_COLORS } from '../pinColors';
 import { pill, PillText } from './pill';
@@ -9,9 +9,7 @@ import { pill, PillText } from './pill';
 type Props = Pick<Marker, 'label' | 'color' | 'isGhost' | 'isHighlighted' | 'selection'> &
   Plate & { isBehind: boolean; hasLabel: boolean };
 
-const UNLABELLED = 9;
 const HALO = 5;
-const FRAME = 7;
 /** The alpha, in hex, at which any head is pale enough for dark letters. */
 const TINT = '40';
 /** Enough to show a frame on a dark ball, and too little to hide a wrap. */
@@ -26,7 +24,7 @@ export function PinHead(props: Props): ReactElement {
     ? { backgroundColor: head, borderColor: ink }
     : [styles.faint, isBehind && styles.behind, { backgroundColor: head + TINT }];
   if (!hasLabel)
-    return <View style={[pill(UNLABELLED, UNLABELLED), styles.bare, surface, !isSolid && styles.backing]} />;
+    return <View style={[pill(BARE_SIZE, BARE_SIZE), styles.bare, surface, !isSolid && styles.backing]} />;
   return (
     <>
       {selection && (

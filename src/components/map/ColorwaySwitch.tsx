@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
-import { space } from '../../../components/theme';
 import { useWords } from '../../context/WordsContext';
+import { corner } from '../globe/corners';
 
-type Props = { isOn: boolean; onChange: (isOn: boolean) => void };
+type Props = { isOn: boolean; isCramped: boolean; onChange: (isOn: boolean) => void };
 
 /** In the globe's corner, which has room only for an icon. */
-export function ColorwaySwitch({ isOn, onChange }: Props): ReactElement {
+export function ColorwaySwitch({ isOn, isCramped, onChange }: Props): ReactElement {
   const { t } = useWords();
   return (
     <Button
@@ -18,10 +17,8 @@ export function ColorwaySwitch({ isOn, onChange }: Props): ReactElement {
       icon={isOn ? 'color-palette' : 'color-palette-outline'}
       kind={isOn ? 'primary' : 'secondary'}
       iconOnly
-      style={styles.corner}
+      style={corner('bottom', 'left', isCramped)}
       onPress={() => onChange(!isOn)}
     />
   );
 }
-
-const styles = StyleSheet.create({ corner: { position: 'absolute', left: space.sm, bottom: space.sm } });

@@ -20,7 +20,10 @@ type Props = Pick<MapState, 'stage' | 'selection' | 'turnTo'> & {
   isCramped: boolean;
 };
 
-/** The list comes first, so that nothing that opens or closes can move it under the finger. */
+/**
+ * The list comes first, so that nothing that opens or closes can move it under the finger.
+ * A pin's details head the second column, where a long list cannot push them out of sight.
+ */
 export function MapPanel({
   division,
   circumferenceMm,
@@ -31,17 +34,17 @@ export function MapPanel({
   isCramped,
 }: Props): ReactElement {
   const { title, entries, note } = explainMap(division, stage, circumferenceMm, useWords());
-  const pins = useRef<View>(null);
+  const details = useRef<View>(null);
   const reveal = useReveal();
   useEffect(() => {
     if (!selection?.isFromGlobe) return;
-    reveal(pins.current);
+    reveal(details.current);
     return () => reveal(null);
   }, [selection, reveal]);
 
   return (
     <View style={[styles.columns, isCramped && styles.cramped]}>
-      <View ref={pins} collapsable={false} style={[styles.column, !isCramped && styles.airy]}>
+      <View style={styles.column}>
         <PinList
           division={division}
           stage={stage}
@@ -49,19 +52,23 @@ export function MapPanel({
           isOneLine={isCramped}
           onSelect={turnTo}
         />
-        {selection && (
-          <PinDetails
-            pin={selection.pin}
-            division={division}
-            circumferenceMm={circumferenceMm}
-            onTurnTo={turnTo}
-          />
-        )}
       </View>
-      <Stack testID="map-legend" gap="xs" style={styles.column}>
-        <Text variant="heading">{title}</Text>
-        <Legend entries={entries} paint={paint} />
-        {note !== undefined && <Text variant="small">{note}</Text>}
+      <Stack gap={isCramped ? 'sm' : 'lg'} style={styles.column}>
+        {selection && (
+          <View ref={details} collapsable={false}>
+            <PinDetails
+              pin={selection.pin}
+              division={division}
+              circumferenceMm={circumferenceMm}
+              onTurnTo={turnTo}
+            />
+          </View>
+        )}
+        <Stack testID="map-legend" gap="xs">
+          <Text variant="heading">{title}</Text>
+          <Legend entries={entries} paint={paint} />
+          {note !== undefined && <Text variant="small">{note}</Text>}
+        </Stack>
       </Stack>
     </View>
   );
@@ -69,7 +76,6 @@ export function MapPanel({
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', flexWrap: 'wrap', gap: space.lg, padding: space.lg },
-  cramped: { gap: space.sm, paddingVertical: space.sm, paddingHorizontal: space.md },
+  cramped: { gap: space.xs, paddingVertical: space.sm, paddingHorizontal: space.md },
   column: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
-  airy: { gap: space.sm },
 });

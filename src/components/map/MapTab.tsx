@@ -52,8 +52,8 @@ export function MapTab(): ReactElement {
             paint={paint}
             onTapPin={tapPin}
           />
-          {isChosen && <ColorwaySwitch isOn={shown !== null} onChange={show} />}
-          <GlobeControls camera={camera} hasZoom={!(isCramped && isBeside)} />
+          {isChosen && <ColorwaySwitch isOn={shown !== null} isCramped={isCramped} onChange={show} />}
+          <GlobeControls camera={camera} hasZoom={!(isCramped && isBeside)} isCramped={isCramped} />
         </View>
       </View>
       <View style={[styles.panel, isBeside ? styles.side : styles.below]}>
@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
   side: { width: 340, maxWidth: '54%', borderLeftWidth: 1 },
   below: { maxHeight: '50%', borderTopWidth: 1 },
   // The list's one line and a pin's details, whole.
-  shortPane: { height: 184 },
+  shortPane: { height: 188 },
   tallPane: { height: 400 },
 });

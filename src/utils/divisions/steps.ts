@@ -45,7 +45,8 @@ function pinningSteps(marking: Marking): Step[] {
     step('south', 'south', { ...setting([S]), ...measuring(routes) }),
     step('obi', 'obi', {
       ...setting(obiPins),
-      listing: 'colors',
+      // Where all but the first are alike, a list would only repeat itself.
+      listing: new Set(obiPins.map(({ color }) => color)).size > 2 ? 'colors' : 'tally',
       tapes: [N, S].map((pole) => ({ path: [pole, obiPins[0]], share: [1, 4] })),
       guides: [NORTH],
     }),

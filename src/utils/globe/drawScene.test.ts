@@ -6,7 +6,7 @@ import { range } from '../collections';
 import { neighboursOf, pinNamed } from '../divisions/pins';
 import { DIVISION_CODES, divisionOf } from '../divisions/table';
 import { finalCirclesOf } from '../divisions/wraps';
-import { anyPerpendicular, cross, dot, fromSpherical, mix } from '../geometry/vector';
+import { anyPerpendicular, cross, dot, fromSpherical, mix, TURN } from '../geometry/vector';
 import { auditScene } from './auditScene';
 import { drawScene } from './drawScene';
 import { pinAt, writeTags } from './labels';
@@ -210,6 +210,24 @@ test('on a phone’s globe, a Simple 16’s pin and both its neighbours keep the
     const wanted = [pin, ...neighboursOf(pin, S16)].map(({ label }) => label);
     expect(labelled.map(({ marker }) => marker.label)).toEqual(expect.arrayContaining(wanted));
   }
+});
+
+test('on a phone’s globe, no label hides a Simple 16’s pin that is nearer the front', () => {
+  const S16 = divisionOf('S16');
+  fc.assert(
+    fc.property(between(0, TURN), between(200, 400), (longitude, height) => {
+      const viewpoint = fromSpherical(1.4, longitude);
+      const view = { orientation: facing(viewpoint), zoom: 1 };
+      const { markers } = drawScene(mapScene(S16, 'final', 400, null), [], view, { width: 375, height });
+      const depthOf = ({ marker }) => dot(marker.point, viewpoint);
+      const hides = (label, pin) =>
+        2 * Math.abs(label.x - pin.x) < label.width && 2 * Math.abs(label.y - pin.y) < label.height;
+      for (const label of markers.filter(({ hasLabel }) => hasLabel))
+        expect(markers.filter((pin) => depthOf(pin) > depthOf(label) + 1e-6 && hides(label, pin))).toEqual(
+          [],
+        );
+    }),
+  );
 });
 
 test('each step shows the first two pins of its wrap in front', () => {

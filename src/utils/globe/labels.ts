@@ -26,6 +26,10 @@ export type PlacedTag = ScreenPoint & Plate & WrittenTag & { readonly order: num
 const RIM = -1e-6;
 const TAP_REACH = 32;
 const MINOR_RADIUS = 12;
+/** The size of a pin that has no room for its label. */
+export const BARE_SIZE = 9;
+/** How far the frame of a selected pin reaches beyond its head. */
+export const FRAME = 7;
 /** Of the font's size, at which figures and capitals fit with a little to spare. */
 const CHARACTER_WIDTH = 0.64;
 
@@ -70,7 +74,8 @@ export function placeMarkers(
         ...plateOf(marker.label, height, Math.max(SMALLEST_FONT, height * 0.44)),
       };
       const hasLabel = !taken.some((other) => overlaps(box, other));
-      if (hasLabel) taken.push(box);
+      // A bare pin keeps its spot, or a label from further round would hide it and upset the count.
+      taken.push(hasLabel ? box : { ...box, width: BARE_SIZE, height: BARE_SIZE });
       return { ...box, marker, order, isBehind: inView[2] <= RIM, hasLabel };
     })
     .sort((a, b) => a.order - b.order);
@@ -83,7 +88,16 @@ export function placeTags(
   markers: readonly PlacedMarker[],
   pinRadius: number,
 ): PlacedTag[] {
-  const taken: Box[] = markers.filter(({ hasLabel }) => hasLabel);
+  const taken: Box[] = markers
+    .filter(({ hasLabel }) => hasLabel)
+    .map((placed) =>
+      placed.marker.selection
+        ? { ...placed, width: placed.width + 2 * FRAME, height: placed.height + 2 * FRAME }
+        : placed,
+    );
+  const isInSight = ({ x, y, width, height }: Box): boolean =>
+    Math.abs(x - projection.centerX) + width / 2 <= projection.centerX &&
+    Math.abs(y - projection.centerY) + height / 2 <= projection.centerY;
   return tags.flatMap((tag, order) => {
     const inView = projection.toView(tag.point);
     if (inView[2] <= (tag.look === 'caption' ? CAPTION_DEPTH : 0)) return [];
@@ -101,7 +115,7 @@ export function placeTags(
     ];
     const box = [[0, 0], ...(tag.look === 'line' ? [] : asides)]
       .map(([right, below]) => ({ x: x + right, y: y + below, ...plate }))
-      .find((spot) => !taken.some((other) => overlaps(spot, other)));
+      .find((spot) => isInSight(spot) && !taken.some((other) => overlaps(spot, other)));
     if (!box) return [];
     taken.push(box);
     return { ...tag, ...box, order };
