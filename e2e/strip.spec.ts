@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { test } from './fixtures';
-import { button, createProject, download, openFromMenu, tap, waitForPdfPreview } from './maker';
+import { button, createProject, download, hesitate, openFromMenu, tap, waitForPdfPreview } from './maker';
 import { hasStrokeOf, readPdf, textOf } from './readPdf';
 
 /** Stands in for the print dialog, which a headless browser cannot show, and records the frame's file. */
@@ -117,6 +117,32 @@ test('a correction changes Print but not Share, stays on the device for one pape
   await tap(page, 'paper-a4');
   await button(notice, 'Reset the correction').click();
   await expect(notice).not.toContainText('corrected');
+});
+
+test('on a phone in inches, a fraction key brings the result into sight, and Print is corrected by it', async ({
+  page,
+}) => {
+  await openFromMenu(page, 'settings');
+  await tap(page, 'unit-in');
+  await button(page, 'Back').click();
+  await page.setViewportSize({ width: 667, height: 375 });
+  await createProject(page, 'C10', 13);
+  await tap(page, 'tab-strip');
+  await button(page, 'Check my print').click();
+  await page.getByTestId('print-check-length').fill('7');
+  await button(page, '1/2').click();
+  // 3/8 in of 7 7/8 is 5/8 in of 13.
+  await expect(page.getByTestId('print-check-result')).toContainText('5/8 in too short');
+  for (const part of [page.getByTestId('print-check-result'), button(page, 'Correct for this printer')])
+    await expect(part).toBeInViewport({ ratio: 0.99 });
+  await hesitate(page);
+  await button(page, 'Correct for this printer').click();
+  await expect(page.getByTestId('calibration-notice')).toContainText('105%');
+  await recordPrints(page);
+  await tap(page, 'strip-print');
+  const printed = await readPdf(await printedFile(page));
+  expect(hasStrokeOf((200 * 200) / 190.5, printed)).toBe(true);
+  expect(textOf(printed)).toMatch(/C = 13 in.*7 7\/8 in/);
 });
 
 test('the writer, viewer and Japanese font load on first use, and every glyph of the name has ink', async ({

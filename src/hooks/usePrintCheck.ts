@@ -17,6 +17,9 @@ export type PrintCheckForm = {
   readonly text: string;
   readonly setText: (text: string) => void;
   readonly finishTyping: () => void;
+  /** By Done or a fraction key. Until then the box, and not the result, must stay in sight. */
+  readonly submit: (text: string) => void;
+  readonly isSubmitted: boolean;
   readonly error: string | undefined;
   /** A reading that cannot be judged until the sheet is chosen. */
   readonly needsStamp: boolean;
@@ -39,6 +42,7 @@ export function usePrintCheck(presentScale: number): PrintCheckForm {
   const words = useWords();
   const [text, setText] = useState('');
   const [isEntered, setEntered] = useState(false);
+  const [isSubmitted, setSubmitted] = useState(false);
   // With a correction set there is no default, because a wrong guess would apply it twice.
   const [chosenStamp, setStamp] = useState<Stamp | null>(null);
   const stamp = presentScale === 1 ? 'none' : chosenStamp;
@@ -58,9 +62,16 @@ export function usePrintCheck(presentScale: number): PrintCheckForm {
     text,
     setText: (typed) => {
       setText(typed);
+      setSubmitted(false);
       setEntered(typed.trim().length >= FULL_READING_LENGTH);
     },
     finishTyping: () => setEntered(true),
+    submit: (whole) => {
+      setText(whole);
+      setEntered(true);
+      setSubmitted(true);
+    },
+    isSubmitted,
     error: isEntered && parsed.kind !== 'empty' && !check ? problem : undefined,
     needsStamp: check !== null && stamp === null,
     verdict: judged && describePrintCheck(judged, sheet, words),

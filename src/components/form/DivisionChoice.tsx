@@ -10,6 +10,9 @@ import { divisionName } from '../../utils/words/names';
 import { DivisionPicture } from '../globe/DivisionPicture';
 
 const PICTURE_SIZE = 56;
+/** They wrap by halves, which leaves no choice alone on a line. */
+const HALF = Math.ceil(DIVISION_CODES.length / 2);
+const HALVES = [DIVISION_CODES.slice(0, HALF), DIVISION_CODES.slice(HALF)];
 
 type Props = { label: string; value: DivisionCode; onChange: (code: DivisionCode) => void };
 
@@ -17,34 +20,41 @@ export function DivisionChoice({ label, value, onChange }: Props): ReactElement 
   const words = useWords();
   return (
     <Row wraps role="radiogroup" aria-label={label} gap="xs">
-      {DIVISION_CODES.map((code) => (
-        <Touchable
-          key={code}
-          testID={`division-${code}`}
-          role="radio"
-          aria-checked={code === value}
-          aria-label={words.t('projects.form.choice', { code, name: divisionName(divisionOf(code), words) })}
-          onPress={() => onChange(code)}
-          style={[styles.choice, code === value && styles.chosen]}
-        >
-          <DivisionPicture code={code} size={PICTURE_SIZE} />
-          <Text
-            variant={code === value ? 'strong' : 'body'}
-            color={code === value ? colors.white : colors.indigo}
-            isFixed
-          >
-            {code}
-          </Text>
-        </Touchable>
+      {HALVES.map((codes) => (
+        <Row key={codes[0]} gap="xs" style={styles.half}>
+          {codes.map((code) => (
+            <Touchable
+              key={code}
+              testID={`division-${code}`}
+              role="radio"
+              aria-checked={code === value}
+              aria-label={words.t('projects.form.choice', {
+                code,
+                name: divisionName(divisionOf(code), words),
+              })}
+              onPress={() => onChange(code)}
+              style={[styles.choice, code === value && styles.chosen]}
+            >
+              <DivisionPicture code={code} size={PICTURE_SIZE} />
+              <Text
+                variant={code === value ? 'strong' : 'body'}
+                color={code === value ? colors.white : colors.indigo}
+                isFixed
+              >
+                {code}
+              </Text>
+            </Touchable>
+          ))}
+        </Row>
       ))}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
   choice: {
-    flexGrow: 1,
-    flexBasis: 76,
+    flex: 1,
     alignItems: 'center',
     paddingTop: space.sm,
     paddingBottom: space.xs,

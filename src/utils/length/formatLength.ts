@@ -30,6 +30,9 @@ export function mixedFraction(parts: number, perWhole: number): string {
   return `${whole > 0 ? `${whole} ` : ''}${rest / common}/${perWhole / common}`;
 }
 
+/** For running text, where “7” at the end of one line and “7/8” on the next would read as two lengths. */
+export const unbroken = (length: string): string => length.replace(/ (?=\d+\/)/, '\u00A0');
+
 function inches(): Scale {
   const toNearest =
     (perInch: number): Figure =>

@@ -37,8 +37,6 @@ function positionsOf({ division, circumferenceMm, words }: Subject): string {
   const positions = obiPositions(division, circumferenceMm);
   const others = division.obiPins
     .map(({ label }, at) => words.t('sheet.lengths.position', { label, atMm: positions[at] }))
-    // A line must not break between whole inches and their fraction.
-    .map((position) => position.replace(/ /g, '\u00A0'))
     .slice(1);
   return words.t('sheet.lengths.positions', { unit: words.unit, positions: joined(others, words) });
 }

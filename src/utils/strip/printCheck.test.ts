@@ -88,10 +88,10 @@ test('whichever sheet is measured, Print is true once the remedy is taken', () =
 });
 
 test.each([
-  ['7 7/8', 400, /^Good to use.*15 3\/4 in strip to about 0.04 in/],
+  ['7 7/8', 400, /^Good to use.*15\u00A03\/4 in strip to about 0.04 in/],
   ['7 9/16', 400, /5\/8 in too short.*resize the sheet to 104.1%/],
   ['7 27/32', 100, /0.02 in too short.*within your 0.08 in tolerance/],
-  ['1 7/8', 400, /3\/4 in too short.*measure the 7 7\/8 in ruler/],
+  ['1 7/8', 400, /3\/4 in too short.*measure the 7\u00A07\/8 in ruler/],
 ])('%s inches on a %d mm ball is answered in inches', (typed, circumferenceMm, answer) => {
   const { headline, detail } = checked(
     parseLength(typed, 'in').valueMm,

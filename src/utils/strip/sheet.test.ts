@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { english, englishIn } from '../../../testing/words';
 import { range } from '../collections';
 import { DIVISION_CODES } from '../divisions/table';
+import { unbroken } from '../length/formatLength';
 import { UNITS } from '../length/units';
 import { layOutSheet } from './sheet';
 
@@ -138,7 +139,7 @@ test.each(UNITS)(
       for (const { box, labels } of cutPieces(layOutSheet(request, words), scale)) {
         expect((box[3] - box[1]) / scale).toBeCloseTo(5, 6);
         expect(labels.map(({ text }) => text)).toEqual(
-          expect.arrayContaining([name, `${division} · ${words.length(circumferenceMm, 'fine')}`]),
+          expect.arrayContaining([name, `${division} · ${unbroken(words.length(circumferenceMm, 'fine'))}`]),
         );
         const leastFor = (text) => (/^[EJ]\d+$/.test(text) ? 1.8 : text === LONG_NAME ? 1.2 : 1.4);
         const tiny = labels.filter(

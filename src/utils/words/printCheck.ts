@@ -1,3 +1,4 @@
+import { unbroken } from '../length/formatLength';
 import { formatScale, MAX_PRINTER_ERROR } from '../strip/correction';
 import { otherPaperThan } from '../strip/paper';
 import { READING_STEP_MM, type MeasuredSheet, type PrintCheck, type Remedy } from '../strip/printCheck';
@@ -42,7 +43,7 @@ export function describePrintCheck(check: PrintCheck, sheet: MeasuredSheet, word
   const errorMm = Math.abs(check.errorMm);
   const isWithinTolerance = errorMm <= toleranceMm;
   // It is then compared with the tolerance, and may be less than the finest mark of an inch tape.
-  const error = words.length(errorMm, isWithinTolerance ? 'tolerance' : 'fine');
+  const error = unbroken(words.length(errorMm, isWithinTolerance ? 'tolerance' : 'fine'));
   const papers = { paper: t(`sheet.paper.${paper}`), otherPaper: t(`sheet.paper.${otherPaperThan(paper)}`) };
   return {
     tone: 'fail',

@@ -1,7 +1,7 @@
 import { createInstance, type TFunction } from 'i18next';
 import { memoize } from '../collections';
 import type { Millimetres } from '../length/decimal';
-import { formatLength, LENGTH_STYLES, type LengthStyle } from '../length/formatLength';
+import { formatLength, LENGTH_STYLES, unbroken, type LengthStyle } from '../length/formatLength';
 import type { Unit } from '../length/units';
 import { en } from './en';
 import type { Language, Translation } from './language';
@@ -65,7 +65,7 @@ export function createWords(
     interpolation: { escapeValue: false },
   });
   for (const style of LENGTH_STYLES)
-    i18n.services.formatter?.add(style, (value) => formatLength(value, style, unit));
+    i18n.services.formatter?.add(style, (value) => unbroken(formatLength(value, style, unit)));
   // The library's own number format needs Intl, which Hermes may lack.
   i18n.services.formatter?.add('plain', String);
   return {
