@@ -29,7 +29,8 @@ function BallChecklist({ circumferenceMm }: { circumferenceMm: number }): ReactE
         <StepGlobe
           division={division}
           circumferenceMm={circumferenceMm}
-          focus={focus}
+          step={focus?.step ?? null}
+          wrap={focus?.wrap ?? null}
           isCramped={isCramped}
         />
       </View>

@@ -5,29 +5,38 @@ import { Text } from '../../../components/Text';
 import { space } from '../../../components/theme';
 import { useWords } from '../../context/WordsContext';
 import { useGlobeCamera } from '../../hooks/useGlobeCamera';
+import type { Step, Wrap } from '../../utils/divisions/definition';
 import type { Division } from '../../utils/divisions/table';
 import { HOME_POINT } from '../../utils/globe/orientation';
-import { finishedScene, stepScene, viewpointOfStep, type StepFocus } from '../../utils/globe/stepScene';
+import { finishedScene, stepScene, viewpointOfStep } from '../../utils/globe/stepScene';
 import { describeStep } from '../../utils/words/steps';
 import { Globe } from '../globe/Globe';
 import { GlobeControls } from '../globe/GlobeControls';
 
-type Props = { division: Division; circumferenceMm: number; focus: StepFocus | null; isCramped: boolean };
+type Props = {
+  division: Division;
+  circumferenceMm: number;
+  /** Null once every step is done. Given apart from its wrap, so that the same focus draws nothing anew. */
+  step: Step | null;
+  wrap: Wrap | null;
+  isCramped: boolean;
+};
 
-export function StepGlobe({ division, circumferenceMm, focus, isCramped }: Props): ReactElement {
+export function StepGlobe({ division, circumferenceMm, step, wrap, isCramped }: Props): ReactElement {
   const words = useWords();
   const { t } = words;
+  const focus = step && { step, wrap };
   const viewpoint = focus ? viewpointOfStep(focus) : HOME_POINT;
   const camera = useGlobeCamera(viewpoint);
-  const step = focus && {
-    number: division.steps.indexOf(focus.step) + 1,
-    title: describeStep(focus.step, division, circumferenceMm, words).title,
+  const name = step && {
+    number: division.steps.indexOf(step) + 1,
+    title: describeStep(step, division, circumferenceMm, words).title,
   };
   return (
     <>
       {!isCramped && (
         <Text variant="heading" isFixed style={styles.caption}>
-          {step ? t('steps.numbered', step) : t('steps.finished')}
+          {name ? t('steps.numbered', name) : t('steps.finished')}
         </Text>
       )}
       <View style={layout.fill}>
@@ -35,7 +44,7 @@ export function StepGlobe({ division, circumferenceMm, focus, isCramped }: Props
           testID="checklist-globe"
           scene={focus ? stepScene(division, focus, circumferenceMm) : finishedScene(division)}
           camera={camera}
-          description={step ? t('steps.globe', step) : t('steps.finished')}
+          description={name ? t('steps.globe', name) : t('steps.finished')}
         />
         <GlobeControls
           camera={camera}

@@ -47,7 +47,7 @@ export function MapPanel({
       <View style={styles.column}>
         <PinList
           division={division}
-          stage={stage}
+          isBase={stage === 'base'}
           selected={selection?.pin ?? null}
           isOneLine={isCramped}
           onSelect={turnTo}

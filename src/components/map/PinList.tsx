@@ -8,12 +8,11 @@ import { useWords } from '../../context/WordsContext';
 import type { Pin } from '../../utils/divisions/definition';
 import { allPins, middlesOf, oppositeOf } from '../../utils/divisions/pins';
 import type { Division } from '../../utils/divisions/table';
-import type { MapStage } from '../../utils/globe/mapScene';
 import { PinDot } from '../globe/PinDot';
 
 type Props = {
   division: Division;
-  stage: MapStage;
+  isBase: boolean;
   selected: Pin | null;
   /** One line that scrolls sideways, where there is no height to spare. */
   isOneLine: boolean;
@@ -22,19 +21,19 @@ type Props = {
 
 type Group = { readonly name: 'pairs' | 'points' | 'obi' | 'middles'; readonly pins: readonly Pin[] };
 
-function groupsOf(division: Division, stage: MapStage): Group[] {
+function groupsOf(division: Division, isBase: boolean): Group[] {
   const { isCombination, centers, oppositePairs, obiPins } = division;
   const groups: Group[] = [
     isCombination ? { name: 'pairs', pins: oppositePairs.flat() } : { name: 'points', pins: centers },
-    { name: 'obi', pins: stage === 'base' ? obiPins.filter((pin) => !centers.includes(pin)) : [] },
+    { name: 'obi', pins: isBase ? obiPins.filter((pin) => !centers.includes(pin)) : [] },
     { name: 'middles', pins: middlesOf(division) },
   ];
   return groups.filter(({ pins }) => pins.length > 0);
 }
 
-export function PinList({ division, stage, selected, isOneLine, onSelect }: Props): ReactElement {
+export function PinList({ division, isBase, selected, isOneLine, onSelect }: Props): ReactElement {
   const { t } = useWords();
-  const groups = groupsOf(division, stage);
+  const groups = groupsOf(division, isBase);
   const chip = (pin: Pin): ReactElement => (
     <Touchable
       key={pin.label}
