@@ -30,7 +30,7 @@ test('an English device fetches Japanese only when it is chosen, and is told if 
   const [catalog, ...others] = catalogScripts();
   expect(others).toEqual([]);
   let requests = 0;
-  await page.route(`**/${catalog}`, (route) => (++requests === 1 ? route.abort() : route.continue()));
+  await page.route(`**/${catalog}`, (route) => (++requests % 2 === 1 ? route.abort() : route.continue()));
   await page.goto(baseURL);
   await openFromMenu(page, 'settings');
   expect([requests, await pageLabels(page)]).toEqual([0, ['en', 'Temari Planning']]);
@@ -38,6 +38,9 @@ test('an English device fetches Japanese only when it is chosen, and is told if 
   await expect(page.getByTestId('toast')).toContainText('Not saved');
   await tap(page, 'language-ja');
   await expect.poll(() => pageLabels(page)).toEqual(['ja', '手まりプランニング']);
+  // At a launch, too, a failure leaves a working app.
+  await page.reload();
+  await expect(page.getByTestId('language-en')).toBeChecked();
   await page.context().close();
 });
 
@@ -75,11 +78,11 @@ for (const division of DIVISION_CODES) {
     async () => {
       for (const [at, unit] of UNITS.entries()) {
         const request = {
-          name: '菊の手まり',
+          name: '祖母の米寿のお祝いに贈る、紅白の八重菊と麻の葉模様の手まり（絹糸、春の教室で二度目の挑戦）',
           division,
           circumferenceMm: [200, 400, 700][at],
           paper: unit === 'in' ? 'letter' : 'a4',
-          scale: unit === 'cm' ? 1.03 : 1,
+          scale: unit === 'mm' ? 1 : 1.03,
         };
         const { bytes, isWhole } = await writePdf(layOutSheet(request, japaneseIn(unit)), shippedLettering);
         const pdf = await readPdf(bytes);

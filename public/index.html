@@ -28,6 +28,8 @@
       }
       :lang(ja) {
         line-break: strict;
+      }
+      :lang(ja):is(button, [role='heading']) {
         word-break: auto-phrase;
       }
       #root {

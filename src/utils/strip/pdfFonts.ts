@@ -45,6 +45,7 @@ export function typesetter(
   const regular = pdf.embedStandardFont(StandardFonts.Helvetica);
   const bold = pdf.embedStandardFont(StandardFonts.HelveticaBold);
   const standardSet = new Set(regular.getCharacterSet());
+  const isInStandard = (character: string): boolean => standardSet.has(codeOf(character));
   // A font that fails to load has no characters, and the device draws them instead.
   const loaded = memoize((name: FontName) => shippedFont(name, loadFont).catch(() => null));
   const embedded = memoize(({ bytes, font }: ShippedFont) => {
@@ -61,18 +62,21 @@ export function typesetter(
   }
 
   return async (typed, isBold) => {
-    const standard = isBold ? bold : regular;
     const text = typed.replace(INVISIBLE, '');
-    if (PLAIN_ASCII.test(text) || Array.from(text).every((character) => standardSet.has(codeOf(character))))
-      return { runs: [{ text, font: standard }], isWhole: true, isStandard: true };
+    const characters = Array.from(text);
+    if (PLAIN_ASCII.test(text) || characters.every(isInStandard))
+      return { runs: [{ text, font: isBold ? bold : regular }], isWhole: true, isStandard: true };
 
+    const needed = await Promise.all(characters.filter((each) => !isInStandard(each)).map(shippedFontWith));
+    // Beside Japanese, figures stay in Helvetica, which adds nothing to the file. Beside an ō they match it.
+    const hasLatinFont = needed.includes(await loaded('latin'));
     const runs: Run[] = [];
     let isWhole = true;
-    for (const character of text) {
-      const shipped = await shippedFontWith(character);
-      const isKnown = shipped !== null || standardSet.has(codeOf(character));
+    for (const character of characters) {
+      const shipped = hasLatinFont || !isInStandard(character) ? await shippedFontWith(character) : null;
+      const isKnown = shipped !== null || isInStandard(character);
       isWhole &&= isKnown;
-      const font = shipped ? await embedded(shipped) : standard;
+      const font = shipped ? await embedded(shipped) : regular;
       const sameRun = runs.at(-1)?.font === font ? runs.pop() : undefined;
       runs.push({ text: (sameRun?.text ?? '') + (isKnown ? character : '?'), font });
     }

@@ -3,8 +3,8 @@ import type { CircleShape, PathShape, Point } from './shapes';
 
 const POINTS_PER_MM = 72 / 25.4;
 
-/** To a thousandth of a point, which is 0.0004 mm. */
-export const points = (lengthMm: number): number => Math.round(lengthMm * POINTS_PER_MM * 1000) / 1000;
+/** To a hundredth of a point, which is 0.004 mm. */
+export const points = (lengthMm: number): number => Math.round(lengthMm * POINTS_PER_MM * 100) / 100;
 
 /** Writes a spot on the sheet as the page's own coordinates, which run upward. */
 export type Locate = (point: Point) => string;

@@ -1,6 +1,6 @@
 import { PDFDocument, StandardFonts } from '@cantoo/pdf-lib';
 import * as fc from 'fast-check';
-import { english, englishIn } from '../../../testing/words';
+import { english, englishIn, japaneseIn } from '../../../testing/words';
 import { range } from '../collections';
 import { DIVISION_CODES } from '../divisions/table';
 import { unbroken } from '../length/formatLength';
@@ -95,10 +95,10 @@ test.each(UNITS)('in %s all ink is inside 10 mm margins, and no label touches an
   sweep((request) => void expect(faultsOf(layOutSheet(request, words))).toEqual([]));
 });
 
-test('that holds too in a language of full-width letters, as many as English has', () => {
-  const widened = (key, values) => english.t(key, values).replace(/[a-z ]/g, '鞠');
-  for (const [request] of corners.filter((_, at) => at % 7 === 0))
-    expect(faultsOf(layOutSheet(request, { ...english, t: widened }))).toEqual([]);
+test('that holds too in Japanese, whose letters are a full em wide', () => {
+  corners.forEach(([request], at) => {
+    if (at % 2 === 0) expect(faultsOf(layOutSheet(request, japaneseIn(UNITS[(at / 2) % 3])))).toEqual([]);
+  });
 });
 
 test('pieces fit the paper, meet end to end, leave no sliver, and join 5 mm or more from any mark', () => {

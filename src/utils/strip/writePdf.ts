@@ -40,5 +40,5 @@ export async function writePdf(sheet: Sheet, lettering: Lettering): Promise<Writ
   preferences.setPrintScaling(PrintScaling.None);
   preferences.setDuplex(Duplex.Simplex);
   preferences.setPickTrayByPDFSize(true);
-  return { bytes: await pdf.save({ useObjectStreams: false, objectsPerTick: Infinity }), isWhole };
+  return { bytes: await pdf.save({ useObjectStreams: true, objectsPerTick: Infinity }), isWhole };
 }

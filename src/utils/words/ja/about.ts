@@ -8,7 +8,7 @@ export const about: Translated<'about'> = {
   },
   scope: {
     title: '地割り専用です',
-    text: '手まりプランニングで扱うのは地割りまでです。かがり模様は載せていません。',
+    text: '手まりプランニングで扱うのは地割りだけです。かがり模様は載せていません。',
   },
   privacy: {
     title: 'プライバシー',

@@ -3,16 +3,16 @@ import type { Translated } from '../language';
 export const sheet: Translated<'sheet'> = {
   title: '{{name}}：{{code}}の地割りテープ、{{circumferenceMm, fine}}',
   titleCorrected: '{{name}}：{{code}}の地割りテープ、{{circumferenceMm, fine}}、{{percent}}に補正',
-  facts: '{{code}} {{division}}  ·  円周C = {{circumferenceMm, fine}}  ·  {{paper}}',
+  facts: '{{division}}（{{code}}）  ·  円周C = {{circumferenceMm, fine}}  ·  {{paper}}',
   paper: { a4: 'A4', letter: 'レター' },
   actualSize: '100%（実際のサイズ）で印刷',
   printing: '{{paper}}用紙。「用紙に合わせる」はオフ。使う前に目盛りを測ります。',
   stamp: '{{percent}}に補正済み（このプリンター専用）',
   calibration: '寸法の確認：2本とも端から端まで測ります。合わないときは、アプリの「印刷を確認」を使います。',
   strip: {
-    whole: '地割りテープ  ·  E1からE1まで1周{{circumferenceMm, fine}}',
+    whole: '地割りテープ  ·  E1からE1まで{{circumferenceMm, fine}}で1周',
     piece: '地割りテープ {{number, plain}}/{{total, plain}}',
-    firstPiece: '地割りテープ 1/{{total, plain}}  ·  E1からE1まで1周{{circumferenceMm, fine}}',
+    firstPiece: '地割りテープ 1/{{total, plain}}  ·  E1からE1まで{{circumferenceMm, fine}}で1周',
   },
   gauge: {
     whole: '極ゲージ  ·  {{marks}}',
@@ -32,7 +32,7 @@ export const sheet: Translated<'sheet'> = {
   lengths: {
     heading: '寸法',
     positions: 'E1から赤道の各待ち針まで（{{unit}}）：{{positions}}',
-    position: '{{label}}は{{atMm, tapeFigure}}',
+    position: '{{label}}\u00A0=\u00A0{{atMm, tapeFigure}}',
   },
   drawing: {
     base: '基本の地割り',

@@ -1,7 +1,7 @@
 import type { Translated } from '../language';
 
 export const steps: Translated<'steps'> = {
-  count: '{{total, plain}}手順のうち{{done, plain}}手順が完了',
+  count: '完了した手順 {{done, plain}}／{{total, plain}}',
   numbered: '{{number, plain}}. {{title}}',
   show: '手順{{number, plain}}をまりで見る',
   showWrap: '{{route}}をまりで見る',

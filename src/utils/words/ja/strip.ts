@@ -32,7 +32,7 @@ export const strip: Translated<'strip'> = {
     stamp: { none: '補正なし', present: '{{percent}}に補正', other: 'その他' },
     chooseSheet: '上で用紙を選ぶと、結果が出ます。',
     olderSheet: 'それは以前の補正で印刷した用紙です。印刷し直して測ってください。',
-    length: '{{rulerMm, fine}}の目盛り、または{{lineMm, fine}}の確認線の実測（{{unit}}）',
+    length: '{{rulerMm, fine}}か{{lineMm, fine}}の線の実測（{{unit}}）',
     hint: 'かたい物差しで、端の線から端の線までを測ります。',
     hintUnstamped: '「補正済み」の表示がない用紙を使い、かたい物差しで端の線から端の線までを測ります。',
     neitherLine: 'どちらの線にも合いません。{{rulerMm, fine}}か{{lineMm, fine}}に近い値になるはずです。',
