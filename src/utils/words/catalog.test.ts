@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { leftInEnglish } from '../../../testing/leftInEnglish';
 import { en } from './en';
 import { ja } from './ja';
@@ -36,4 +37,9 @@ test('the obi is 赤道 wherever English names it, and 帯 only as the palette�
     'palette.slot.obi',
   ]);
   expect(japanese.filter(([, text]) => text.includes('帯'))).toEqual([['palette.slot.obi', '帯']]);
+});
+
+test('the Japanese guide calls each control what the app calls it', () => {
+  const labels = readFileSync('docs/guide.ja.md', 'utf8').match(/\*\*.+?\*\*/g);
+  expect(labels.filter((label) => !japanese.some(([, text]) => label === `**${text}**`))).toEqual([]);
 });
