@@ -1,5 +1,5 @@
-import { maxBy } from '../collections';
-import type { Vector } from '../geometry/vector';
+import { maxBy, range } from '../collections';
+import { TURN, type Vector } from '../geometry/vector';
 import type { Millimetres } from '../length/decimal';
 import { toScreen, type Projection, type ScreenPoint, type Size } from './projection';
 import type { Marker, Tag } from './scene';
@@ -36,6 +36,11 @@ const CHARACTER_WIDTH = 0.64;
 const SMALLEST_FONT = 12;
 /** Captions repeat one length, so those toward the rim are only clutter. */
 const CAPTION_DEPTH = 0.45;
+
+/** The length in hand must be shown, so among crowded pins it tries rings of spots, from 12 to 96 px away. */
+const SPOTS_AROUND = range(8).flatMap((ring) =>
+  range(16).map((step) => [Math.cos, Math.sin].map((along) => 12 * (ring + 1) * along((step * TURN) / 16))),
+);
 
 const plateOf = (text: string, height: number, fontSize: number): Plate => ({
   width: Math.max(height, text.length * fontSize * CHARACTER_WIDTH + 8),
@@ -113,12 +118,19 @@ export function placeTags(
       [0, 1.5 * down],
       [0, -1.5 * down],
     ];
-    const box = [[0, 0], ...(tag.look === 'line' ? [] : asides)]
-      .map(([right, below]) => ({ x: x + right, y: y + below, ...plate }))
-      .find((spot) => isInSight(spot) && !taken.some((other) => overlaps(spot, other)));
-    if (!box) return [];
+    const boxAt = ([right, below]: readonly number[]): Box => ({
+      x: x + right,
+      y: y + below,
+      width: plate.width,
+      height: plate.height,
+    });
+    const isFree = (spot: Box): boolean => isInSight(spot) && !taken.some((other) => overlaps(spot, other));
+    const offsets = { line: [], caption: asides, tape: [...asides, ...SPOTS_AROUND] }[tag.look];
+    const offset = [[0, 0], ...offsets].find((each) => isFree(boxAt(each)));
+    if (!offset) return [];
+    const box = boxAt(offset);
     taken.push(box);
-    return { ...tag, ...box, order };
+    return { ...tag, ...plate, ...box, order };
   });
 }
 

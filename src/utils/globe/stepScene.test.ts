@@ -1,10 +1,11 @@
-import { english } from '../../../testing/words';
+import { englishIn } from '../../../testing/words';
 import { DIVISION_CODES, divisionOf } from '../divisions/table';
 import { drawScene } from './drawScene';
 import { writeTags } from './labels';
 import { facing } from './orientation';
 import { stepScene, viewpointOfStep } from './stepScene';
 
+const WORDS = ['mm', 'in'].map(englishIn);
 const C10 = divisionOf('C10');
 const stepOf = (key) => C10.steps.find((step) => step.key === key);
 const sceneAt = (key, wrap = null) => stepScene(C10, { step: stepOf(key), wrap }, 400);
@@ -39,16 +40,16 @@ test.each(DIVISION_CODES)(
   'each step of a %s shows its length and a pin of its own, on a phone too',
   (code) => {
     const division = divisionOf(code);
-    for (const size of [
-      { width: 375, height: 220 },
+    for (const [size, words] of [
+      ...[200, 210, 215, 220, 230].map((height) => ({ width: 375, height })),
       { width: 222, height: 315 },
       { width: 590, height: 720 },
-    ]) {
+    ].flatMap((each) => WORDS.map((inUnit) => [each, inUnit]))) {
       for (const step of division.steps) {
         const focus = { step, wrap: null };
         const scene = stepScene(division, focus, 999.5);
         const view = { orientation: facing(viewpointOfStep(focus)), zoom: 1 };
-        const { markers, tags } = drawScene(scene, writeTags(scene.tags, english.length), view, size);
+        const { markers, tags } = drawScene(scene, writeTags(scene.tags, words.length), view, size);
         const inSight = tags.filter(
           ({ x, y, width, height }) =>
             x >= width / 2 && x <= size.width - width / 2 && y >= height / 2 && y <= size.height - height / 2,
