@@ -43,8 +43,8 @@ export type AuditDesk = {
   readonly goBack: () => void;
   /** Where Next leads from a row's box. */
   readonly typedAfter: (row: AuditRow) => Check | null;
-  /** Each saves, and takes the next check once that has worked. */
-  readonly enter: (row: AuditRow, valueMm: number) => void;
+  /** Each saves and takes the next check, or comes back if the write fails. `enter` is for the row in hand. */
+  readonly enter: (valueMm: number) => void;
   readonly confirmPair: (pairIndex: number) => void;
   readonly confirmMove: (pins: readonly string[]) => void;
 };
@@ -76,7 +76,9 @@ export function useAuditDesk(): AuditDesk {
 
   async function answer(check: Check, change: Edit): Promise<void> {
     const next = nextCheck(check, current());
-    if (await edit(change)) take(next);
+    const saving = edit(change);
+    take(next);
+    if (!(await saving)) take(check);
   }
 
   return {
@@ -99,7 +101,9 @@ export function useAuditDesk(): AuditDesk {
       outdatedChecks(current()).length > 0
         ? nextCheck(row, current())
         : (order()[order().indexOf(row) + 1] ?? null),
-    enter: (row, valueMm) => {
+    enter: (valueMm) => {
+      const row = state.getState().inHand;
+      if (row === null || isPair(row)) return;
       lengths.finish();
       lengths.forget(boxNameOf(row));
       void answer(row, (project) =>

@@ -7,7 +7,7 @@ import { useWords } from '../../context/WordsContext';
 import { TAPE_STEP_MM } from '../../utils/length/units';
 import { isReading } from '../../utils/project/typedInput';
 
-type Props = { valueMm: number; columns: number; onPress: () => void };
+type Props = { valueMm: number; columns: number; onPress: (valueMm: number) => void };
 
 export const cellStyle = (columns: number): ViewStyle => ({ width: `${Math.floor(10000 / columns) / 100}%` });
 
@@ -36,7 +36,7 @@ export function TapeKey({ valueMm, columns, onPress }: Props): ReactElement {
       isOneShot
       disabled={!isReading(valueMm)}
       style={[styles.key, cellStyle(columns)]}
-      onPress={onPress}
+      onPress={() => onPress(valueMm)}
     >
       <View style={[styles.tick, isMajor && styles.longTick]} />
       {unit === 'in' ? (

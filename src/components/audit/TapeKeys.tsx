@@ -28,6 +28,11 @@ const GRIDS = {
 
 type Props = { desk: AuditDesk; grid: keyof typeof GRIDS };
 
+const press = (action: () => void) => (): void => {
+  if (Platform.OS !== 'web') Keyboard.dismiss();
+  action();
+};
+
 function CheckTitle({ check }: { check: Check }): ReactElement {
   const { t } = useWords();
   const circumferenceMm = useOpenProject((project) => project.circumferenceMm);
@@ -72,10 +77,7 @@ export function TapeKeys({ desk, grid }: Props): ReactElement {
 
   useToastLift(useIsFocused() && check !== null ? rows * rowHeight : 0);
 
-  const press = (action: () => void) => (): void => {
-    if (Platform.OS !== 'web') Keyboard.dismiss();
-    action();
-  };
+  const enter = (valueMm: number): void => press(() => desk.enter(valueMm))();
   const steering = {
     kind: 'quiet',
     isFixed: true,
@@ -132,14 +134,7 @@ export function TapeKeys({ desk, grid }: Props): ReactElement {
             lengthOf(check.share, circumferenceMm).toNumber(),
             rows * columns - otherKeys,
             unit,
-          ).map((valueMm, at) => (
-            <TapeKey
-              key={at}
-              valueMm={valueMm}
-              columns={columns}
-              onPress={press(() => desk.enter(check, valueMm))}
-            />
-          ))
+          ).map((valueMm, at) => <TapeKey key={at} valueMm={valueMm} columns={columns} onPress={enter} />)
         )}
         {!hasTitle && skip}
       </View>

@@ -1,21 +1,21 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Edit } from '../project/edits';
 import type { Project } from '../project/schema';
 import type { KeyValueStore } from '../services';
+import { createEditAhead, type EditProject } from './editAhead';
 import { affectsListing, slotOf } from './generations';
 import { createRepository, type Listing, type Repository } from './repository';
 
 export type ProjectsState = Listing &
   ({ readonly status: 'loading' | 'ready' } | { readonly status: 'unreadable'; readonly failure: unknown });
 
-/** The projects in memory. They change only after a write has succeeded. */
+/** The projects in memory. An edit shows while it is being written; any other change, once it has been. */
 export type ProjectStore = Omit<StoreApi<ProjectsState>, 'setState'> &
   Pick<Repository, 'restore' | 'replaceAll' | 'merge' | 'adoptStrays' | 'deleteStrays'> & {
     readonly reload: () => Promise<void>;
     /** Loads, tidies, and follows what other windows write. Returns the way to stop. */
     readonly start: () => () => void;
     readonly add: (project: Project) => Promise<void>;
-    readonly edit: (id: string, edit: Edit) => Promise<void>;
+    readonly edit: EditProject;
     readonly remove: (id: string) => Promise<void>;
   };
 
@@ -31,6 +31,9 @@ export function createProjectStore(store: KeyValueStore): ProjectStore {
   const repository = createRepository(store);
   const { setState, ...reader } = createStore<ProjectsState>(() => ({ status: 'loading', ...NOTHING }));
   const { getState } = reader;
+
+  const get = (id: string | undefined): Project | undefined =>
+    getState().projects.find((project) => project.id === id);
 
   function put(project: Project): void {
     const { projects } = getState();
@@ -48,8 +51,7 @@ export function createProjectStore(store: KeyValueStore): ProjectStore {
     const stop = store.watch?.(async (key) => {
       if (key !== null && !affectsListing(key)) return;
       const id = slotOf(key ?? '')?.id;
-      const isKnown = getState().projects.some((project) => project.id === id);
-      const changed = id && isKnown ? await repository.get(id).catch(() => null) : null;
+      const changed = id && get(id) ? await repository.get(id).catch(() => null) : null;
       if (changed && getState().strays.length === 0) return put(changed);
       clearTimeout(timer);
       timer = setTimeout(reload, RELOAD_DELAY_MS);
@@ -69,7 +71,7 @@ export function createProjectStore(store: KeyValueStore): ProjectStore {
       return watch();
     },
     add: (project) => repository.save(project).then(() => put(project)),
-    edit: (id, edit) => repository.update(id, edit).then(put),
+    edit: createEditAhead(repository.update, { get, put }),
     remove: async (id) => {
       await repository.delete(id);
       const { projects, damaged, strays } = getState();
