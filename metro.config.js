@@ -7,6 +7,8 @@ const config = getDefaultConfig(__dirname);
 const LEFT_OUT = [
   // Fifty translations of messages that the schema replaces with its own.
   [/node_modules[\\/]zod[\\/]/, /locales\/index\.c?js$/],
+  // Turning schemas into code, JSON Schema or text.
+  [/node_modules[\\/]zod[\\/]/, /\/(compile|(de)?serialize|(to-)?json-schema[a-z-]*)\.c?js$/],
   // The globe's gestures run in JavaScript. Without this, Reanimated would load at start-up and not with the colour picker.
   [/node_modules[\\/]react-native-gesture-handler[\\/]/, /^react-native-reanimated$/, 'web'],
 ];

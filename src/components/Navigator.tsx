@@ -8,8 +8,7 @@ import { linking } from './linking';
 import type { Routes } from './routes';
 import { AboutScreen } from './screens/AboutScreen';
 import { BackupScreen } from './screens/BackupScreen';
-import { FormScreen } from './screens/FormScreen';
-import { LazyHubScreen, preloadHub } from './screens/LazyHubScreen';
+import { LazyFormScreen, LazyHubScreen, preloadScreens } from './screens/LazyScreens';
 import { ListScreen } from './screens/ListScreen';
 import { SettingsScreen } from './screens/SettingsScreen';
 
@@ -25,16 +24,16 @@ const theme = {
 
 export function Navigator(): ReactElement {
   useStorageWarning();
-  const hasProjects = useProjectsState((state) => state.projects.length > 0);
+  const isListed = useProjectsState((state) => state.status !== 'loading');
   useEffect(() => {
-    if (hasProjects) preloadHub();
-  }, [hasProjects]);
+    if (isListed) preloadScreens();
+  }, [isListed]);
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
       <Screens.Navigator screenOptions={SCREEN_OPTIONS}>
         {/* With Metro's inline requires, getComponent keeps a screen's code from running until it opens. */}
         <Screens.Screen name="List" component={ListScreen} />
-        <Screens.Screen name="Form" getComponent={() => FormScreen} listeners={{ focus: preloadHub }} />
+        <Screens.Screen name="Form" component={LazyFormScreen} />
         <Screens.Screen name="Hub" component={LazyHubScreen} />
         <Screens.Screen name="Backup" getComponent={() => BackupScreen} />
         <Screens.Screen name="Settings" getComponent={() => SettingsScreen} />
