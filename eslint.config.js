@@ -28,6 +28,8 @@ module.exports = defineConfig([
     ignores: TESTS,
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
+      // The React Compiler silently skips a function that it cannot compile.
+      'react-hooks/todo': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',

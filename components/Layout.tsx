@@ -4,8 +4,13 @@ import { colors, CORNER, READING_WIDTH, space } from './theme';
 
 type Props = ViewProps & { ref?: Ref<View>; gap?: keyof typeof space };
 
+// A browser turns a registered style into a class once, and a plain object into inline CSS on every render.
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
+
 export const Stack = ({ gap = 'sm', style, ...rest }: Props): ReactElement => (
-  <View style={[{ gap: space[gap] }, style]} {...rest} />
+  <View style={[gaps[gap], style]} {...rest} />
 );
 
 /** With `wraps`, what does not fit goes to the next line. */

@@ -53,12 +53,14 @@ type Props = {
   /** Names a pane that may hold nothing focusable, so that a keyboard can still scroll it. */
   label?: string;
   isTight?: boolean;
+  /** When this changes, what was last revealed is brought into sight again. */
+  contentKey?: unknown;
 };
 
-export function ScrollPane({ children, style, label, isTight }: Props): ReactElement {
+export function ScrollPane({ children, style, label, isTight, contentKey }: Props): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
-  const known = useRef({ offset: 0, height: 0, shift: {}, target: null as HostInstance | null });
+  const known = useRef({ offset: 0, shift: {}, target: null as HostInstance | null });
 
   const [pane] = useState((): Pane => {
     // A browser reports a scroll a frame late, but can be asked.
@@ -68,19 +70,22 @@ export function ScrollPane({ children, style, label, isTight }: Props): ReactEle
       scrollState: () => ({ offset: offsetNow(), shift: known.current.shift }),
       reveal: (target) => {
         known.current.target = target;
-        // Before its first layout the pane has no height. That layout reveals again.
-        if (!target || !content.current || known.current.height === 0) return;
-        target.measureLayout(content.current, (_left, top, _width, height) => {
-          const [offset, visible] = [offsetNow(), known.current.height];
-          const margin = Math.min(MARGIN, Math.max(0, (visible - height) / 2));
-          const y = Math.max(0, Math.min(top - margin, Math.max(offset, top + height + margin - visible)));
-          if (y === offset) return;
-          known.current.shift = {};
-          scroller.current?.scrollTo({ y, animated: false });
-        });
+        const visible = scroller.current?.getNativeScrollRef()?.getBoundingClientRect().height;
+        // A hidden pane has no height. Its next layout reveals again.
+        if (!target || !content.current || !visible) return;
+        const { top: onScreen, height } = target.getBoundingClientRect();
+        const top = onScreen - content.current.getBoundingClientRect().top;
+        const offset = offsetNow();
+        const margin = Math.min(MARGIN, Math.max(0, (visible - height) / 2));
+        const y = Math.max(0, Math.min(top - margin, Math.max(offset, top + height + margin - visible)));
+        if (Math.abs(y - offset) < 1) return;
+        known.current.shift = {};
+        scroller.current?.scrollTo({ y, animated: false });
       },
     };
   });
+
+  useEffect(() => pane.reveal(known.current.target), [pane, contentKey]);
 
   return (
     <ScrollView
@@ -89,10 +94,7 @@ export function ScrollPane({ children, style, label, isTight }: Props): ReactEle
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onScroll={(event) => (known.current.offset = event.nativeEvent.contentOffset.y)}
-      onLayout={(event) => {
-        known.current.height = event.nativeEvent.layout.height;
-        pane.reveal(known.current.target);
-      }}
+      onLayout={() => pane.reveal(known.current.target)}
       {...(label && { role: 'group', 'aria-label': label, tabIndex: 0 })}
     >
       <View

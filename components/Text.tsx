@@ -36,6 +36,10 @@ const sheetFor = (isFixed: boolean): Record<string, TextStyle> =>
 const scaling = sheetFor(false);
 const fixed = sheetFor(true);
 
+// Registered styles are much cheaper in a browser than inline ones.
+const inks = StyleSheet.create(Object.fromEntries(Object.values(colors).map((color) => [color, { color }])));
+const inkOf = (color: string): TextStyle => inks[color] ?? { color };
+
 type Props = TextProps & {
   variant?: Variant;
   color?: string;
@@ -48,7 +52,7 @@ export function Text({ variant = 'body', color, isFixed, style, ...rest }: Props
     <NativeText
       role={variant === 'title' || variant === 'heading' ? 'heading' : undefined}
       maxFontSizeMultiplier={isFixed ? FIXED_TEXT_SCALE : undefined}
-      style={[(isFixed ? fixed : scaling)[variant], color !== undefined && { color }, style]}
+      style={[(isFixed ? fixed : scaling)[variant], color !== undefined && inkOf(color), style]}
       {...rest}
     />
   );

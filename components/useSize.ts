@@ -1,14 +1,21 @@
-import { useCallback, useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import { useLayoutEffect, useState, type RefObject } from 'react';
+import type { LayoutChangeEvent, View } from 'react-native';
 
 type Size = { readonly width: number; readonly height: number };
 
-/** A view's size. A hidden tab reports zero, and the last real size is kept so that nothing redraws. */
-export function useSize(): [Size, (event: LayoutChangeEvent) => void] {
+/** A hidden tab reports zero, and the last real size is kept so that nothing redraws. */
+const resized =
+  ({ width, height }: Size) =>
+  (old: Size): Size =>
+    width > 0 && Math.abs(old.width - width) + Math.abs(old.height - height) >= 1 ? { width, height } : old;
+
+/** A view's size, known in time for its first frame, and the view's `onLayout`. */
+export function useSize(view: RefObject<View | null>): [Size, (event: LayoutChangeEvent) => void] {
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
-  const onLayout = useCallback(({ nativeEvent: { layout } }: LayoutChangeEvent) => {
-    const { width, height } = layout;
-    if (width > 0) setSize((old) => (old.width === width && old.height === height ? old : { width, height }));
-  }, []);
-  return [size, onLayout];
+  useLayoutEffect(() => {
+    const box = view.current?.getBoundingClientRect();
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- A size can only be read after layout.
+    if (box) setSize(resized(box));
+  }, [view]);
+  return [size, (event) => setSize(resized(event.nativeEvent.layout))];
 }

@@ -13,14 +13,15 @@ export function useHandOff(): HandOff {
   const words = useWords();
   const isOpen = useRef(false);
 
-  return async (open, unavailableMessage = words.t('common.sharingUnavailable')) => {
+  return async (open, unavailableMessage) => {
     if (isOpen.current) return 'cancelled';
     isOpen.current = true;
     const outcome = await Promise.resolve()
       .then(open)
       .then(
         (result) => {
-          if (result === 'unavailable') showToast({ message: unavailableMessage });
+          if (result === 'unavailable')
+            showToast({ message: unavailableMessage ?? words.t('common.sharingUnavailable') });
           return result;
         },
         (error): Outcome => {

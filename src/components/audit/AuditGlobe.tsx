@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useWords } from '../../context/WordsContext';
 import type { AuditDesk } from '../../hooks/useAuditDesk';
@@ -18,8 +18,9 @@ export function AuditGlobe({
 }): ReactElement {
   const { t } = useWords();
   const division = useDivision();
-  const verdicts = useOpenProject((project) => auditOf(project).verdicts);
-  const focus = useStore(desk.state, (state) => state.focus);
+  // A row's verdict does not wait for the ball.
+  const verdicts = useDeferredValue(useOpenProject((project) => auditOf(project).verdicts));
+  const focus = useDeferredValue(useStore(desk.state, (state) => state.focus));
   const camera = useGlobeCamera();
   // With nothing in hand, the ball turns to what has to be mended.
   const shown = focus ?? (findings.length > 0 ? focusOf(findings[0], division) : null);

@@ -1,5 +1,5 @@
 import { useRoute } from '@react-navigation/native';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { layout, Stack } from '../../../components/Layout';
@@ -52,6 +52,7 @@ function DivisionAudit({ params }: { params: TabParams | undefined }): ReactElem
   const { t } = useWords();
   const desk = useAuditDesk();
   const advice = useAdvice();
+  const isWhole = useDeferredValue(true, false);
   const { arrangement } = useArrangement();
   const { panes, hasFindingsPane } = ARRANGEMENTS[arrangement];
   const isWide = arrangement === 'wide';
@@ -82,17 +83,17 @@ function DivisionAudit({ params }: { params: TabParams | undefined }): ReactElem
             <AuditSummary />
             {hasFindingsPane && (
               <ScrollPane label={t('audit.findings.title')} isTight>
-                <Findings advice={advice} desk={desk} />
+                {advice && <Findings advice={advice} desk={desk} />}
               </ScrollPane>
             )}
-            {arrangement === 'compact' && <FindingsButton advice={advice} desk={desk} />}
+            {advice && arrangement === 'compact' && <FindingsButton advice={advice} desk={desk} />}
           </Stack>
-          {arrangement === 'short' && <FindingsButton advice={advice} desk={desk} isInCorner />}
+          {advice && arrangement === 'short' && <FindingsButton advice={advice} desk={desk} isInCorner />}
         </View>
         <View style={layout.fill}>
-          <ScrollPane style={layout.fill}>
-            <AuditForm desk={desk} />
-            {!hasFindingsPane && <FindingsAfterRows advice={advice} desk={desk} />}
+          <ScrollPane style={layout.fill} contentKey={isWhole}>
+            <AuditForm desk={desk} isWhole={isWhole} />
+            {advice && !hasFindingsPane && <FindingsAfterRows advice={advice} desk={desk} />}
           </ScrollPane>
           {isWide && <Keys desk={desk} />}
         </View>

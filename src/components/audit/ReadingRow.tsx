@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { layout, Row } from '../../../components/Layout';
 import { useRevealWhen } from '../../../components/ScrollPane';
-import { colors, space, textWidth } from '../../../components/theme';
+import { colors, space, textWidth, TOUCH_TARGET } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
 import { useWords } from '../../context/WordsContext';
 import { boxNameOf } from '../../hooks/useAuditDesk';
@@ -45,8 +45,12 @@ export function ReadingRow(props: ReadingProps): ReactElement {
   );
 }
 
+/** Keeps the place of a row that is yet to mount. */
+export const RowRoom = (): ReactElement => <View style={styles.room} />;
+
 const styles = StyleSheet.create({
   row: { paddingVertical: space.xs, paddingHorizontal: space.sm, marginHorizontal: -space.sm },
+  room: { height: TOUCH_TARGET + 2 * space.xs + 1 },
   inHand: { backgroundColor: colors.goldWash },
   name: { flexGrow: 1, flexBasis: textWidth(104), justifyContent: 'center' },
 });

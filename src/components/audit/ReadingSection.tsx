@@ -7,12 +7,12 @@ import { useWords } from '../../context/WordsContext';
 import type { AuditDesk } from '../../hooks/useAuditDesk';
 import type { FocusChain } from '../../hooks/useFocusChain';
 import { useDivision, useOpenProject } from '../../hooks/useProject';
-import type { RowKind } from '../../utils/divisions/definition';
+import type { AuditRow, RowKind } from '../../utils/divisions/definition';
 import { rowsOfKind } from '../../utils/divisions/rows';
 import { auditOf } from '../../utils/project/projectAudit';
-import { ReadingRow } from './ReadingRow';
+import { ReadingRow, RowRoom } from './ReadingRow';
 
-type Props = { kind: RowKind; rowsShown: number; desk: AuditDesk; chain: FocusChain };
+type Props = { kind: RowKind; isMounted: (row: AuditRow) => boolean; desk: AuditDesk; chain: FocusChain };
 
 function Spread({ kind }: { kind: RowKind }): ReactElement {
   const { t } = useWords();
@@ -28,9 +28,10 @@ function Spread({ kind }: { kind: RowKind }): ReactElement {
   );
 }
 
-export function ReadingSection({ kind, rowsShown, desk, chain }: Props): ReactElement {
+export function ReadingSection({ kind, isMounted, desk, chain }: Props): ReactElement {
   const { t } = useWords();
-  const { rows, wording } = useDivision();
+  const division = useDivision();
+  const { rows, wording } = division;
   return (
     <Stack gap="xs">
       <Row wraps style={layout.spread}>
@@ -41,20 +42,13 @@ export function ReadingSection({ kind, rowsShown, desk, chain }: Props): ReactEl
         {t([`audit.how.${kind}_${wording}` as `audit.how.${RowKind}`, `audit.how.${kind}`])}
       </Text>
       <View>
-        {rows
-          .slice(0, rowsShown)
-          .map(
-            (row, at) =>
-              row.kind === kind && (
-                <ReadingRow
-                  key={row.index}
-                  row={row}
-                  isLast={at === rows.length - 1}
-                  desk={desk}
-                  chain={chain}
-                />
-              ),
-          )}
+        {rowsOfKind(division, kind).map((row) =>
+          isMounted(row) ? (
+            <ReadingRow key={row.index} row={row} isLast={row === rows.at(-1)} desk={desk} chain={chain} />
+          ) : (
+            <RowRoom key={row.index} />
+          ),
+        )}
       </View>
     </Stack>
   );

@@ -31,8 +31,8 @@ export function Globe({
   paint = PLAIN_PAINT,
   onTapPin,
 }: Props): ReactElement {
-  const [size, onLayout] = useSize();
   const surface = useRef<View>(null);
+  const [size, onLayout] = useSize(surface);
   const { length } = useWords();
   const tags = writeTags(scene.tags, length);
   const gesture = globeGestures(camera, size, (point) =>

@@ -6,7 +6,7 @@ import { Dialog } from '../../../components/Dialog';
 import { Text } from '../../../components/Text';
 import { TypingContext } from '../../context/OpenProjectContext';
 import { useWords } from '../../context/WordsContext';
-import { useAdvice } from '../../hooks/useAdvice';
+import { useAdviceNow } from '../../hooks/useAdvice';
 import { useAuditEvents } from '../../hooks/useAuditEvents';
 import { useOpenEdit } from '../../hooks/useProject';
 import { setFields } from '../../utils/project/edits';
@@ -16,7 +16,7 @@ function StageOffer({ onClose }: { onClose: () => void }): ReactElement {
   const words = useWords();
   const { t } = words;
   const edit = useOpenEdit();
-  const advice = useAdvice();
+  const advice = useAdviceNow();
   const conclusion =
     advice.kind === 'ready' ? conclusionOf(advice.assessment, advice.audit.status, words) : null;
   const isWarning = conclusion?.tone === 'caution';

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { PixelRatio, ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -20,7 +20,8 @@ const loadViewer = () => import('./PdfPage');
 
 export function SheetPreview({ sheet, pdf }: { sheet: Sheet; pdf: Pdf | null }): ReactElement {
   const { t } = useWords();
-  const [pane, onLayout] = useSize();
+  const desk = useRef<View>(null);
+  const [pane, onLayout] = useSize(desk);
   const [zoom, setZoom] = useState(1);
   const [rendered, setRendered] = useState<string | null>(null);
   const viewer = useLazy(loadViewer).module;
@@ -30,7 +31,7 @@ export function SheetPreview({ sheet, pdf }: { sheet: Sheet; pdf: Pdf | null }):
   const width = Math.floor(clamp(fitted * zoom, 0, maxWidth));
   const description = t('strip.preview.description', { count: sheet.stripPieces.length });
   return (
-    <View style={styles.desk} onLayout={onLayout}>
+    <View ref={desk} style={styles.desk} onLayout={onLayout}>
       <ScrollView
         contentContainerStyle={styles.grow}
         tabIndex={0}
