@@ -140,7 +140,6 @@ for (const [name, viewport] of Object.entries(VIEWPORTS)) {
     await page.keyboard.type('327');
     await tabTo('project-save', 'Enter');
     await tabTo('tab-audit', 'Enter');
-    await page.getByTestId('audit-input-edge-29').waitFor();
     await tabTo('audit-input-girth-0');
     for (const value of inOrderOfEntry(readings)) await page.keyboard.type(`${value}\n`);
     await expect(page.getByTestId('audit-pair-0')).toBeFocused();

@@ -48,10 +48,6 @@ export const inOrderOfEntry = (readings: SimulatedReadings): string[] =>
 export async function enterReadings(page: Page, readings: SimulatedReadings): Promise<void> {
   const values = inOrderOfEntry(readings);
   await tap(page, 'tab-audit');
-  await page
-    .getByTestId(/^audit-input/)
-    .nth(values.length - 1)
-    .waitFor();
   await tap(page, 'audit-input-girth-0');
   for (const value of values) {
     await page.keyboard.insertText(value);

@@ -52,7 +52,9 @@ function DivisionAudit({ params }: { params: TabParams | undefined }): ReactElem
   const { t } = useWords();
   const desk = useAuditDesk();
   const advice = useAdvice();
-  const isWhole = useDeferredValue(true, false);
+  // The rows out of sight follow the others, or come at once for a maker who is quicker than that.
+  const hasBegun = useStore(desk.state, ({ isTyping, trail }) => isTyping || trail.length > 0);
+  const isWhole = useDeferredValue(true, false) || hasBegun;
   const { arrangement } = useArrangement();
   const { panes, hasFindingsPane } = ARRANGEMENTS[arrangement];
   const isWide = arrangement === 'wide';
