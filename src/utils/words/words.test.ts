@@ -1,4 +1,4 @@
-import { english, japanese } from '../../../testing/words';
+import { english, japanese, japaneseIn } from '../../../testing/words';
 import { createWords, ENGLISH, loadCatalog } from './words';
 
 test('a length in a sentence is shown as the one formatter shows it', () => {
@@ -36,4 +36,8 @@ test('a date is in the app’s language, and in the order of the device’s regi
   expect(createWords(ENGLISH, 'mm', 'GB').dateTime(iso)).toBe('6 Jan 2027, 15:04');
   for (const region of ['US', 'JP', null])
     expect(createWords(ENGLISH, 'mm', region).dateTime(iso)).toMatch(/Jan.* 2027/);
+});
+
+test('a length in a Japanese sentence cannot break across lines', () => {
+  expect(japaneseIn('in').t('audit.keys.expected', { expectedMm: 241.3 })).toBe('基準9\u00A01/2\u00A0in');
 });

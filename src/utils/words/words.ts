@@ -65,7 +65,9 @@ export function createWords(
     interpolation: { escapeValue: false },
   });
   for (const style of LENGTH_STYLES)
-    i18n.services.formatter?.add(style, (value) => unbroken(formatLength(value, style, unit)));
+    i18n.services.formatter?.add(style, (value) =>
+      unbroken(formatLength(value, style, unit)).replace(' ', translation.common.spaceBeforeUnit),
+    );
   // The library's own number format needs Intl, which Hermes may lack.
   i18n.services.formatter?.add('plain', String);
   return {

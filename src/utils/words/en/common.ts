@@ -14,6 +14,7 @@ export const common = {
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   sentenceSeparator: ' ',
+  spaceBeforeUnit: ' ',
   listSeparator: ', ',
   notSaved: 'Not saved. {{reason}}',
   didNotWork: 'That did not work. {{reason}}',

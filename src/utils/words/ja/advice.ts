@@ -119,7 +119,7 @@ export const advice: Translated<'advice'> = {
   },
   conclusion: {
     beyondThoughPassing: '測った項目はすべて範囲内ですが、{{pin}}が約{{length, tape}}ずれています。',
-    beyond: 'ズレがいちばん大きい待ち針は{{pin}}で、約{{length, tape}}です。',
+    beyond: '最大のズレは、{{pin}}の約{{length, tape}}です。',
     flagged: 'まだ範囲外の項目があります。',
     faultThoughPassing: '測った項目はすべて範囲内ですが、全体を見ると直したいところがあります。',
     within: 'どの待ち針も、ズレは約{{length, tape}}以内です。',

@@ -16,6 +16,8 @@ export const common: Translated<'common'> = {
   zoomIn: '拡大',
   zoomOut: '縮小',
   sentenceSeparator: '',
+  // Else a line would often break between a figure and its unit.
+  spaceBeforeUnit: '\u00A0',
   listSeparator: '、',
   notSaved: '保存できませんでした。{{reason}}',
   didNotWork: 'うまくいきませんでした。{{reason}}',

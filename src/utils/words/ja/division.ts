@@ -14,8 +14,8 @@ export const division: Translated<'division'> = {
     grey: '灰色',
   },
   pinWithColor: '{{label}}（{{color}}）',
-  midway: '{{pins}}中間',
-  routeOver: '{{pins}}：{{place}}経由',
+  midway: '{{pins}}の中間',
+  routeOver: '{{pins}} {{place}}経由',
   roundObi: '赤道を1周',
   roundPoles: '両極と{{place}}を1周',
 };

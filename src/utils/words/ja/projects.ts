@@ -65,7 +65,7 @@ export const projects: Translated<'projects'> = {
     circumferenceHint: '土台まりを1周した長さ（{{leastMm, fineFigure}}〜{{mostMm, fine}}）',
     across: '直径約{{across}}のまりです。',
     tolerance: '許容誤差（{{unit}}）',
-    toleranceHint: '点検で、どこまでのズレを範囲内とするかを選びます。',
+    toleranceHint: '点検で範囲内とみなす、ズレの上限です。',
     discard: '変更を破棄しますか？',
     changeDivision: '地割りを{{division}}に変更しますか？',
     changeClears: '点検の測定値、向かい合う中心のチェック、手順のチェックが消えます。',
