@@ -2,6 +2,10 @@ export const range = (count: number): number[] => Array.from({ length: count }, 
 
 export const sum = (values: readonly number[]): number => values.reduce((total, value) => total + value, 0);
 
+/** The upper one, of an even count. */
+export const median = (values: readonly number[]): number =>
+  [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)];
+
 export const clamp = (value: number, min: number, max: number): number => Math.min(max, Math.max(min, value));
 
 /** The first item with the highest score. `items` must not be empty. */

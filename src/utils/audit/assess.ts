@@ -32,7 +32,7 @@ function fixesEveryPin(evidence: Evidence): boolean {
 }
 
 function withinMmOf({ findings, offsets }: Report, hand: Hand, evidence: Evidence): number | null {
-  const isInDoubt = findings.some((finding) => movesOf(finding).length === 0);
+  const isInDoubt = hand.name === 'shaky' || findings.some((finding) => movesOf(finding).length === 0);
   if (!offsets || isInDoubt || !fixesEveryPin(evidence)) return null;
   const errorMm = WORST_ERROR_IN_READINGS * Math.sqrt(readingVarianceOf(hand, evidence));
   return Math.max(FINEST_CLAIM_MM, Math.hypot(Math.max(...[...offsets.values()].map(magnitude)), errorMm));

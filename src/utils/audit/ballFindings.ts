@@ -15,8 +15,8 @@ const EGG_SPREAD_SHARE = 0.015;
 const SHOWN_BY_GIRTHS = 0.5;
 /** A smaller error of size changes no bench value by a step of the tape, bar the longest. */
 const NOTABLE_SIZE_MM = 3;
-/** A tape's zero is worth checking whatever the tolerance. */
-const NOTABLE_ZERO_MM = 1;
+/** A way of measuring that puts each row this far off is worth changing whatever the tolerance. */
+const NOTABLE_METHOD_MM = 1;
 /** A cause is what fails a row if it accounts for this share of the row's limit. */
 const SHARE_OF_LIMIT = 0.75;
 
@@ -36,11 +36,8 @@ export function roundnessFinding(explanation: Explanation, evidence: Evidence): 
   // Girths that are read are quoted as read, so that the advice agrees with the screen.
   const rows = rowsOfKind(evidence.division, 'girth');
   const read = evidence.observations.filter(({ row }) => rows.includes(row));
-  const isMisread = explanation.fit.blamed.some(
-    ({ cause }) => cause.kind === 'reading' && rows.includes(cause.row),
-  );
   const girthsMm =
-    read.length === rows.length && !isMisread
+    read.length === rows.length
       ? read.map(({ deviationMm }) => deviationMm)
       : rows.map((row) => bulgeOf(row, shapeMm));
   const [longest, shortest] = [1, -1].map((way) => maxBy(rows, ({ index }) => way * girthsMm[index]).index);
@@ -66,9 +63,11 @@ export function sizeFinding(
 
 /** A fault in the way of measuring, which puts many rows in doubt at once. */
 export function methodFinding({ fit }: Explanation): Finding | undefined {
-  const rows = fit.blamed.flatMap(({ cause }) => (cause.kind === 'chords' ? cause.rows : []));
+  const rows = fit.blamed.flatMap(({ cause, effects }) =>
+    cause.kind === 'chords' && -effects[0].by[0] >= NOTABLE_METHOD_MM ? cause.rows : [],
+  );
   if (rows.length > 0) return { kind: 'chords', rows };
   const zero = fit.blamed.find(({ cause }) => cause.kind === 'tape-zero');
   const offsetMm = zero ? toPlaces(amountOf(fit, zero) * zero.effects[0].by[0], 1) : 0;
-  return Math.abs(offsetMm) >= NOTABLE_ZERO_MM ? { kind: 'tape-zero', offsetMm } : undefined;
+  return Math.abs(offsetMm) >= NOTABLE_METHOD_MM ? { kind: 'tape-zero', offsetMm } : undefined;
 }

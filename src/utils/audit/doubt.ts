@@ -1,4 +1,5 @@
-import { ROW_KINDS, type AuditRow } from '../divisions/definition';
+import { ROW_KINDS, type AuditRow, type Pin } from '../divisions/definition';
+import { isPerpendicular, NORTH } from '../geometry/vector';
 import { rowsToCome, type Evidence } from './evidence';
 import type { Finding, Suspicion } from './findings';
 import type { Fit } from './fit/fit';
@@ -9,10 +10,12 @@ import type { Cause } from './model/cause';
 /** A story is a serious rival unless it costs this much more, which makes it a seventh as likely. */
 const RIVAL_MARGIN = 4;
 
+export const pinSuspicion = ({ label }: Pin): Suspicion => ({ kind: 'pin', pin: label });
+
 export function suspicionOf(cause: Cause): Suspicion {
-  return cause.kind === 'pin' || cause.kind === 'carried'
-    ? { kind: 'pin', pin: cause.pin.label }
-    : { kind: cause.kind };
+  if (cause.kind === 'pin' || cause.kind === 'carried') return pinSuspicion(cause.pin);
+  const isObi = cause.kind === 'ring' && cause.pins.every(({ point }) => isPerpendicular(point, NORTH));
+  return { kind: isObi ? 'obi-height' : cause.kind };
 }
 
 const isSame = (a: Suspicion, b: Suspicion): boolean => JSON.stringify(a) === JSON.stringify(b);
@@ -37,6 +40,12 @@ export function rowsThatTell(evidence: Evidence): AuditRow[] {
   return next ? rows.filter(({ kind }) => kind === next.kind) : rows;
 }
 
+/** A combination has no height rows, so once its base is read only the edges can tell of its obi. */
+export function rowsThatTellOfObi(evidence: Evidence): readonly AuditRow[] {
+  const rows = rowsThatTell(evidence);
+  return rows.length > 0 ? rows : evidence.blankRows;
+}
+
 export const ambiguity = (suspects: readonly Suspicion[], measure: readonly AuditRow[]): Finding => ({
   kind: 'ambiguous',
   suspects: suspects.filter((suspect, at) => suspects.findIndex((other) => isSame(other, suspect)) === at),
@@ -53,16 +62,16 @@ const WHOLE_BALL: readonly Cause['kind'][] = [
 
 /** Says what to measure when a slip that concerns the whole ball is suspected, but blank rows could still overturn it. */
 export function doubtAboutBall(fit: Fit, evidence: Evidence): Finding | undefined {
-  const measure = rowsThatTell(evidence);
+  const isObiBlamed = fit.blamed.some(({ cause }) => cause.kind === 'obi-height');
+  const measure = isObiBlamed ? rowsThatTellOfObi(evidence) : rowsThatTell(evidence);
   if (measure.length === 0) return undefined;
   for (const suspect of fit.blamed.filter(({ cause }) => WHOLE_BALL.includes(cause.kind))) {
-    const rivals = rivalsOf(fit, suspect);
+    const suspects = [suspicionOf(suspect.cause), ...rivalsOf(fit, suspect)];
     // No row says whether an unseen obi is high or low, and only a girth tells it from a ball that is slim there.
-    const isUnseen = suspect.cause.kind === 'obi-height';
-    const slim: Suspicion[] =
-      isUnseen && measure.some(({ kind }) => kind === 'girth') ? [{ kind: 'roundness' }] : [];
-    if (isUnseen || rivals.length > 0)
-      return ambiguity([...slim, suspicionOf(suspect.cause), ...rivals], measure);
+    const isUnseen = suspects.some(({ kind }) => kind === 'obi-height');
+    const maySlim = isUnseen && measure.some(({ kind }) => kind === 'girth');
+    if (isUnseen || suspects.length > 1)
+      return ambiguity(maySlim ? [{ kind: 'roundness' }, ...suspects] : suspects, measure);
   }
   return undefined;
 }

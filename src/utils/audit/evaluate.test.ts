@@ -1,7 +1,10 @@
 import * as fc from 'fast-check';
 import { idealBall, measure } from '../../../testing/simulateBall';
+import { english } from '../../../testing/words';
+import { rowsOfKind } from '../divisions/rows';
 import { DIVISION_CODES, divisionOf } from '../divisions/table';
 import { formatLength } from '../length/formatLength';
+import { rowName } from '../words/names';
 import { evaluateAudit } from './evaluate';
 
 const blank = { pole: [], segment: [], edge: [] };
@@ -36,15 +39,13 @@ test('spread is the range of the shown deviations, and missing counts pairs too'
     edge: [],
   };
   const audit = evaluateAudit(readings, [true]);
-  expect(audit.sections.map((section) => section.spreadMm)).toEqual([0.3, 3.1, null]);
+  expect(audit.sections.map((section) => section.spreadMm)).toEqual([null, 0.3, 3.1, null]);
   expect(audit).toMatchObject({ status: 'Incomplete', missing: 18, outliers: 1, largestSpreadMm: 3.1 });
 });
 
 test('a pole route names where it crosses the obi', () => {
   const names = (code) =>
-    rowsOf(divisionOf(code))
-      .slice(0, 4)
-      .map((row) => row.name.replace('N–S over ', ''));
+    rowsOfKind(divisionOf(code), 'pole').map((row) => rowName(row, english).replace('N–S over ', ''));
   expect(names('S8')).toEqual(['E1', 'E3', 'E5', 'E7']);
   expect(names('C10')).toEqual(['E1', 'mid E3–E4', 'E6', 'mid E8–E9']);
 });
@@ -54,7 +55,7 @@ const audits = fc
   .record({
     code: fc.constantFrom(...DIVISION_CODES),
     tenths: fc.integer({ min: 1000, max: 10000 }),
-    changes: fc.array(fc.tuple(fc.nat(43), fc.option(fc.integer({ min: -40, max: 40 }))), { maxLength: 3 }),
+    changes: fc.array(fc.tuple(fc.nat(46), fc.option(fc.integer({ min: -40, max: 40 }))), { maxLength: 3 }),
     unconfirmed: fc.nat(24),
   })
   .map(({ code, tenths, changes, unconfirmed }) => {
@@ -67,7 +68,7 @@ const audits = fc
     return {
       readings,
       pairs: division.oppositePairs.map((_, at) => at !== unconfirmed),
-      changes: [...byRow.values()],
+      changes: [...byRow].map(([{ kind }, tenths]) => ({ kind, tenths })),
     };
   });
 const TOLERANCES = [1, 1.5, 2, 2.5, 3];
@@ -75,8 +76,12 @@ const TOLERANCES = [1, 1.5, 2, 2.5, 3];
 test('an audit is Complete exactly when everything is present, confirmed and in tolerance', () => {
   fc.assert(
     fc.property(audits, fc.constantFrom(...TOLERANCES), ({ readings, pairs, changes }, toleranceMm) => {
-      const isFilled = !changes.includes(null) && !pairs.includes(false);
-      const isWithin = changes.every((tenths) => Math.abs(tenths) <= toleranceMm * 10);
+      const isFilled =
+        !pairs.includes(false) &&
+        changes.every(({ kind, tenths }) => tenths !== null || ['girth', 'height'].includes(kind));
+      const isWithin = changes.every(
+        ({ kind, tenths }) => Math.abs(tenths) <= toleranceMm * (kind === 'girth' ? 20 : 10),
+      );
       expect(evaluateAudit({ ...readings, toleranceMm }, pairs).status).toBe(
         isFilled ? (isWithin ? 'Complete' : 'Failing') : 'Incomplete',
       );

@@ -1,11 +1,12 @@
 import type { AuditRow } from '../divisions/definition';
 import { TURN } from '../geometry/vector';
 import { methodFinding, roundnessFinding, sizeFinding } from './ballFindings';
-import { ambiguity, doubtAboutBall, rowsThatTell } from './doubt';
-import type { Evidence, Observation } from './evidence';
-import type { Finding, Rereading } from './findings';
+import { ambiguity, doubtAboutBall, pinSuspicion, rowsThatTell, rowsThatTellOfObi } from './doubt';
+import { isHeightRead, type Evidence, type Observation } from './evidence';
+import type { Finding, Rereading, Suspicion } from './findings';
 import { causesOf, isBlamed, type Explanation } from './fit/explain';
 import { SIZE } from './model/ball';
+import { rowsAwaited } from './plan/choose';
 import { moveFindings } from './plan/group';
 import type { Offsets } from './plan/offsets';
 import { planMoves, type MovePlan } from './plan/plan';
@@ -23,10 +24,32 @@ const rereading = ({ kind, index }: AuditRow, reason: Rereading): Finding => ({
   reason,
 });
 
-function waitingFindings({ waiting, awaited }: MovePlan, evidence: Evidence): Finding[] {
-  if (waiting.length === 0) return [];
-  const suspects = waiting.map(({ label }) => ({ kind: 'pin' as const, pin: label }));
+/** `unsure` are flagged rows that nothing explains as yet, and whose pins have other rows to be read. */
+function waitingFindings(
+  { waiting, suspicions }: MovePlan,
+  unsure: readonly Observation[],
+  evidence: Evidence,
+): Finding[] {
+  const unsurePins = unsure
+    .flatMap(({ row }) => row.pins)
+    .filter((pin) => pin !== evidence.division.poles[0]);
+  const pins = [...waiting, ...unsurePins];
+  if (pins.length === 0) return [];
+  const suspects: Suspicion[] = [
+    ...(unsure.length > 0 ? [{ kind: 'reading' as const }] : []),
+    ...suspicions,
+    ...unsurePins.map(pinSuspicion),
+  ];
+  const awaited = pins.flatMap((pin) => rowsAwaited(pin, evidence));
   return [ambiguity(suspects, awaited.length > 0 ? awaited : rowsThatTell(evidence))];
+}
+
+/** Segments need not add up to the circumference until the height of their pins is known. */
+function disagreement(flagged: readonly Observation[], evidence: Evidence): Finding {
+  const mayBeObi = flagged.some(({ row }) => row.kind === 'segment' && !isHeightRead(row.pins[0], evidence));
+  return mayBeObi
+    ? ambiguity([{ kind: 'reading' }, { kind: 'obi-height' }], rowsThatTellOfObi(evidence))
+    : { kind: 'unexplained' };
 }
 
 /** Gives every flagged row a way forward: a move of one of its pins, more rows to read, or a second reading. */
@@ -38,13 +61,20 @@ function reportOnPins(
 ): Report {
   const plan = planMoves(explanation, flagged, evidence);
   const suspected = [...plan.pins, ...plan.waiting];
-  const leftOver = flagged.filter(({ row }) => !row.pins.some((pin) => suspected.includes(pin)));
-  const rereadings: Finding[] =
+  const unmet = flagged.filter(({ row }) => !row.pins.some((pin) => suspected.includes(pin)));
+  const unsure = unmet.filter(({ row }) =>
+    row.pins.some((pin) => pin !== evidence.division.poles[0] && rowsAwaited(pin, evidence).length > 0),
+  );
+  const leftOver = unmet.filter((observation) => !unsure.includes(observation));
+  const rereadings =
     explanation.hand.name === 'shaky' && leftOver.length > 0
-      ? [{ kind: 'unexplained' }]
+      ? [disagreement(leftOver, evidence)]
       : leftOver.map(({ row }) => rereading(row, 'borderline'));
   const moves = moveFindings({ ...plan, radiusMm: circumferenceMm / TURN }, causesOf(explanation), evidence);
-  return { findings: [...moves, ...waitingFindings(plan, evidence), ...rereadings], offsets: plan.offsets };
+  return {
+    findings: [...moves, ...waitingFindings(plan, unsure, evidence), ...rereadings],
+    offsets: plan.offsets,
+  };
 }
 
 /** Turns the story of a ball into advice. The tape comes before the ball, and the ball before its pins. */
@@ -58,7 +88,11 @@ export function report(explanation: Explanation, evidence: Evidence): Report {
 
   const size = sizeFinding(explanation, evidence);
   const obstacle = methodFinding(explanation) ?? roundnessFinding(explanation, evidence);
-  const concernsBall = size || obstacle || isBlamed(explanation, 'obi-height');
+  // A girth that is in doubt cannot be quoted for the ball's shape.
+  const isGirthInDoubt = outliers.some(({ row }) => row.kind === 'girth' && misread.includes(row));
+  if (obstacle?.kind === 'roundness' && isGirthInDoubt) return { findings: strays };
+  const concernsBall =
+    size || obstacle || isBlamed(explanation, 'obi-height') || isBlamed(explanation, 'chords');
   const doubt = concernsBall && doubtAboutBall(explanation.fit, evidence);
   if (doubt) return { findings: [...strays, doubt] };
   if (obstacle) return { findings: [...strays, obstacle] };

@@ -11,7 +11,7 @@ import { joined, rowName } from './names';
 import type { Words } from './words';
 
 type Rereading = Extract<Finding, { kind: 'reading' }>;
-type NextStep = 'shape' | 'height' | 'heights' | 'around' | 'ease' | 'betweenLines' | 'typing';
+type NextStep = 'girth' | 'shape' | 'height' | 'heights' | 'around' | 'ease' | 'betweenLines' | 'typing';
 
 /** More rows than this are named by their sections. */
 const MOST_ROWS_TO_NAME = 4;
@@ -38,8 +38,8 @@ function nextStepFor(row: AuditRow, { reason }: Rereading, readings: Readings, u
   const expectedMm = lengthOf(row.share, readings.circumferenceMm).toNumber();
   if (reason === 'earlier') return 'betweenLines';
   if (reason === 'stray' && likelyMeaning(valueMm, expectedMm, unit)) return 'typing';
-  if (row.over.length > 0 || row.pins.length === 0) return 'shape';
-  if (row.kind === 'height') return 'height';
+  if (row.kind === 'girth' || row.kind === 'height') return row.kind;
+  if (row.kind === 'pole') return 'shape';
 
   if (reason === 'borderline') return 'ease';
   return valueMm > expectedMm && hasBlanks('height', readings) ? 'heights' : 'around';

@@ -1,23 +1,23 @@
-import { maxBy, sum } from '../../collections';
 import type { Evidence } from '../evidence';
 import { perfectBall, surveyOf, type Ball, type Survey } from '../model/ball';
 import { ballCauses } from '../model/ballCauses';
 import type { Cause, Term } from '../model/cause';
-import { ORDINARY, readingVarianceOf, ROUGH, scatterOf, SHAKY, type Hand } from '../model/hands';
+import { ORDINARY, readingVarianceOf, scatterOf, type Hand } from '../model/hands';
 import { pinCauses } from '../model/pinCauses';
 import { addSparse, sparseDot, type Sparse } from '../model/sparse';
 import { tapeCauses } from '../model/tapeCauses';
 import { blamelessFit, toggled, type Fit } from './fit';
+import { OTHER_HANDS } from './otherHands';
 import { effectOfTerm, problemNear, type Problem } from './problem';
 import { descend, search } from './search';
 import { weightsOf, type Weights } from './weights';
 
-/** The slopes are taken afresh while they miss a row by more than this, which is lost in a reading's scatter. */
-const BEND_MM = 0.4;
+/** The slopes are taken afresh while they miss the rows by more than this in all, which is lost in their scatter. */
+const BEND_MM = 0.7;
 /** Enough for a pin that is off by a whole segment. */
 const MAX_PASSES = 5;
-/** So many pins are blamed that the maker's hand may be a simpler story. */
-const PINS_TO_SUSPECT_HAND = 5;
+/** Reading a row again does no harm and a long move may, so the pin has to be clearly the likelier story. */
+const FAR_PIN_MARGIN = 2;
 
 /** The likeliest story of a ball. */
 export type Explanation = {
@@ -65,6 +65,17 @@ function settled(start: Fit, causes: readonly Cause[], evidence: Evidence): Fit 
   return fit;
 }
 
+/** A pin far along its line stretches its segments in a way that no slope shows, so a lone height is tried as that too. */
+function withFarPin(fit: Fit, causes: readonly Cause[], evidence: Evidence): Fit {
+  const stray = fit.blamed.find(({ cause }) => cause.kind === 'reading' && cause.row.kind === 'height');
+  if (stray?.cause.kind !== 'reading') return fit;
+  const { pins } = stray.cause.row;
+  const far = fit.problem.suspects.find(({ cause }) => cause.kind === 'pin' && cause.pin === pins[1]);
+  if (!far || fit.blamed.includes(far)) return fit;
+  const rival = settled(toggled(toggled(fit, stray), far), causes, evidence);
+  return rival.cost + FAR_PIN_MARGIN < fit.cost ? rival : fit;
+}
+
 /** How far the problem's straight lines miss the true rows of a ball. */
 function bendOf(problem: Problem, ball: Ball, truth: Survey, { observations }: Evidence): number {
   const misses = observations.map(({ deviationMm }, at) => deviationMm - truth.deviationsMm[at]);
@@ -72,18 +83,7 @@ function bendOf(problem: Problem, ball: Ball, truth: Survey, { observations }: E
   ball.forEach(
     (amountMm, slot) => amountMm !== 0 && addSparse(misses, problem.survey.slopes[slot], amountMm),
   );
-  return Math.max(...misses.map(Math.abs));
-}
-
-/** Whether the readings are farther from the fitted ball than this hand would leave them. */
-function isLoose({ fit, hand }: Explanation, evidence: Evidence): boolean {
-  const strays = fit.blamed.filter(({ cause }) => cause.kind === 'reading');
-  const expected = sum(
-    fit.problem.suspects.map(({ cause, effects, firstPair }) =>
-      cause.kind === 'reading' ? fit.overlaps[firstPair] / effects[0].by[0] ** 2 : 0,
-    ),
-  );
-  return strays.length > 1 || sum(fit.misfit.map((value) => value ** 2)) > 1.2 * expected;
+  return Math.hypot(...misses);
 }
 
 export function explain(evidence: Evidence): Explanation {
@@ -96,14 +96,15 @@ export function explain(evidence: Evidence): Explanation {
     const scatter = scatterOf(hand, evidence);
     const effects = scatter.map((term) => effectOfTerm(term, survey));
     const weights = weightsOf(evidence.observations.length, readingVarianceOf(hand, evidence), effects);
-    const fit = settled(find(weights), causes, evidence);
+    const fit = withFarPin(settled(find(weights), causes, evidence), causes, evidence);
     return { fit, hand, ball: withShifts(slipsOf(fit, evidence), scatter, effects, fit) };
   };
 
   const usual = explainBy(ORDINARY, (weights) => search(blamelessFit(problem, weights)));
-  const others = [
-    ...(isLoose(usual, evidence) ? [SHAKY] : []),
-    ...(usual.fit.blamed.length >= PINS_TO_SUSPECT_HAND ? [ROUGH] : []),
-  ].map((hand) => explainBy(hand, (weights) => descend(blamelessFit(usual.fit.problem, weights))));
-  return maxBy([usual, ...others], ({ fit, hand }) => -(fit.cost + hand.charge));
+  // Each hand takes a fit of its own, so it is tried only where the best story so far points to it.
+  return OTHER_HANDS.reduce((best, { hand, isWorthTrying }) => {
+    if (!isWorthTrying(best.fit)) return best;
+    const rival = explainBy(hand, (weights) => descend(blamelessFit(best.fit.problem, weights)));
+    return rival.fit.cost + hand.charge < best.fit.cost + best.hand.charge ? rival : best;
+  }, usual);
 }

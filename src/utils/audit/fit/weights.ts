@@ -1,5 +1,5 @@
-import { memoize } from '../../collections';
-import { addDense, sparseDot, sparseOf, zeros, type Sparse } from '../model/sparse';
+import { memoize, range } from '../../collections';
+import { addDense, sparseDot, zeros, type Sparse } from '../model/sparse';
 
 /** The inverse of the rows' covariance on a ball without slips. Rows that share a pin err together. */
 export type Weights = {
@@ -22,17 +22,21 @@ export function weightsOf(rowCount: number, readingVariance: number, scatter: re
   const matrix = zeros(rowCount).map(() => zeros(rowCount));
   matrix.forEach((row, at) => (row[at] = 1 / readingVariance));
   let logDeterminant = rowCount * Math.log(readingVariance);
+  // The matrix is symmetric, so only its lower half is kept up, and a row is completed when it is needed.
+  const complete = (row: number): void => {
+    const entries = matrix[row];
+    for (let column = row + 1; column < rowCount; column++) entries[column] = matrix[column][row];
+  };
   for (const effect of scatter) {
+    effect.at.forEach(complete);
     const weighed = times(matrix, effect);
     const growth = 1 + sparseDot(effect, weighed);
     logDeterminant += Math.log(growth);
-    const { at, by } = sparseOf(weighed);
-    for (let i = 0; i < at.length; i++) {
-      const [row, factor] = [at[i], by[i] / growth];
-      const entries = matrix[row];
-      for (let j = 0; j <= i; j++) matrix[at[j]][row] = entries[at[j]] -= factor * by[j];
+    for (let row = 0; row < rowCount; row++) {
+      if (weighed[row] !== 0) addDense(matrix[row], weighed, -weighed[row] / growth, row + 1);
     }
   }
+  range(rowCount).forEach(complete);
   const weigh = memoize((effect: Sparse) => times(matrix, effect));
   const overlap = (a: Sparse, b: Sparse): number => {
     // An effect on most rows is likely to be asked for again, so its whole product is worth keeping.

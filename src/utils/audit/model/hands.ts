@@ -4,7 +4,7 @@ import { slotTerm, type Term } from './cause';
 
 /** A maker's everyday scatter, as standard deviations. The readings choose among these. */
 export type Hand = {
-  readonly name: 'ordinary' | 'shaky' | 'rough';
+  readonly name: 'ordinary' | 'shaky' | 'loose';
   /** Of a pin, in each direction. */
   readonly pinMm: number;
   /** Of a reading, before it is rounded to the tape's marks. */
@@ -16,8 +16,8 @@ export type Hand = {
 export const ORDINARY: Hand = { name: 'ordinary', pinMm: 0.55, readingMm: 0.4, charge: 0 };
 /** Pins as well as anyone, but lets the tape wander. */
 export const SHAKY: Hand = { name: 'shaky', pinMm: 0.55, readingMm: 0.95, charge: 3 };
-/** Reads as well as anyone, but set the pins by eye. */
-export const ROUGH: Hand = { name: 'rough', pinMm: 2.5, readingMm: 0.4, charge: 8 };
+/** Reads as well as anyone, but pins less neatly, as all do on a ball whose pins have been moved. */
+export const LOOSE: Hand = { name: 'loose', pinMm: 1.1, readingMm: 0.4, charge: 2 };
 
 /** The circumference was itself read from a tape. */
 const SIZE_MM = 0.5;

@@ -17,7 +17,7 @@ const RING_OFF_MM = 5;
 const DRIFT_MM = 4;
 
 /** About one pin in ten is misplaced on a ball that needs advice. N is set first and tacked, so it seldom is. */
-const CHARGES = { pin: 4.5, north: 10, carried: 4, ring: 5, drift: 7 };
+const CHARGES = { pin: 4.5, north: 10, carried: 4, leftBehind: 6, ring: 5, drift: 7 };
 
 /** With this few segments, drift is no different from a misplaced pin or two. */
 const FEWEST_SEGMENTS_TO_DRIFT = 6;
@@ -36,13 +36,19 @@ export function shareFromSouth({ point }: Pin): number {
   return point[2] < 0 ? 1 : 0;
 }
 
-function carriedFromSouth(division: Division): Cause {
+/** A wrong S turns what is set from it. Those pins stay turned when S alone is put right. */
+function carriedFromSouth(division: Division): Cause[] {
   const south = division.poles[1];
-  const terms = axesOf(south).map((direction) => {
-    const turn = scale(cross(south.point, direction), PIN_OFF_MM[0]);
-    return together(division.centers, division, (pin) => scale(cross(turn, pin.point), shareFromSouth(pin)));
-  });
-  return { kind: 'carried', pin: south, terms, charge: CHARGES.carried };
+  const turning = (pins: readonly Pin[]): Term[] =>
+    axesOf(south).map((direction) => {
+      const turn = scale(cross(south.point, direction), PIN_OFF_MM[0]);
+      return together(pins, division, (pin) => scale(cross(turn, pin.point), shareFromSouth(pin)));
+    });
+  const pins = division.centers.filter((pin) => pin !== south && shareFromSouth(pin) > 0);
+  return [
+    { kind: 'carried', pin: south, terms: turning([south, ...pins]), charge: CHARGES.carried },
+    { kind: 'ring', pins, terms: turning(pins), charge: CHARGES.leftBehind },
+  ];
 }
 
 export const awayFromPole = ({ point }: Pin): Vector => scale(tangentToward(point, poleOf(point)), -1);
@@ -71,7 +77,7 @@ function drifts(division: Division): Cause[] {
 }
 
 const sharedSlipsOf = memoize((division: Division): Cause[] => [
-  carriedFromSouth(division),
+  ...carriedFromSouth(division),
   ...rings(division),
   ...drifts(division),
 ]);

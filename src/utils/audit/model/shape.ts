@@ -1,5 +1,5 @@
 import { memoize, range, sum } from '../../collections';
-import type { AuditRow } from '../../divisions/definition';
+import type { AuditRow, Waypoint } from '../../divisions/definition';
 import { angleBetween, tangentToward, TURN, type Vector } from '../../geometry/vector';
 
 // A ball that is not quite round has the radius R·(1 + uᵀAu) in the direction u. A is symmetric, and has no trace
@@ -34,12 +34,12 @@ function bulgeAlong(form: Form, from: Vector, to: Vector): number {
   );
 }
 
-/** How much a row grows for each term of shape. A term is counted in millimetres, as its share of A times C. */
+/** How much a path grows for one term of shape. A term is counted in millimetres, as its share of A times C. */
+export const shapeEffectAlong = (path: readonly Waypoint[], term: number): number =>
+  sum(range(path.length - 1).map((at) => bulgeAlong(FORMS[term], path[at].point, path[at + 1].point))) / TURN;
+
 export const shapeEffectsOn = memoize(({ path }: AuditRow): number[] =>
-  FORMS.map(
-    (form) =>
-      sum(range(path.length - 1).map((at) => bulgeAlong(form, path[at].point, path[at + 1].point))) / TURN,
-  ),
+  range(SHAPE_TERMS).map((term) => shapeEffectAlong(path, term)),
 );
 
 export const bulgeOf = (row: AuditRow, shapeMm: readonly number[]): number =>

@@ -31,6 +31,17 @@ export function addSparse(target: number[], { at, by }: Sparse, factor: number):
   for (let k = at.length - 1; k >= 0; k--) target[at[k]] += by[k] * factor;
 }
 
-export function addDense(target: number[], values: readonly number[], factor: number): void {
-  for (let k = values.length - 1; k >= 0; k--) target[k] += values[k] * factor;
+/** Over the first `count` entries. The fit spends most of its time here, and an interpreter runs it faster in pairs. */
+export function addDense(
+  target: number[],
+  values: readonly number[],
+  factor: number,
+  count = values.length,
+): void {
+  let k = count;
+  while (k > 1) {
+    target[--k] += values[k] * factor;
+    target[--k] += values[k] * factor;
+  }
+  if (k > 0) target[0] += values[0] * factor;
 }

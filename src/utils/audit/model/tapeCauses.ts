@@ -1,18 +1,20 @@
-import type { RowKind } from '../../divisions/definition';
+import { median } from '../../collections';
+import { ROW_KINDS, type RowKind } from '../../divisions/definition';
 import { TURN } from '../../geometry/vector';
-import type { Evidence, Observation } from '../evidence';
+import { typicalStretchOf, type Evidence, type Observation } from '../evidence';
 import type { Cause } from './cause';
 import { sparseOf } from './sparse';
 
 const MISREAD_MM = 8;
 /** The metal end of a tape, or the blank before its zero. */
 const ZERO_OFF_MM = 4;
+const LEAST_ZERO_OFF_MM = 0.5;
 
 /** A reading that is off by a centimetre or by a decimal place is a `typo`, much likelier than any other error. */
-const CHARGES = { typo: 6, misreading: 12, tapeZero: 9, chords: 9 };
+const CHARGES = { typo: 5, misreading: 12, tapeZero: 9, chords: 9 };
 const CENTIMETRE_MM = 10;
-/** How near a mended typo must come to the expected length: twice the scatter of an ordinary row. */
-const TYPO_MATCH_MM = 1.8;
+/** How near a mended typo comes to the expected length, given a pin's scatter and a reading's. */
+const ROW_SCATTER_MM = 0.9;
 /** A slipped decimal place is plain even where the length is this far off. */
 const DECIMAL_MATCH_SHARE = 0.25;
 
@@ -21,25 +23,33 @@ const CHORD_AMOUNTS = [0.7, 1.3] as const;
 /** Calipers may be used for any of the lengths between two pins, or for all. */
 const CALIPER_USES: readonly (readonly RowKind[])[] = [['segment'], ['height'], ['edge']];
 
-function isTypo({ valueMm, expectedMm, deviationMm }: Observation): boolean {
-  if (Math.abs(Math.abs(deviationMm) - CENTIMETRE_MM) < TYPO_MATCH_MM) return true;
-  return [valueMm * 10, valueMm / 10].some(
+/** `stretch` is what a wrong circumference adds to every row. */
+function chargeFor({ valueMm, expectedMm, deviationMm }: Observation, stretch: number): number {
+  const isDecimalSlip = [valueMm * 10, valueMm / 10].some(
     (meantMm) => Math.abs(meantMm / expectedMm - 1) < DECIMAL_MATCH_SHARE,
   );
+  const asCentimetre = [deviationMm, deviationMm - stretch * expectedMm].map(
+    (offMm) => CHARGES.typo + ((Math.abs(offMm) - CENTIMETRE_MM) / ROW_SCATTER_MM) ** 2,
+  );
+  return isDecimalSlip ? CHARGES.typo : Math.min(CHARGES.misreading, ...asCentimetre);
 }
 
-const misread = (observation: Observation, at: number): Cause => ({
+const misread = (observation: Observation, at: number, stretch: number): Cause => ({
   kind: 'reading',
   row: observation.row,
   terms: [{ error: { at: [at], by: [Math.max(MISREAD_MM, Math.abs(observation.deviationMm))] } }],
-  charge: isTypo(observation) ? CHARGES.typo : CHARGES.misreading,
+  charge: chargeFor(observation, stretch),
 });
 
-const wrongZero = ({ observations }: Evidence): Cause => ({
-  kind: 'tape-zero',
-  terms: [{ error: sparseOf(observations.map(() => ZERO_OFF_MM)) }],
-  charge: CHARGES.tapeZero,
-});
+/** A wrong zero cannot spare a section: the long rows and the short ones all have to be off the same way. */
+function wrongZero({ observations }: Evidence): Cause[] {
+  const offsetsMm = ROW_KINDS.map((kind) => observations.filter(({ row }) => row.kind === kind))
+    .filter((section) => section.length > 0)
+    .map((section) => median(section.map(({ deviationMm }) => deviationMm)));
+  if (![1, -1].some((way) => offsetsMm.every((offsetMm) => way * offsetMm >= LEAST_ZERO_OFF_MM))) return [];
+  const error = sparseOf(observations.map(() => ZERO_OFF_MM));
+  return [{ kind: 'tape-zero', terms: [{ error }], charge: CHARGES.tapeZero }];
+}
 
 function straightAcross(rows: readonly RowKind[], { observations, circumferenceMm }: Evidence): Cause {
   const diameterMm = (2 * circumferenceMm) / TURN;
@@ -52,8 +62,11 @@ function straightAcross(rows: readonly RowKind[], { observations, circumferenceM
 }
 
 /** The slips of measuring, which leave the ball as it is. */
-export const tapeCauses = (evidence: Evidence): Cause[] => [
-  ...evidence.observations.map(misread),
-  wrongZero(evidence),
-  ...CALIPER_USES.map((rows) => straightAcross(rows, evidence)),
-];
+export function tapeCauses(evidence: Evidence): Cause[] {
+  const stretch = typicalStretchOf(evidence);
+  return [
+    ...evidence.observations.map((observation, at) => misread(observation, at, stretch)),
+    ...wrongZero(evidence),
+    ...CALIPER_USES.map((rows) => straightAcross(rows, evidence)),
+  ];
+}

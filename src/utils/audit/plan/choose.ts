@@ -2,17 +2,17 @@ import { maxBy, sum } from '../../collections';
 import type { AuditRow, Pin } from '../../divisions/definition';
 import { dot, magnitude, tangentToward } from '../../geometry/vector';
 import type { Evidence, Observation } from '../evidence';
-import type { Offsets } from './offsets';
+import { worstLeftMm, type Offsets } from './offsets';
 
-/** Pins are brought within this share of the tolerance, which leaves room for the error of the estimate. */
-const MOVE_SHARE = 0.75;
+/** Pins are brought this far inside the tolerance, which leaves room for the error of the estimate. */
+const MARGIN_MM = 0.6;
 /** No hand makes a shorter move well. */
 const SHORTEST_MOVE_MM = 0.75;
 /** A flagged row is the pins' doing, and would be flagged again, if they account for this share of its limit. */
 const PINS_SHARE_OF_ROW = 0.7;
 
 export const moveLimitOf = ({ toleranceMm }: Evidence): number =>
-  Math.max(SHORTEST_MOVE_MM, MOVE_SHARE * toleranceMm);
+  Math.max(SHORTEST_MOVE_MM, toleranceMm - MARGIN_MM);
 
 /** How much a pin's offset lengthens a row that ends at it. */
 function stretchBy(pin: Pin, { path }: AuditRow, offsets: Offsets): number {
@@ -31,11 +31,16 @@ function culpritOf({ row, deviationMm, limitMm }: Observation, offsets: Offsets)
 
 /** The fewest pins that put the ball right, the worst first: those that are well off, then one for each row left flagged. */
 export function pinsToMove(offsets: Offsets, flagged: readonly Observation[], evidence: Evidence): Pin[] {
-  const chosen = [...offsets]
+  const limitMm = moveLimitOf(evidence);
+  const chosen: Pin[] = [];
+  const worstFirst = [...offsets]
     .map(([pin, offset]) => ({ pin, offMm: magnitude(offset) }))
-    .filter(({ offMm }) => offMm > moveLimitOf(evidence))
-    .sort((a, b) => b.offMm - a.offMm)
-    .map(({ pin }) => pin);
+    .sort((a, b) => b.offMm - a.offMm);
+  for (const { pin, offMm } of worstFirst) {
+    // Far from N, small errors all lean one way, which does the pattern no harm.
+    if (offMm <= limitMm || (offMm <= evidence.toleranceMm && worstLeftMm(offsets, chosen) <= limitMm)) break;
+    chosen.push(pin);
+  }
   for (const observation of flagged) {
     if (observation.row.pins.some((pin) => chosen.includes(pin))) continue;
     const culprit = culpritOf(observation, offsets);

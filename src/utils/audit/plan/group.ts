@@ -7,7 +7,7 @@ import type { Cause } from '../model/cause';
 import { awayFromPole, shareFromSouth } from '../model/pinCauses';
 import { axesOf } from '../model/place';
 import type { Offsets } from './offsets';
-import { moveOf, type Plan } from './targets';
+import { moveOf, turnsIn, type Plan } from './targets';
 
 /** Fewer moves than this read better one by one. */
 const FEWEST_TO_DRIFT = 3;
@@ -73,7 +73,10 @@ function followersOf(causes: readonly Cause[], evidence: Evidence): PinFinding['
 
 /** One plan in which each pin moves once, told as the slips that made it necessary. */
 export function moveFindings(plan: Plan, causes: readonly Cause[], evidence: Evidence): Finding[] {
-  const groups = groupsOf(plan.pins, plan.offsets, causes, evidence);
+  const turnOf = turnsIn(plan, evidence);
+  const groups = groupsOf(plan.pins, plan.offsets, causes, evidence)
+    .map(({ kind, pins }) => ({ kind, pins: [...pins].sort((a, b) => turnOf(a) - turnOf(b)) }))
+    .sort((a, b) => turnOf(a.pins[0]) - turnOf(b.pins[0]));
   const ordered = { ...plan, pins: groups.flatMap(({ pins }) => pins) };
   return groups.map(({ kind, pins }): Finding => {
     const moves: Move[] = pins.map((pin) => moveOf(pin, ordered, evidence));

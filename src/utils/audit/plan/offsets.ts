@@ -36,6 +36,21 @@ function untwisted(offsets: Offsets, limitMm: number): Offsets {
   return turnedBy(offsets, scale(NORTH, best));
 }
 
+/** How far the worst pin would be from the pattern that fits best, N and all, once these pins are in place. */
+export function worstLeftMm(offsets: Offsets, moved: readonly Pin[]): number {
+  const left = [...offsets].map(([pin, offset]): [Pin, Vector] => [
+    pin,
+    moved.includes(pin) ? [0, 0, 0] : offset,
+  ]);
+  // A division is symmetric enough for the turn about each axis to be fitted alone.
+  const turnAbout = (axis: number): number =>
+    sum(left.map(([{ point }, offset]) => cross(point, offset)[axis])) /
+    Math.max(1, sum(left.map(([{ point }]) => 1 - point[axis] ** 2)));
+  return Math.max(
+    ...[...turnedBy(new Map(left), [turnAbout(0), turnAbout(1), turnAbout(2)]).values()].map(magnitude),
+  );
+}
+
 /** Leaves out what no row has measured: the height of an obi pin that has only its segments. */
 function measuredPart(pin: Pin, offset: Vector, evidence: Evidence): Vector {
   if (!evidence.division.obiPins.includes(pin) || isHeightRead(pin, evidence)) return offset;

@@ -1,8 +1,9 @@
 import { memoize } from '../../collections';
-import type { AuditRow, Pin } from '../../divisions/definition';
-import { magnitude } from '../../geometry/vector';
-import { rivalsOf } from '../doubt';
+import type { Pin } from '../../divisions/definition';
+import { magnitude, type Vector } from '../../geometry/vector';
+import { pinSuspicion, rivalsOf, suspicionOf } from '../doubt';
 import { rowsToCome, type Evidence, type Observation } from '../evidence';
+import type { Suspicion } from '../findings';
 import type { Explanation } from '../fit/explain';
 import type { Suspect } from '../fit/problem';
 import { rivalWithout } from '../fit/search';
@@ -16,6 +17,8 @@ import type { Plan } from './targets';
 /** N is moved only if every other story costs this much more, and only for an error this large. */
 const NORTH_MARGIN = 3;
 const NORTH_OFF_MM = 2.2;
+/** A tape that wanders can feign a shorter move, so its flagged rows are read again first. */
+const PLAIN_TO_SHAKY_TAPE_MM = 3.5;
 
 function misplaces(cause: Cause, pin: Pin): boolean {
   if (cause.kind === 'carried') return shareFromSouth(pin) > 0;
@@ -35,7 +38,8 @@ function isNorthAtFault({ fit, ball }: Explanation, evidence: Evidence): boolean
 export type MovePlan = Pick<Plan, 'pins' | 'offsets'> & {
   /** Pins that seem to be off, but whose rows are too few to say so. */
   readonly waiting: readonly Pin[];
-  readonly awaited: readonly AuditRow[];
+  /** What is thought to have misplaced them. */
+  readonly suspicions: readonly Suspicion[];
 };
 
 /** `flagged` are the outliers that nothing but pins is left to explain. */
@@ -50,8 +54,9 @@ export function planMoves(
   const isUnfinished = rowsToCome(evidence).some((row) => row.isRequired);
   // Everyday scatter is worth mending only on full readings from a steady tape.
   const needsSlip = isUnfinished || hand.name === 'shaky';
+  const leastMm = hand.name === 'shaky' && flagged.length > 0 ? PLAIN_TO_SHAKY_TAPE_MM : 0;
   const wanted = pinsToMove(offsets, flagged, evidence).filter(
-    (pin) => !needsSlip || slipsOf(pin).length > 0,
+    (pin) => (!needsSlip || slipsOf(pin).length > 0) && magnitude(offsets.get(pin) as Vector) > leastMm,
   );
 
   const isInDoubt = memoize((slip: Suspect): boolean => rivalsOf(fit, slip).length > 0);
@@ -70,6 +75,8 @@ export function planMoves(
     offsets,
 
     waiting,
-    awaited: waiting.flatMap((pin) => rowsAwaited(pin, evidence)),
+    suspicions: waiting.flatMap((pin) =>
+      slipsOf(pin).length > 0 ? slipsOf(pin).map(({ cause }) => suspicionOf(cause)) : [pinSuspicion(pin)],
+    ),
   };
 }

@@ -32,7 +32,7 @@ export const advice = {
     obiLow: 'The obi is about {{length, tape}} too far from N.',
     near: '{{count, plain}} centers are about {{length, tape}} too near their pole.',
     far: '{{count, plain}} centers are about {{length, tape}} too far from their pole.',
-    detail: 'Move {{pins}}. Then measure their rows again.',
+    detail: 'Move these in order: {{pins}}. Then measure their rows again.',
     traditional: 'Pinning at C/6 has this effect.',
   },
   drift: {
@@ -59,6 +59,7 @@ export const advice = {
       'It reads {{value, fine}} where {{expected, fine}} is expected, but the other readings show nothing worth changing there.',
     earlier: 'It reads {{value, fine}} where {{expected, fine}} is expected.',
     ifSame: {
+      girth: 'If it reads the same, the ball is not round: reshape it.',
       shape: 'If it reads the same, look for a bump or a flat place along the way.',
       height: 'If it reads the same, move {{pin}} along its line until it is {{expected, tape}} from N.',
       heights: 'If it reads the same, measure the heights: a pin that is off the obi lengthens its segments.',

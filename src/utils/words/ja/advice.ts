@@ -35,7 +35,7 @@ export const advice: Translated<'advice'> = {
     obiLow: '赤道が約{{length, tape}}、南極に寄っています。',
     near: '{{count, plain}}か所の中心が約{{length, tape}}、極に寄りすぎています。',
     far: '{{count, plain}}か所の中心が約{{length, tape}}、極から離れすぎています。',
-    detail: '{{pins}}を打ち直し、かかわる項目を測り直します。',
+    detail: '{{pins}}の順に打ち直し、かかわる項目を測り直します。',
     traditional: '円周の1/6で待ち針を打つと、このようにずれます。',
   },
   drift: {
@@ -61,6 +61,7 @@ export const advice: Translated<'advice'> = {
       '{{expected, fine}}のはずが{{value, fine}}になっています。ただ、ほかの測定値を見る限り、直すほどのズレはありません。',
     earlier: '{{expected, fine}}のはずが{{value, fine}}になっています。',
     ifSame: {
+      girth: '同じ値なら、まりが丸くありません。形を整えます。',
       shape: '同じ値なら、途中にこぶや平らなところがないか調べます。',
       height: '同じ値なら、{{pin}}を等分線に沿ってずらし、北極から{{expected, tape}}の位置に打ち直します。',
       heights: '同じ値なら、赤道の高さを測ります。待ち針が赤道から外れていると、両隣との間隔が長くなります。',
