@@ -45,6 +45,9 @@ export const SLIPS = {
 } satisfies Record<string, Code[]>;
 export type Slip = keyof typeof SLIPS;
 
+export const slipsOn = (code: Code): Slip[] =>
+  (Object.keys(SLIPS) as Slip[]).filter((slip) => (SLIPS[slip] as Code[]).includes(code));
+
 /** In each direction. */
 const PLACING_MM = 0.5;
 /** How much girths differ, as a share of C. */

@@ -1,6 +1,6 @@
 import { diagnose } from '../src/utils/audit/diagnose';
 import { movesOf, type Finding, type Move } from '../src/utils/audit/findings';
-import { markBall, placePin, slide, SLIPS, worstPinMm, type Slip } from './markBall';
+import { CODES, markBall, placePin, slide, slipsOn, worstPinMm, type Slip } from './markBall';
 import {
   idealBall,
   lengthOn,
@@ -148,11 +148,9 @@ export const outcomesOf = (
   random: Random,
   habits?: Habits,
 ): Outcome[] =>
-  SLIPS.none
-    .filter((code) => slips.every((slip) => (SLIPS[slip] as Code[]).includes(code)))
-    .flatMap((code) =>
-      Array.from({ length: each }, () => followAdvice(benchOf(code, slips, random, habits))),
-    );
+  CODES.filter((code) => slips.every((slip) => slipsOn(code).includes(slip))).flatMap((code) =>
+    Array.from({ length: each }, () => followAdvice(benchOf(code, slips, random, habits))),
+  );
 
 export function scoreOf(outcomes: readonly Outcome[]): Score {
   const mean = (field: keyof Outcome): number =>

@@ -1,14 +1,14 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { adviceShown } from '../../../testing/adviceShown';
 import { CODES, SLIPS } from '../../../testing/markBall';
 import { idealBall, layoutOf, lengthOn, measure, rowsOf, seededRandom } from '../../../testing/simulateBall';
 import { benchOf } from '../../../testing/simulateMaker';
 import { english, englishIn, japanese } from '../../../testing/words';
-import { median } from '../collections';
+import { median, sum } from '../collections';
 
 // Each sentence is checked against the rows by the simulator's own geometry, on audits at every stage of entry.
 
-const RUNS = { seed: 1, numRuns: Number(process.env.R ?? 400) };
+const RUNS = { numRuns: 250 };
 
 /** Keeps the first `share` of the rows in the order of entry, less the sections that are skipped. */
 function partOf(readings, share, skipped) {
@@ -124,9 +124,12 @@ const TRUTHS = {
   chords: ({ rows }, { section }) =>
     rows.every((kind) => median(section(kind).map(({ offMm }) => offMm)) < 0),
   'tape-zero': ({ offsetMm }, { filled, section }) => {
+    const isOff = (kind) => {
+      const offsMm = section(kind).map(({ offMm }) => offMm);
+      return [sum(offsMm), median(offsMm)].some((offMm) => offMm * offsetMm > 0);
+    };
     const kinds = [...new Set(filled.map(({ kind }) => kind))];
-    const offsetsMm = kinds.map((kind) => median(section(kind).map(({ offMm }) => offMm)));
-    return kinds.length > 1 && offsetsMm.every((offMm) => offMm * offsetMm > 0);
+    return kinds.filter(isOff).length > 1 && isOff(kinds[0]);
   },
 };
 

@@ -1,5 +1,5 @@
-import { median } from '../../collections';
-import { ROW_KINDS, type RowKind } from '../../divisions/definition';
+import { median, sum } from '../../collections';
+import type { RowKind } from '../../divisions/definition';
 import { TURN } from '../../geometry/vector';
 import { typicalStretchOf, type Evidence, type Observation } from '../evidence';
 import type { Cause } from './cause';
@@ -9,6 +9,8 @@ const MISREAD_MM = 8;
 /** The metal end of a tape, or the blank before its zero. */
 const ZERO_OFF_MM = 4;
 const LEAST_ZERO_OFF_MM = 0.5;
+/** Their rows add up to the same wherever the pins stand. */
+const CLOSED_SECTIONS: readonly RowKind[] = ['girth', 'pole', 'segment'];
 
 /** A reading that is off by a centimetre or by a decimal place is a `typo`, much likelier than any other error. */
 const CHARGES = { typo: 5, misreading: 12, tapeZero: 9, chords: 9 };
@@ -41,12 +43,14 @@ const misread = (observation: Observation, at: number, stretch: number): Cause =
   charge: chargeFor(observation, stretch),
 });
 
-/** A wrong zero cannot spare a section: the long rows and the short ones all have to be off the same way. */
+/** A wrong zero spares no section. By the mean a misplaced pin cannot hide it, and by the median a misreading cannot. */
 function wrongZero({ observations }: Evidence): Cause[] {
-  const offsetsMm = ROW_KINDS.map((kind) => observations.filter(({ row }) => row.kind === kind))
-    .filter((section) => section.length > 0)
-    .map((section) => median(section.map(({ deviationMm }) => deviationMm)));
-  if (![1, -1].some((way) => offsetsMm.every((offsetMm) => way * offsetMm >= LEAST_ZERO_OFF_MM))) return [];
+  const sections = CLOSED_SECTIONS.map((kind) =>
+    observations.filter(({ row }) => row.kind === kind).map(({ deviationMm }) => deviationMm),
+  ).filter((section) => section.length > 0);
+  const isOff = (way: number) => (section: number[]) =>
+    [sum(section) / section.length, median(section)].some((offMm) => way * offMm >= LEAST_ZERO_OFF_MM);
+  if (![1, -1].some((way) => sections.every(isOff(way)))) return [];
   const error = sparseOf(observations.map(() => ZERO_OFF_MM));
   return [{ kind: 'tape-zero', terms: [{ error }], charge: CHARGES.tapeZero }];
 }
