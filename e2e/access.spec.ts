@@ -30,8 +30,10 @@ const seriousFindings = (page) =>
 
 /** Controls too small for a thumb, and controls or text that stick out of the window sideways. */
 const layoutFaults = (page) =>
-  page.evaluate(() =>
-    [
+  page.evaluate(() => {
+    const scrollsSideways = (element) =>
+      element && (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
+    return [
       ...document.querySelectorAll(
         'button, input, textarea, [role=radio], [role=checkbox], [role=tab], [dir=auto]',
       ),
@@ -44,11 +46,11 @@ const layoutFaults = (page) =>
         const isControl = element.matches('button, input, textarea, [tabindex]');
         return (
           (isControl && Math.min(width, height) < 47.5) ||
-          (!element.closest('[role=tablist]') && (left < 0 || right > innerWidth + 0.5))
+          ((left < 0 || right > innerWidth + 0.5) && !scrollsSideways(element))
         );
       })
-      .map((element) => element.outerHTML.slice(0, 200)),
-  );
+      .map((element) => element.outerHTML.slice(0, 200));
+  });
 
 for (const [name, viewport] of Object.entries(VIEWPORTS)) {
   for (const textSize of [100, 200]) {
@@ -113,6 +115,9 @@ for (const [name, viewport] of Object.entries(VIEWPORTS)) {
         await pickBackup(page, readFileSync('testing/cases/backup-v1.json'));
         await page.getByTestId('import-merge').waitFor();
         await check('backup');
+        await button(page, 'Back').tap();
+        await openFromMenu(page, 'settings');
+        await check('settings');
         await button(page, 'Back').tap();
         await openFromMenu(page, 'about');
         await check('about');

@@ -9,7 +9,6 @@ import { useWords } from '../../context/WordsContext';
 import { boxNameOf } from '../../hooks/useAuditDesk';
 import { useOpenProject } from '../../hooks/useProject';
 import { lengthOf } from '../../utils/length/share';
-import { rowName } from '../../utils/words/names';
 import { CheckName } from './CheckName';
 import { ReadingBox, type ReadingProps } from './ReadingBox';
 
@@ -19,7 +18,6 @@ export function ReadingRow(props: ReadingProps): ReactElement {
   const circumferenceMm = useOpenProject((project) => project.circumferenceMm);
   const isInHand = useStore(desk.state, (state) => state.inHand === row);
   const view = useRevealWhen(isInHand);
-  const name = rowName(row, words);
   return (
     <Row
       ref={view}
@@ -30,7 +28,7 @@ export function ReadingRow(props: ReadingProps): ReactElement {
     >
       {/* The box beside it takes the row too, so a keyboard needs no stop here. */}
       <Touchable
-        aria-label={words.t('audit.takeRow', { name })}
+        accessibilityHint={words.t('audit.takeRow')}
         tabIndex={-1}
         style={styles.name}
         onPress={() => {

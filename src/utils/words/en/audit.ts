@@ -30,7 +30,7 @@ export const audit = {
     edge: 'Before you add any wraps: from center to center, the shortest way.',
   },
   box: '{{kind}} {{number, plain}}, {{name}}, expected {{expectedMm, fine}}',
-  takeRow: 'Use the tape keys for {{name}}',
+  takeRow: 'Enter this row with the tape keys',
   pairs: {
     title: 'Opposite pairs',
     how: 'With the edges: confirm a pair when the tape reads {{halfMm, tape}} in two directions at right angles.',

@@ -31,7 +31,7 @@ export const audit: Translated<'audit'> = {
     edge: '糸をかけ足す前に、中心から隣の中心までを最短で測ります。',
   },
   box: '{{kind}}{{number, plain}}、{{name}}、基準{{expectedMm, fine}}',
-  takeRow: '{{name}}を目盛りキーで入力',
+  takeRow: 'この行を目盛りキーで入力',
   pairs: {
     title: '向かい合う中心',
     how: '辺と一緒に測ります。直角に交わる2方向でどちらも{{halfMm, tape}}なら、チェックを入れます。',
