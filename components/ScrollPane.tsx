@@ -23,8 +23,8 @@ import { space } from './theme';
 /** Scrolls a view into sight, and again when the keyboard shrinks the pane. Null lets go of it. */
 type Reveal = (target: HostInstance | null) => void;
 
-/** Where a pane stands. `shift` is a new object each time that the pane has scrolled by itself. */
-export type ScrollState = { readonly offset: number; readonly shift: object };
+/** Which pane it is, and how far it has been scrolled apart from its own scrolling. */
+export type ScrollState = { readonly pane: object; readonly byHand: number };
 
 type Pane = { readonly reveal: Reveal; readonly scrollState: () => ScrollState | null };
 
@@ -60,26 +60,29 @@ type Props = {
 export function ScrollPane({ children, style, label, isTight, contentKey }: Props): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
-  const known = useRef({ offset: 0, shift: {}, target: null as HostInstance | null });
+  const known = useRef({ offset: 0, byItself: 0, target: null as HostInstance | null });
 
   const [pane] = useState((): Pane => {
     // A browser reports a scroll a frame late, but can be asked.
     const offsetNow = (): number =>
       Platform.OS === 'web' ? (scroller.current?.getScrollableNode()?.scrollTop ?? 0) : known.current.offset;
     return {
-      scrollState: () => ({ offset: offsetNow(), shift: known.current.shift }),
+      scrollState: () => ({ pane: known, byHand: offsetNow() - known.current.byItself }),
       reveal: (target) => {
         known.current.target = target;
         const visible = scroller.current?.getNativeScrollRef()?.getBoundingClientRect().height;
         // A hidden pane has no height. Its next layout reveals again.
         if (!target || !content.current || !visible) return;
         const { top: onScreen, height } = target.getBoundingClientRect();
-        const top = onScreen - content.current.getBoundingClientRect().top;
+        const whole = content.current.getBoundingClientRect();
+        const top = onScreen - whole.top;
         const offset = offsetNow();
         const margin = Math.min(MARGIN, Math.max(0, (visible - height) / 2));
-        const y = Math.max(0, Math.min(top - margin, Math.max(offset, top + height + margin - visible)));
+        const wanted = Math.min(top - margin, Math.max(offset, top + height + margin - visible));
+        const y = Math.max(0, Math.min(wanted, whole.height - visible));
         if (Math.abs(y - offset) < 1) return;
-        known.current.shift = {};
+        known.current.byItself += y - offset;
+        known.current.offset = y;
         scroller.current?.scrollTo({ y, animated: false });
       },
     };

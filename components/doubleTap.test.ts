@@ -39,8 +39,9 @@ test('a quick tap elsewhere acts, and so does a second on the same control unles
 });
 
 test('a control that the maker scrolled under the finger takes the tap, and one that the app scrolled there does not', () => {
-  const shift = {};
-  const first = ['step 1', 0, 100, { offset: 0, shift }];
-  expect(acting([first, ['step 2', 200, 100, { offset: 60, shift }]])).toEqual([true, true]);
-  expect(acting([first, ['step 2', 200, 100, { offset: 60, shift: {} }]])).toEqual([true, false]);
+  const pane = {};
+  const first = ['step 1', 0, 100, { pane, byHand: 0 }];
+  expect(acting([first, ['step 2', 200, 100, { pane, byHand: 60 }]])).toEqual([true, true]);
+  expect(acting([first, ['step 2', 200, 100, { pane, byHand: 0.5 }]])).toEqual([true, false]);
+  expect(acting([first, ['dialog', 200, 100, { pane: {}, byHand: 60 }]])).toEqual([true, false]);
 });

@@ -21,7 +21,7 @@ export const forgetTap = (): void => void (previous = null);
 
 /** With a wheel, a tick, a scroll and the next tick can follow each other that quickly. */
 const isScrolledByHand = ({ scroll: before }: Tap, { scroll: after }: Tap): boolean =>
-  before?.shift === after?.shift && before?.offset !== after?.offset;
+  !!before && before.pane === after?.pane && Math.abs(before.byHand - after.byHand) > STRAY;
 
 /**
  * Whether a tap should act. When the finger comes down twice on one spot and finds another control there,
