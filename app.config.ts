@@ -6,7 +6,7 @@ const IDENTIFIER = 'example.temariplanning.app';
 const config: ExpoConfig = {
   name: 'Temari Planning',
   slug: 'temari-planning',
-  version: '1.0.0',
+  version: '2.0.0',
   orientation: 'default',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',

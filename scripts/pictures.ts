@@ -1,12 +1,14 @@
 import { mkdirSync } from 'node:fs';
 import { chromium } from '@playwright/test';
-import { createProject, enterReadings, tap, VIEWPORTS, waitForPdfPreview } from '../e2e/maker';
+import { createProject, enterReadings, hesitate, tap, VIEWPORTS, waitForPdfPreview } from '../e2e/maker';
+import { divisionOf } from '../src/utils/divisions/table';
 import { idealBall, measure, movePin, seededRandom, tangent } from '../testing/simulateBall';
 import { launchOptions } from './browser';
 import { serveFolder } from './staticServer';
 
 const FOLDER = 'docs/pictures';
 const GLIDE_MS = 600;
+const STEPS_DONE = 5;
 
 async function takePictures(): Promise<void> {
   mkdirSync(FOLDER, { recursive: true });
@@ -24,12 +26,19 @@ async function takePictures(): Promise<void> {
   await tap(page, 'map-base');
   await take('base-setup');
 
+  await tap(page, 'tab-checklist');
+  for (const { key } of divisionOf('C10').steps.slice(0, STEPS_DONE)) {
+    await hesitate(page);
+    await tap(page, `checklist-step-${key}`);
+  }
+  await take('checklist');
+
   const ball = idealBall('C10', 327);
   await enterReadings(
     page,
     measure(movePin(ball, 'U3', tangent(ball.pins.U3, [0.8, 0, -1], 4)), seededRandom(3)),
   );
-  await tap(page, 'audit-input-edge-1');
+  await page.getByTestId('audit-row-edge-1').getByRole('button').click();
   await take('audit');
 
   await page.setViewportSize({ width: 1800, height: 1400 });
