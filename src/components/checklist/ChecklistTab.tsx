@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../../components/Layout';
 import { ScrollPane } from '../../../components/ScrollPane';
@@ -20,6 +20,9 @@ function BallChecklist({ circumferenceMm }: { circumferenceMm: number }): ReactE
   const division = useDivision();
   const { states, focus, hasMovedOn, show, tick, keepOldTicks, dropOldTicks } = useChecklist();
   const { isBeside, isCramped } = useGlobeLayout();
+  // The tick shows first, and the globe follows a frame later.
+  const stepOnBall = useDeferredValue(focus?.step ?? null);
+  const wrapOnBall = useDeferredValue(focus?.wrap ?? null);
   const oldTicks = states.filter(({ oldSizeMm }) => oldSizeMm !== undefined).length;
   const open = ({ tab, ...params }: StepLink): void =>
     navigation.navigate(tab, { fromChecklist: true, ...params });
@@ -29,8 +32,8 @@ function BallChecklist({ circumferenceMm }: { circumferenceMm: number }): ReactE
         <StepGlobe
           division={division}
           circumferenceMm={circumferenceMm}
-          step={focus?.step ?? null}
-          wrap={focus?.wrap ?? null}
+          step={stepOnBall}
+          wrap={wrapOnBall}
           isCramped={isCramped}
         />
       </View>
