@@ -63,11 +63,11 @@ export function sizeFinding(
 
 /** A fault in the way of measuring, which puts many rows in doubt at once. */
 export function methodFinding({ fit }: Explanation): Finding | undefined {
+  const zero = fit.blamed.find(({ cause }) => cause.kind === 'tape-zero');
+  const offsetMm = zero ? toPlaces(amountOf(fit, zero) * zero.effects[0].by[0], 1) : 0;
+  if (Math.abs(offsetMm) >= NOTABLE_METHOD_MM) return { kind: 'tape-zero', offsetMm };
   const rows = fit.blamed.flatMap(({ cause, effects }) =>
     cause.kind === 'chords' && -effects[0].by[0] >= NOTABLE_METHOD_MM ? cause.rows : [],
   );
-  if (rows.length > 0) return { kind: 'chords', rows };
-  const zero = fit.blamed.find(({ cause }) => cause.kind === 'tape-zero');
-  const offsetMm = zero ? toPlaces(amountOf(fit, zero) * zero.effects[0].by[0], 1) : 0;
-  return Math.abs(offsetMm) >= NOTABLE_METHOD_MM ? { kind: 'tape-zero', offsetMm } : undefined;
+  return rows.length > 0 ? { kind: 'chords', rows } : undefined;
 }

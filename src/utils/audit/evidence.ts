@@ -1,4 +1,3 @@
-import { median } from '../collections';
 import type { AuditRow, Pin } from '../divisions/definition';
 import { divisionOf, type Division } from '../divisions/table';
 import { judgeRows } from './evaluate';
@@ -77,7 +76,3 @@ export const isHeightRead = (pin: Pin, { observations, division }: Evidence): bo
   observations.some(
     ({ row }) => row.pins.includes(pin) && row.pins.some((end) => division.poles.includes(end)),
   );
-
-/** The share of its length by which the median row is too long. */
-export const typicalStretchOf = ({ observations }: Evidence): number =>
-  median(observations.map(({ deviationMm, expectedMm }) => deviationMm / expectedMm));

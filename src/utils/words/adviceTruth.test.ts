@@ -106,14 +106,8 @@ const TRUTHS = {
     suspects.length > 0 && keys.length > 0 && keys.every((key) => rowAt(key).valueMm === undefined),
   unexplained: (_, { flagged }) => flagged.length > 0,
   circumference: ({ impliedMm }, { ideal, filled }) => {
-    const missBy = (factor) =>
-      median(filled.map(({ valueMm, expectedMm }) => Math.abs(valueMm - factor * expectedMm)));
-    const long = filled.filter(({ kind }) => kind === 'girth' || kind === 'pole');
-    const way = Math.sign(impliedMm - ideal.circumferenceMm);
-    return (
-      missBy(impliedMm / ideal.circumferenceMm) < missBy(1) ||
-      way * median(long.map(({ offMm }) => offMm)) > 0
-    );
+    const offsMm = filled.filter(({ kind }) => kind === 'girth' || kind === 'pole').map(({ offMm }) => offMm);
+    return [sum(offsMm), median(offsMm)].some((offMm) => offMm * (impliedMm - ideal.circumferenceMm) > 0);
   },
   roundness: ({ girths, spreadMm }, { section }) => {
     const values = section('girth').map(({ valueMm }) => valueMm);
@@ -121,8 +115,10 @@ const TRUTHS = {
     const isQuoted = Math.abs(values[girths.longest] - values[girths.shortest] - spreadMm) < 0.06;
     return isQuoted && values[girths.longest] === Math.max(...values);
   },
-  chords: ({ rows }, { section }) =>
-    rows.every((kind) => median(section(kind).map(({ offMm }) => offMm)) < 0),
+  chords: ({ rows }, { section }) => {
+    const stretchOf = (kind) => median(section(kind).map(({ offMm, expectedMm }) => offMm / expectedMm));
+    return rows.every((kind) => stretchOf(kind) < Math.max(0, stretchOf('pole')));
+  },
   'tape-zero': ({ offsetMm }, { filled, section }) => {
     const isOff = (kind) => {
       const offsMm = section(kind).map(({ offMm }) => offMm);

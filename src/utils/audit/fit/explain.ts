@@ -4,7 +4,7 @@ import { ballCauses } from '../model/ballCauses';
 import type { Cause, Term } from '../model/cause';
 import { ORDINARY, readingVarianceOf, scatterOf, type Hand } from '../model/hands';
 import { pinCauses } from '../model/pinCauses';
-import { addSparse, sparseDot, type Sparse } from '../model/sparse';
+import { addSparse, sparseDot, withoutBelow, type Sparse } from '../model/sparse';
 import { tapeCauses } from '../model/tapeCauses';
 import { blamelessFit, toggled, type Fit } from './fit';
 import { OTHER_HANDS } from './otherHands';
@@ -16,6 +16,8 @@ import { weightsOf, type Weights } from './weights';
 const BEND_MM = 0.7;
 /** Enough for a pin that is off by a whole segment. */
 const MAX_PASSES = 5;
+/** Everyday scatter that changes a row by less is left out. Size and shape then touch only the long rows, which is much faster. */
+const FAINT_MM = 0.14;
 /** Reading a row again does no harm and a long move may, so the pin has to be clearly the likelier story. */
 const FAR_PIN_MARGIN = 2;
 
@@ -94,7 +96,7 @@ export function explain(evidence: Evidence): Explanation {
 
   const explainBy = (hand: Hand, find: (weights: Weights) => Fit): Explanation => {
     const scatter = scatterOf(hand, evidence);
-    const effects = scatter.map((term) => effectOfTerm(term, survey));
+    const effects = scatter.map((term) => withoutBelow(FAINT_MM, effectOfTerm(term, survey)));
     const weights = weightsOf(evidence.observations.length, readingVarianceOf(hand, evidence), effects);
     const fit = withFarPin(settled(find(weights), causes, evidence), causes, evidence);
     return { fit, hand, ball: withShifts(slipsOf(fit, evidence), scatter, effects, fit) };

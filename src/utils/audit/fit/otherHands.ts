@@ -18,7 +18,7 @@ const isScattered = ({ problem, misfit }: Fit): boolean =>
 function missesReadings({ problem, overlaps, misfit }: Fit): boolean {
   const expected = sum(
     problem.suspects.map(({ cause, effects, firstPair }) =>
-      cause.kind === 'reading' ? overlaps[firstPair] / effects[0].by[0] ** 2 : 0,
+      cause.kind === 'reading' && !cause.within ? overlaps[firstPair] / effects[0].by[0] ** 2 : 0,
     ),
   );
   return sum(misfit.map((value) => value ** 2)) > EXCESS * expected;

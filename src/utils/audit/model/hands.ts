@@ -32,8 +32,8 @@ export const readingVarianceOf = ({ readingMm }: Hand, { tapeStepMm }: Evidence)
 export function scatterOf({ pinMm }: Hand, { division, pinsOnBall, circumferenceMm }: Evidence): Term[] {
   const slots = pinsOnBall.filter((pin) => pin !== division.poles[0]).map((pin) => slotOf(pin, division));
   return [
-    ...slots.flatMap((slot) => [slotTerm(slot, pinMm), slotTerm(slot + 1, pinMm)]),
     slotTerm(SIZE, SIZE_MM),
     ...SHAPE.map((slot) => slotTerm(slot, SHAPE_SHARE * circumferenceMm)),
+    ...slots.flatMap((slot) => [slotTerm(slot, pinMm), slotTerm(slot + 1, pinMm)]),
   ];
 }

@@ -16,6 +16,11 @@ export function sparseOf(values: readonly number[]): Sparse {
   return { at, by };
 }
 
+export function withoutBelow(least: number, { at, by }: Sparse): Sparse {
+  const isKept = (_: number, k: number): boolean => Math.abs(by[k]) >= least;
+  return { at: at.filter(isKept), by: by.filter(isKept) };
+}
+
 export const scaled = ({ at, by }: Sparse, factor: number): Sparse => ({
   at,
   by: by.map((value) => value * factor),

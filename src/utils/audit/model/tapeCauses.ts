@@ -1,7 +1,7 @@
 import { median, sum } from '../../collections';
 import type { RowKind } from '../../divisions/definition';
 import { TURN } from '../../geometry/vector';
-import { typicalStretchOf, type Evidence, type Observation } from '../evidence';
+import type { Evidence, Observation } from '../evidence';
 import type { Cause } from './cause';
 import { sparseOf } from './sparse';
 
@@ -15,8 +15,8 @@ const CLOSED_SECTIONS: readonly RowKind[] = ['girth', 'pole', 'segment'];
 /** A reading that is off by a centimetre or by a decimal place is a `typo`, much likelier than any other error. */
 const CHARGES = { typo: 5, misreading: 12, tapeZero: 9, chords: 9 };
 const CENTIMETRE_MM = 10;
-/** How near a mended typo comes to the expected length, given a pin's scatter and a reading's. */
-const ROW_SCATTER_MM = 0.9;
+/** A mended typo is as near its expected length as a pin's scatter and a reading's allow. */
+const CENTIMETRE_AMOUNTS = [0.81, 1.25] as const;
 /** A slipped decimal place is plain even where the length is this far off. */
 const DECIMAL_MATCH_SHARE = 0.25;
 
@@ -25,23 +25,27 @@ const CHORD_AMOUNTS = [0.7, 1.3] as const;
 /** Calipers may be used for any of the lengths between two pins, or for all. */
 const CALIPER_USES: readonly (readonly RowKind[])[] = [['segment'], ['height'], ['edge']];
 
-/** `stretch` is what a wrong circumference adds to every row. */
-function chargeFor({ valueMm, expectedMm, deviationMm }: Observation, stretch: number): number {
+function misread({ row, valueMm, expectedMm, deviationMm }: Observation, at: number): Cause[] {
+  const byError = (errorMm: number, charge: number): Cause => ({
+    kind: 'reading',
+    row,
+    terms: [{ error: { at: [at], by: [errorMm] } }],
+    charge,
+  });
   const isDecimalSlip = [valueMm * 10, valueMm / 10].some(
     (meantMm) => Math.abs(meantMm / expectedMm - 1) < DECIMAL_MATCH_SHARE,
   );
-  const asCentimetre = [deviationMm, deviationMm - stretch * expectedMm].map(
-    (offMm) => CHARGES.typo + ((Math.abs(offMm) - CENTIMETRE_MM) / ROW_SCATTER_MM) ** 2,
+  const any = byError(
+    Math.max(MISREAD_MM, Math.abs(deviationMm)),
+    isDecimalSlip ? CHARGES.typo : CHARGES.misreading,
   );
-  return isDecimalSlip ? CHARGES.typo : Math.min(CHARGES.misreading, ...asCentimetre);
+  // Other slips may add to the row, so the centimetre is sought in what they leave of it.
+  const centimetre = {
+    ...byError(Math.sign(deviationMm) * CENTIMETRE_MM, CHARGES.typo),
+    within: CENTIMETRE_AMOUNTS,
+  };
+  return Math.abs(deviationMm) > CENTIMETRE_MM / 3 ? [any, centimetre] : [any];
 }
-
-const misread = (observation: Observation, at: number, stretch: number): Cause => ({
-  kind: 'reading',
-  row: observation.row,
-  terms: [{ error: { at: [at], by: [Math.max(MISREAD_MM, Math.abs(observation.deviationMm))] } }],
-  charge: chargeFor(observation, stretch),
-});
 
 /** A wrong zero spares no section. By the mean a misplaced pin cannot hide it, and by the median a misreading cannot. */
 function wrongZero({ observations }: Evidence): Cause[] {
@@ -50,9 +54,10 @@ function wrongZero({ observations }: Evidence): Cause[] {
   ).filter((section) => section.length > 0);
   const isOff = (way: number) => (section: number[]) =>
     [sum(section) / section.length, median(section)].some((offMm) => way * offMm >= LEAST_ZERO_OFF_MM);
-  if (![1, -1].some((way) => sections.every(isOff(way)))) return [];
-  const error = sparseOf(observations.map(() => ZERO_OFF_MM));
-  return [{ kind: 'tape-zero', terms: [{ error }], charge: CHARGES.tapeZero }];
+  const way = [1, -1].find((sign) => sections.every(isOff(sign)));
+  if (!way || sections.length === 0) return [];
+  const error = sparseOf(observations.map(() => way * ZERO_OFF_MM));
+  return [{ kind: 'tape-zero', terms: [{ error }], charge: CHARGES.tapeZero, within: [0, Infinity] }];
 }
 
 function straightAcross(rows: readonly RowKind[], { observations, circumferenceMm }: Evidence): Cause {
@@ -66,11 +71,8 @@ function straightAcross(rows: readonly RowKind[], { observations, circumferenceM
 }
 
 /** The slips of measuring, which leave the ball as it is. */
-export function tapeCauses(evidence: Evidence): Cause[] {
-  const stretch = typicalStretchOf(evidence);
-  return [
-    ...evidence.observations.map((observation, at) => misread(observation, at, stretch)),
-    ...wrongZero(evidence),
-    ...CALIPER_USES.map((rows) => straightAcross(rows, evidence)),
-  ];
-}
+export const tapeCauses = (evidence: Evidence): Cause[] => [
+  ...evidence.observations.flatMap(misread),
+  ...wrongZero(evidence),
+  ...CALIPER_USES.map((rows) => straightAcross(rows, evidence)),
+];
