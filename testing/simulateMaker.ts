@@ -68,7 +68,7 @@ export function benchOf(code: Code, slips: readonly Slip[], random: Random, give
 }
 
 /** Where the tape lengths of a move lead, as they are shown: to half a millimetre. */
-export function placeOf({ pin, moveMm, target }: Move, ball: Ball): Point {
+function placeOf({ pin, moveMm, target }: Move, ball: Ball): Point {
   const { N: north, [pin]: now } = ball.pins;
   const missesAt = (point: Point): number[] =>
     target.tapes.map(({ from, lengthMm }) => lengthOn(ball, [from, point]) - toStep(lengthMm, 0.5));
@@ -114,7 +114,7 @@ function obey(finding: Finding, bench: Bench): Row[] {
  * A ball ends right if every row passes and every pin is truly within the tolerance, or if it is an egg and is called one.
  * It is harmed if a round leaves its worst pin a millimetre worse and beyond the tolerance, or its size worse, or moves N.
  */
-export function followAdvice(bench: Bench): Outcome {
+function followAdvice(bench: Bench): Outcome {
   const { readings } = bench;
   const sizeErrorMm = (): number => Math.abs(readings.circumferenceMm - bench.ball.circumferenceMm);
   const outcome = { isHarmed: false, pinsMoved: 0 };

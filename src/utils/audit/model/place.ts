@@ -1,16 +1,7 @@
 import { memoize } from '../../collections';
 import type { Pin } from '../../divisions/definition';
 import { EPSILON } from '../../geometry/precision';
-import {
-  angleBetween,
-  anyPerpendicular,
-  cross,
-  magnitude,
-  mix,
-  scale,
-  tangentToward,
-  type Vector,
-} from '../../geometry/vector';
+import { anyPerpendicular, cross, magnitude, mix, type Vector } from '../../geometry/vector';
 
 /** East and north at a pin's ideal place. At a pole they are any two directions at right angles. */
 export const axesOf = memoize(({ point }: Pin): readonly [east: Vector, north: Vector] => {
@@ -22,10 +13,4 @@ export const axesOf = memoize(({ point }: Pin): readonly [east: Vector, north: V
 export function walk(start: Vector, step: Vector): Vector {
   const angle = magnitude(step);
   return angle < EPSILON ? start : mix(start, Math.cos(angle), step, Math.sin(angle) / angle);
-}
-
-/** The inverse of `walk`. */
-export function stepBetween(start: Vector, end: Vector): Vector {
-  const angle = angleBetween(start, end);
-  return Math.sin(angle) < EPSILON ? [0, 0, 0] : scale(tangentToward(start, end), angle);
 }
