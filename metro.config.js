@@ -27,9 +27,16 @@ config.cacheVersion = __dirname;
 // The default leaves one of two cores idle.
 config.maxWorkers = Math.min(8, availableParallelism());
 
-// A module runs when it is first used, not at start-up.
+/** What the first Map needs. It runs as soon as it has downloaded, while the maker is still looking at the list. */
+const EAGER =
+  /react-native-gesture-handler|bottom-tabs|src[\\/]components[\\/](hub|map|globe|screens[\\/]HubScreen)/;
+
+// Any other module runs when it is first used, not at start-up.
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: {
+    experimentalImportSupport: true,
+    inlineRequires: { blockList: new Proxy({}, { has: (_, file) => EAGER.test(file) }) },
+  },
 });
 
 module.exports = config;
