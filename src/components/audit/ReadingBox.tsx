@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { FieldError } from '../../../components/Field';
 import { Input } from '../../../components/Input';
+import { LAYOUT_BOUNDARY } from '../../../components/layoutBoundary';
 import { Text } from '../../../components/Text';
 import { colors, space, textSize, textWidth } from '../../../components/theme';
 import { useWords } from '../../context/WordsContext';
@@ -72,34 +73,36 @@ export function ReadingBox({ row, isLast, desk, chain }: ReadingProps): ReactEle
 
   return (
     <>
-      <Input
-        ref={(box) => chain.register(row, box)}
-        testID={`audit-input-${name}`}
-        aria-label={t('audit.box', {
-          kind: t(`audit.section.${row.kind}.row`),
-          number: row.index + 1,
-          name: rowName(row, words),
-          expectedMm,
-        })}
-        isInvalid={input.error !== undefined}
-        selectTextOnFocus
-        returnKeyType={isLast ? 'done' : 'next'}
-        keepsKeyboard
-        style={[styles.box, unit === 'in' && styles.inchBox]}
-        {...input.props}
-        onFocus={() => {
-          desk.take(row);
-          desk.state.setState({ isTyping: true });
-        }}
-        onBlur={() => {
-          input.props.onBlur();
-          desk.state.setState({ isTyping: false });
-        }}
-        onSubmitEditing={() => {
-          input.submit();
-          chain.next(row);
-        }}
-      />
+      <View style={styles.boundary}>
+        <Input
+          ref={(box) => chain.register(row, box)}
+          testID={`audit-input-${name}`}
+          aria-label={t('audit.box', {
+            kind: t(`audit.section.${row.kind}.row`),
+            number: row.index + 1,
+            name: rowName(row, words),
+            expectedMm,
+          })}
+          isInvalid={input.error !== undefined}
+          selectTextOnFocus
+          returnKeyType={isLast ? 'done' : 'next'}
+          keepsKeyboard
+          style={[styles.box, unit === 'in' && styles.inchBox]}
+          {...input.props}
+          onFocus={() => {
+            desk.take(row);
+            desk.state.setState({ isTyping: true });
+          }}
+          onBlur={() => {
+            input.props.onBlur();
+            desk.state.setState({ isTyping: false });
+          }}
+          onSubmitEditing={() => {
+            input.submit();
+            chain.next(row);
+          }}
+        />
+      </View>
       <View style={styles.verdict}>
         {deviationMm !== null && !input.isUnsaved && (
           <RowVerdict deviationMm={deviationMm} limitMm={limitMm} isOutlier={isOutlier} />
@@ -124,7 +127,8 @@ export function ReadingBox({ row, isLast, desk, chain }: ReadingProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  box: { width: textWidth(80), paddingHorizontal: space.sm, textAlign: 'right' },
+  boundary: LAYOUT_BOUNDARY.outer,
+  box: { ...LAYOUT_BOUNDARY.input, width: textWidth(80), paddingHorizontal: space.sm, textAlign: 'right' },
   inchBox: { width: textWidth(92), paddingHorizontal: space.xs, fontSize: textSize(17) },
   verdict: { minWidth: textWidth(116) },
   error: { width: '100%' },
