@@ -1,5 +1,5 @@
-import { useRoute } from '@react-navigation/native';
-import { useDeferredValue, useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useIsFocused, useRoute } from '@react-navigation/native';
+import { useDeferredValue, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { layout, Stack } from '../../../components/Layout';
@@ -48,13 +48,20 @@ function FindingsAfterRows({ advice, desk }: { advice: AdviceState; desk: AuditD
   );
 }
 
+/** The rows out of sight follow the first visit, or come at once for a maker who is quicker than that. */
+function useIsWhole(desk: AuditDesk, isFocused: boolean): boolean {
+  const [isVisited, setVisited] = useState(isFocused);
+  if (isFocused && !isVisited) setVisited(true);
+  const hasBegun = useStore(desk.state, ({ isTyping, trail }) => isTyping || trail.length > 0);
+  return useDeferredValue(isVisited, false) || hasBegun;
+}
+
 function DivisionAudit({ params }: { params: TabParams | undefined }): ReactElement {
   const { t } = useWords();
   const desk = useAuditDesk();
   const advice = useAdvice();
-  // The rows out of sight follow the others, or come at once for a maker who is quicker than that.
-  const hasBegun = useStore(desk.state, ({ isTyping, trail }) => isTyping || trail.length > 0);
-  const isWhole = useDeferredValue(true, false) || hasBegun;
+  const isFocused = useIsFocused();
+  const isWhole = useIsWhole(desk, isFocused);
   const { arrangement } = useArrangement();
   const { panes, hasFindingsPane } = ARRANGEMENTS[arrangement];
   const isWide = arrangement === 'wide';
@@ -93,7 +100,7 @@ function DivisionAudit({ params }: { params: TabParams | undefined }): ReactElem
           {advice && arrangement === 'short' && <FindingsButton advice={advice} desk={desk} isInCorner />}
         </View>
         <View style={layout.fill}>
-          <ScrollPane style={layout.fill} contentKey={isWhole}>
+          <ScrollPane style={layout.fill} contentKey={isWhole ? 'whole' : isFocused}>
             <AuditForm desk={desk} isWhole={isWhole} />
             {advice && !hasFindingsPane && <FindingsAfterRows advice={advice} desk={desk} />}
           </ScrollPane>

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../../components/Layout';
@@ -17,6 +17,7 @@ import { StepRow } from './StepRow';
 
 function BallChecklist({ circumferenceMm }: { circumferenceMm: number }): ReactElement {
   const navigation = useNavigation<TabProps<'checklist'>['navigation']>();
+  const isFocused = useIsFocused();
   const division = useDivision();
   const { states, focus, hasMovedOn, show, tick, keepOldTicks, dropOldTicks } = useChecklist();
   const { isBeside, isCramped } = useGlobeLayout();
@@ -43,7 +44,7 @@ function BallChecklist({ circumferenceMm }: { circumferenceMm: number }): ReactE
           total={states.length}
           isCramped={isCramped}
         />
-        <ScrollPane isTight style={layout.fill}>
+        <ScrollPane isTight style={layout.fill} contentKey={isFocused}>
           {oldTicks > 0 && (
             <OldTicksNotice
               count={oldTicks}

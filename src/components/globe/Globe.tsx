@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -32,7 +33,7 @@ export function Globe({
   onTapPin,
 }: Props): ReactElement {
   const surface = useRef<View>(null);
-  const [size, onLayout] = useSize(surface);
+  const [size, onLayout] = useSize(surface, useIsFocused());
   const { length } = useWords();
   const tags = writeTags(scene.tags, length);
   const gesture = globeGestures(camera, size, (point) =>

@@ -24,6 +24,9 @@ const TABS = {
   notes: { icon: 'document-text-outline', getComponent: () => NotesTab },
 } as const;
 
+/** Nearly every visit to a project goes on to these, and they take longest to mount. */
+const MADE_READY: readonly TabName[] = ['audit', 'checklist'];
+
 const Tabs = createBottomTabNavigator<Record<TabName, TabParams | undefined>>();
 
 export function HubTabs(): ReactElement {
@@ -55,7 +58,12 @@ export function HubTabs(): ReactElement {
       screenOptions={{ headerShown: false, tabBarPosition: isRail ? 'left' : 'bottom' }}
     >
       {TAB_NAMES.map((name) => (
-        <Tabs.Screen key={name} name={name} getComponent={TABS[name].getComponent} />
+        <Tabs.Screen
+          key={name}
+          name={name}
+          getComponent={TABS[name].getComponent}
+          options={{ lazy: !MADE_READY.includes(name) }}
+        />
       ))}
     </Tabs.Navigator>
   );

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { layout } from '../../../components/Layout';
@@ -14,6 +14,8 @@ type Props = { onBackToChecklist?: () => void; children: ReactNode };
 export function TabScene({ onBackToChecklist, children }: Props): ReactElement {
   const { t } = useWords();
   const isFocused = useIsFocused();
+  // A tab that is made ready before its first visit renders in the background.
+  const isReady = useDeferredValue(true, isFocused) || isFocused;
   return (
     <View style={[layout.fill, !isFocused && AWAY]}>
       {onBackToChecklist && isFocused && (
@@ -27,7 +29,7 @@ export function TabScene({ onBackToChecklist, children }: Props): ReactElement {
           onPress={onBackToChecklist}
         />
       )}
-      {children}
+      {isReady && children}
     </View>
   );
 }

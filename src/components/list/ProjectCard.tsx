@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, layout, Row, Stack } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
@@ -16,7 +16,8 @@ type Props = { id: string; onOpen: (projectId: string) => void };
 
 export function ProjectCard({ id, onOpen }: Props): ReactElement | null {
   const { t, dateTime } = useWords();
-  const project = useStoredProject(id);
+  // The card lies under its open project, whose edits should not wait for it.
+  const project = useDeferredValue(useStoredProject(id));
   if (!project) return null;
   const { name, division, circumferenceMm, stage, updatedAt } = project;
   return (
