@@ -1,5 +1,5 @@
 import type { KeyValueStore } from '../src/utils/services';
-import { createMemoryStore } from '../src/utils/storage/memoryStore';
+import { createMemoryStore } from './memoryStore';
 
 export const FAULTS = ['fails', 'fails but caches', 'dies', 'dies just after'] as const;
 

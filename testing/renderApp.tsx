@@ -2,9 +2,9 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Root } from '../src/components/Root';
 import type { Project } from '../src/utils/project/schema';
 import type { Outcome, OutgoingFile, Services } from '../src/utils/services';
-import { createMemoryStore } from '../src/utils/storage/memoryStore';
 import { createRepository } from '../src/utils/storage/repository';
 import { loadFontFromDisk } from './fonts';
+import { createMemoryStore } from './memoryStore';
 
 /** The whole app on in-memory storage, with a printer, share sheet and picker that record what they get. */
 export async function renderApp(projects: readonly Project[] = [], overrides: Partial<Services> = {}) {

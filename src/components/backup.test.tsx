@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import backupV1 from '../../testing/cases/backup-v1.json';
+import { createMemoryStore } from '../../testing/memoryStore';
 import { press, renderApp, settle, tap } from '../../testing/renderApp';
 import { sampleProject } from '../../testing/sampleProject';
 import { writeBackup } from '../utils/backup/writeBackup';
 import { toDocument } from '../utils/storage/document';
 import { keyOf } from '../utils/storage/generations';
-import { createMemoryStore } from '../utils/storage/memoryStore';
 
 jest.useFakeTimers();
 

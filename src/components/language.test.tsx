@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { leftInEnglish } from '../../testing/leftInEnglish';
+import { createMemoryStore } from '../../testing/memoryStore';
 import { enterReading, openTab, press, renderApp, settle, tap, type } from '../../testing/renderApp';
 import { sampleProject } from '../../testing/sampleProject';
 import { writeBackup } from '../utils/backup/writeBackup';
 import { setReading } from '../utils/project/edits';
 import { toDocument } from '../utils/storage/document';
 import { keyOf } from '../utils/storage/generations';
-import { createMemoryStore } from '../utils/storage/memoryStore';
 import { TAB_NAMES } from './routes';
 
 jest.useFakeTimers();

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { createMemoryStore } from '../../testing/memoryStore';
 import { createProject, openTab, press, renderApp, settle, tap } from '../../testing/renderApp';
 import { sampleProject } from '../../testing/sampleProject';
 import { readBackup } from '../utils/backup/readBackup';
 import * as lengths from '../utils/divisions/lengths';
-import { createMemoryStore } from '../utils/storage/memoryStore';
 
 jest.useFakeTimers();
 

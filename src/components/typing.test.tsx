@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState } from 'react-native';
+import { createMemoryStore } from '../../testing/memoryStore';
 import { enterReading, openTab, press, renderApp, settle, submit, tap, type } from '../../testing/renderApp';
 import { sampleProject } from '../../testing/sampleProject';
 import { setReading } from '../utils/project/edits';
-import { createMemoryStore } from '../utils/storage/memoryStore';
 
 jest.useFakeTimers();
 

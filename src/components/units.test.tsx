@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { createMemoryStore } from '../../testing/memoryStore';
 import { enterReading, openTab, press, renderApp, tap, type } from '../../testing/renderApp';
 import { sampleProject } from '../../testing/sampleProject';
 import { setReading } from '../utils/project/edits';
-import { createMemoryStore } from '../utils/storage/memoryStore';
 
 jest.useFakeTimers();
 

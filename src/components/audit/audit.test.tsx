@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { createMemoryStore } from '../../../testing/memoryStore';
 import { enterReading, openTab, press, renderApp, settle, tap } from '../../../testing/renderApp';
 import { sampleProject } from '../../../testing/sampleProject';
 import { idealBall, measure, movePin, tangent } from '../../../testing/simulateBall';
@@ -7,7 +8,6 @@ import { divisionOf } from '../../utils/divisions/table';
 import { toHalfMm } from '../../utils/length/decimal';
 import { clearAudit, setReading } from '../../utils/project/edits';
 import { auditOf } from '../../utils/project/projectAudit';
-import { createMemoryStore } from '../../utils/storage/memoryStore';
 
 jest.useFakeTimers();
 

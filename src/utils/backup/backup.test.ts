@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 import additions from '../../../testing/cases/backup-v1-additions.json';
 import backupV1 from '../../../testing/cases/backup-v1.json';
+import { createMemoryStore } from '../../../testing/memoryStore';
 import { sampleProject } from '../../../testing/sampleProject';
 import { range } from '../collections';
 import { english } from '../../../testing/words';
 import { saveNote } from '../project/childEdits';
-import { createMemoryStore } from '../storage/memoryStore';
 import { createRepository } from '../storage/repository';
 import { describeFailure } from '../words/failure';
 import { readBackup } from './readBackup';

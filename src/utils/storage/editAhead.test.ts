@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
+import { createMemoryStore } from '../../../testing/memoryStore';
 import { sampleProject } from '../../../testing/sampleProject';
 import { saveNote } from '../project/childEdits';
 import { setFields } from '../project/edits';
-import { createMemoryStore } from './memoryStore';
 import { createProjectStore } from './projectStore';
 import { createRepository } from './repository';
 

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 import { FAULTS, faultyStore } from '../../../testing/faultyStore';
+import { createMemoryStore } from '../../../testing/memoryStore';
 import { range } from '../collections';
 import { createProject } from '../project/edits';
 import { projectsIn, toDocument } from './document';
-import { createMemoryStore } from './memoryStore';
 import { createRepository } from './repository';
 
 const [kiku, hana, tsuru] = ['Kiku', 'Hana', 'Tsuru'].map((name) =>

@@ -1,11 +1,11 @@
 import backupV1 from '../../../testing/cases/backup-v1.json';
 import storageV1 from '../../../testing/cases/storage-v1.json';
+import { createMemoryStore } from '../../../testing/memoryStore';
 import { sampleProject } from '../../../testing/sampleProject';
 import { range } from '../collections';
 import { loadCorrection } from './printerCorrection';
 import { clearAudit, setFields, setStep } from '../project/edits';
 import { saveNote } from '../project/childEdits';
-import { createMemoryStore } from './memoryStore';
 import { createRepository } from './repository';
 import { createProjectStore } from './projectStore';
 import { writeBackup } from '../backup/writeBackup';

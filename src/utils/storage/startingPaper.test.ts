@@ -1,5 +1,5 @@
 import { faultyStore } from '../../../testing/faultyStore';
-import { createMemoryStore } from './memoryStore';
+import { createMemoryStore } from '../../../testing/memoryStore';
 import { loadStartingPaper, rememberPaper } from './startingPaper';
 
 test('the region decides until a paper has been chosen', async () => {

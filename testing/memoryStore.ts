@@ -1,6 +1,6 @@
-import type { KeyValueStore } from '../services';
+import type { KeyValueStore } from '../src/utils/services';
 
-/** Storage in memory. A repository over it is the in-memory repository that tests use. */
+/** A repository over this is the in-memory repository that tests use. */
 export const createMemoryStore = (entries = new Map<string, string>()): KeyValueStore => ({
   keys: async () => [...entries.keys()],
   get: async (key) => entries.get(key) ?? null,
