@@ -81,13 +81,14 @@ test('a card shares its own project alone, as a backup that imports', async () =
 
 test('a render error shows a way back', async () => {
   await renderApp([kiku]);
+  await openTab('Kiku', 'map');
   const spies = [
     jest.spyOn(console, 'error').mockImplementation(() => undefined),
     jest.spyOn(lengths, 'markingThread').mockImplementation(() => {
       throw new Error('Broken');
     }),
   ];
-  await openTab('Kiku', 'measurements');
+  await tap('tab-measurements');
   spies.forEach((spy) => spy.mockRestore());
   await press('Back to projects');
   expect(screen.getByTestId('project-card')).toHaveTextContent(/Kiku/);

@@ -1,5 +1,5 @@
 import './polyfills';
-import { PDFDocument } from '@cantoo/pdf-lib';
+import { PDFDocument, PDFStream } from '@cantoo/pdf-lib';
 import { inkedPng, loadFontFromDisk, shippedLettering } from '../../../testing/fonts';
 import { english } from '../../../testing/words';
 import { layOutSheet } from '../strip/sheet';
@@ -9,8 +9,12 @@ import { writePdf } from '../strip/writePdf';
 async function embeddedFor(name, lettering) {
   const sheet = layOutSheet({ name, division: 'C10', circumferenceMm: 400, paper: 'a4', scale: 1 }, english);
   const { bytes } = await writePdf(sheet, { ...shippedLettering, ...lettering });
-  expect((await PDFDocument.load(bytes)).getPageCount()).toBe(1);
-  const file = Buffer.from(bytes).toString('latin1');
+  const pdf = await PDFDocument.load(bytes);
+  expect(pdf.getPageCount()).toBe(1);
+  const file = pdf.context
+    .enumerateIndirectObjects()
+    .map(([, object]) => String(object instanceof PDFStream ? object.dict : object))
+    .join();
   return file.match(/(?<=\/FontName \/\S*)(Zen|IBM)|(?<=\/Subtype \/)Image/g) ?? [];
 }
 
