@@ -57,8 +57,9 @@ export function useChecklist(): Checklist {
     focus: focusFrom(place, states),
     hasMovedOn: place !== null,
     show: (focus) => setPlace({ ...focus, isHeld: true }),
-    tick: async (step, isDone) => {
-      if (await edit(setStep(step.key, isDone))) setPlace({ step, wrap: null, isHeld: false });
+    tick: (step, isDone) => {
+      void edit(setStep(step.key, isDone));
+      setPlace({ step, wrap: null, isHeld: false });
     },
     keepOldTicks: () => void edit(settleOldTicks(true)),
     dropOldTicks: () => {

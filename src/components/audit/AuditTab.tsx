@@ -1,5 +1,5 @@
 import { useIsFocused, useRoute } from '@react-navigation/native';
-import { useDeferredValue, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { layout, Stack } from '../../../components/Layout';
@@ -9,6 +9,7 @@ import { useWidthClass } from '../../../components/useWidthClass';
 import { useWords } from '../../context/WordsContext';
 import { findingsOf, useAdvice, type AdviceState } from '../../hooks/useAdvice';
 import { useAuditDesk, type AuditDesk } from '../../hooks/useAuditDesk';
+import { useIsVisited } from '../../hooks/useIsVisited';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useDivision } from '../../hooks/useProject';
 import { Legend } from '../globe/Legend';
@@ -49,11 +50,9 @@ function FindingsAfterRows({ advice, desk }: { advice: AdviceState; desk: AuditD
 }
 
 /** The rows out of sight follow the first visit, or come at once for a maker who is quicker than that. */
-function useIsWhole(desk: AuditDesk, isFocused: boolean): boolean {
-  const [isVisited, setVisited] = useState(isFocused);
-  if (isFocused && !isVisited) setVisited(true);
+function useIsWhole(desk: AuditDesk): boolean {
   const hasBegun = useStore(desk.state, ({ isTyping, trail }) => isTyping || trail.length > 0);
-  return useDeferredValue(isVisited, false) || hasBegun;
+  return useDeferredValue(useIsVisited(), false) || hasBegun;
 }
 
 function DivisionAudit({ params }: { params: TabParams | undefined }): ReactElement {
@@ -61,7 +60,7 @@ function DivisionAudit({ params }: { params: TabParams | undefined }): ReactElem
   const desk = useAuditDesk();
   const advice = useAdvice();
   const isFocused = useIsFocused();
-  const isWhole = useIsWhole(desk, isFocused);
+  const isWhole = useIsWhole(desk);
   const { arrangement } = useArrangement();
   const { panes, hasFindingsPane } = ARRANGEMENTS[arrangement];
   const isWide = arrangement === 'wide';
