@@ -31,10 +31,9 @@ type Place = StepFocus & { readonly isHeld: boolean };
 /** Work goes on from the last tick, so that a step left out does not pull the list back to it. */
 function focusFrom(place: Place | null, states: readonly StepState[]): StepFocus | null {
   if (place?.isHeld) return place;
-  const start = Math.max(
-    0,
-    states.findIndex(({ step }) => step === place?.step),
-  );
+  const start = place
+    ? states.findIndex(({ step }) => step === place.step)
+    : states.map(({ isDone }) => isDone).lastIndexOf(true) + 1;
   const next = [...states.slice(start), ...states].find(({ isDone }) => !isDone);
   return next ? { step: next.step, wrap: null } : null;
 }

@@ -28,6 +28,12 @@ test('the globe follows the first unticked step, shows any other unticked, and g
   expect(count()).toHaveTextContent('1 of 15 steps done');
 });
 
+test('it opens after the last tick, although steps before that were left out', async () => {
+  await renderApp([ticked(['round', 'north'])]);
+  await openTab('Kiku', 'checklist');
+  expect(inHand()).toContain('step 5: Pin the south pole');
+});
+
 test('ticks stored before steps were added still count, and one for no step does not', async () => {
   const checklist = ['round', 'wrap-poles', 'wrap-diagonals', 'unheard-of'].map((stepKey) => ({
     stepKey,
