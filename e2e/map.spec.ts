@@ -113,7 +113,9 @@ for (const code of ['S16', 'C8', 'C10']) {
     for (const viewport of [...Object.values(VIEWPORTS), { width: 667, height: 375 }]) {
       await page.setViewportSize(viewport);
       await button(page, 'Reset view').click();
-      const boxesOf = async (locator) => Promise.all((await locator.all()).map((one) => one.boundingBox()));
+      // All in one frame, because labels come and go while the ball turns.
+      const boxesOf = (locator) =>
+        locator.evaluateAll((all) => all.map((one) => one.getBoundingClientRect().toJSON()));
       await expect(async () => {
         const labels = await boxesOf(page.getByTestId('globe').getByText(/^[NSEULM]\d*$/));
         const controls = await boxesOf(page.getByRole('button', { name: /^Zoom|^Reset view/ }));
