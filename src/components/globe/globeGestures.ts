@@ -2,9 +2,10 @@ import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import type { GlobeCamera } from '../../utils/globe/camera';
 import type { ScreenPoint, Size } from '../../utils/globe/projection';
 
-/** A finger that stays this near is tapping, however long it rests. */
+/** A finger that stays this near is tapping. */
 const TAP_SLOP = 12;
-const LONGEST_TAP_MS = 60_000;
+/** Longer than any slow press. In a browser its timer outlives a drag, and holds on to the whole screen. */
+const LONGEST_TAP_MS = 3000;
 
 export function globeGestures(
   camera: GlobeCamera,
