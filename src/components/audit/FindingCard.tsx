@@ -43,10 +43,10 @@ export function FindingCard({ finding, audit, desk, onAct }: Props): ReactElemen
   return (
     <Notice testID="finding" tone={isOptional ? 'neutral' : 'caution'} title={headline}>
       <Row wraps gap="xs">
-        <Stack gap="xs" style={styles.words}>
-          {steps.map(({ pin, text }) => (
-            <Row key={pin}>
-              <PinDot pin={pinNamed(pin, division)} />
+        <Stack gap="xs" style={steps.length > 1 ? styles.wide : styles.words}>
+          {steps.map(({ pins: [first, ...others], text }) => (
+            <Row key={first}>
+              {others.length === 0 && <PinDot pin={pinNamed(first, division)} />}
               <Text variant="label">{text}</Text>
             </Row>
           ))}
@@ -80,4 +80,4 @@ export function FindingCard({ finding, audit, desk, onAct }: Props): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({ words: { flexGrow: 1, flexBasis: 240 } });
+const styles = StyleSheet.create({ words: { flexGrow: 1, flexBasis: 240 }, wide: { width: '100%' } });

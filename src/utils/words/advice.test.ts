@@ -29,7 +29,9 @@ describe('the obi of a Simple ball', () => {
   test('is moved as a whole when it is 6 mm high', () => {
     const { cards } = adviceShown(measure(allHigh));
     expect(cards).toEqual([expect.stringMatching(/^The obi is about 6 mm too near N\./)]);
-    expect(cards[0].match(/Move E\d along its line until it is 57.5 mm from N\./g)).toHaveLength(8);
+    expect(cards[0]).toContain(
+      'Move each of E1, E2, E3, E4, E5, E6, E7, E8 along its line until it is 57.5 mm from N.',
+    );
   });
 
   test('has E3 alone moved when that is 8 mm high', () => {

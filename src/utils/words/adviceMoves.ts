@@ -1,13 +1,12 @@
 import type { AuditStatus } from '../audit/evaluate';
-import { stageOf } from '../audit/evidence';
-import { movesOf, type Finding, type Move } from '../audit/findings';
-import { headingOf } from '../audit/heading';
+import { movesOf, type Finding } from '../audit/findings';
 import type { Readings } from '../audit/readings';
 import { maxBy } from '../collections';
 import { pinNamed } from '../divisions/pins';
 import { divisionOf } from '../divisions/table';
 import { magnitude } from '../geometry/vector';
 import { lengthOf } from '../length/share';
+import { amountOf, stepsFor } from './adviceSteps';
 import { twoSentences, type Advice, type AdviceText } from './adviceText';
 import { joined, pinWithColor } from './names';
 import type { Words } from './words';
@@ -16,32 +15,6 @@ type MoveFinding = Extract<Finding, { kind: 'pin' | 'ring' | 'drift' }>;
 
 /** A ring is put down to the C/6 rule if its error is within this share of that rule's. */
 const LIKE_TRADITIONAL = 0.3;
-
-function amountOf(
-  move: Move,
-  readings: Readings,
-  { t }: Words,
-): { pin: string; length: number; heading: string } {
-  const division = divisionOf(readings.division);
-  const heading = headingOf(pinNamed(move.pin, division), move.moveMm, division, stageOf(readings));
-  return {
-    pin: move.pin,
-    length: magnitude(move.moveMm),
-    heading:
-      heading.kind === 'toward'
-        ? t('advice.heading.toward', heading)
-        : t(`advice.heading.${heading.kind}`, heading),
-  };
-}
-
-function byTape({ pin, target }: Move, { t, length: shown }: Words): string {
-  const { from, lengthMm: length } = target.tapes[0];
-  if (target.by !== 'two-pins') return t(`advice.step.${target.by}`, { pin, length, from });
-  const { from: other, lengthMm: otherLength } = target.tapes[1];
-  return shown(length) === shown(otherLength)
-    ? t('advice.step.equal', { pin, length, from, other })
-    : t('advice.step.unequal', { pin, length, from, other, otherLength });
-}
 
 function ringText(
   { moves, awayMm }: MoveFinding & { kind: 'ring' },
@@ -112,11 +85,6 @@ export function moveAdvice(
   const moves = movesOf(finding);
   const isOptional =
     status === 'Complete' && moves.every(({ moveMm }) => magnitude(moveMm) <= readings.toleranceMm);
-  const steps = moves.map((move) => {
-    // A lone move has its amount in the headline.
-    const amount =
-      moves.length > 1 ? words.t('advice.step.amount', amountOf(move, readings, words)) : undefined;
-    return { pin: move.pin, text: twoSentences(byTape(move, words), amount, words) };
-  });
+  const steps = stepsFor(moves, readings, words);
   return { ...textOf(finding, isOptional, readings, words), steps, isOptional };
 }

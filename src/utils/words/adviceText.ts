@@ -1,11 +1,11 @@
 import { sentences } from './names';
 import type { Words } from './words';
 
-/** A finding in bench words, with one step for each pin that it moves. */
+/** A finding in bench words, with the steps that move its pins. */
 export type Advice = {
   readonly headline: string;
   readonly detail: string;
-  readonly steps: readonly { readonly pin: string; readonly text: string }[];
+  readonly steps: readonly { readonly pins: readonly string[]; readonly text: string }[];
   readonly isOptional: boolean;
 };
 

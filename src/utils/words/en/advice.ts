@@ -9,6 +9,7 @@ export const advice = {
     unequal:
       'Move {{pin}} until it is {{length, tape}} from {{from}} and {{otherLength, tape}} from {{other}}.',
     line: 'Move {{pin}} along its line until it is {{length, tape}} from {{from}}.',
+    lines: 'Move each of {{pins}} along its line until it is {{length, tape}} from {{from}}.',
     obi: 'Move {{pin}} along the obi until it is {{length, tape}} from {{from}}.',
     routes: 'Move {{pin}} until it is {{length, tape}} from {{from}} by all four routes.',
     amount: 'That is about {{length, tape}}, {{heading}}.',

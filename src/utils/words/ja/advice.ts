@@ -11,6 +11,7 @@ export const advice: Translated<'advice'> = {
     unequal:
       '{{pin}}を、{{from}}から{{length, tape}}、{{other}}から{{otherLength, tape}}の位置に打ち直します。',
     line: '{{pin}}を等分線に沿ってずらし、{{from}}から{{length, tape}}の位置に打ち直します。',
+    lines: '{{pins}}を、それぞれ等分線に沿ってずらし、{{from}}から{{length, tape}}の位置に打ち直します。',
     obi: '{{pin}}を赤道に沿ってずらし、{{from}}から{{length, tape}}の位置に打ち直します。',
     routes: '{{pin}}を、4方向どこから測っても{{from}}から{{length, tape}}になる位置に打ち直します。',
     amount: '目安は、{{heading}}約{{length, tape}}です。',
