@@ -5,7 +5,7 @@ import { movesOf, type Finding } from './findings';
 import { explain } from './fit/explain';
 import { readingVarianceOf, type Hand } from './model/hands';
 import type { Readings } from './readings';
-import { report, type Report } from './report';
+import { report, wrongScale, type Report } from './report';
 
 export type Assessment = {
   readonly findings: readonly Finding[];
@@ -53,8 +53,9 @@ export function assess(readings: Readings): Assessment {
     isObiUnchecked: evidence.blankRows.some(({ kind }) => kind === 'height'),
     hasOutliers: [...evidence.observations, ...evidence.earlier].some(({ isOutlier }) => isOutlier),
   };
-  if (evidence.observations.length === 0)
-    return { findings: [], withinMm: null, pinBeyondTolerance: null, ...facts };
+  const mistyped = wrongScale(evidence);
+  if (evidence.observations.length === 0 || mistyped.length > 0)
+    return { findings: mistyped, withinMm: null, pinBeyondTolerance: null, ...facts };
 
   const explanation = explain(evidence);
   const result = report(explanation, evidence);

@@ -25,8 +25,11 @@ export type Suspicion =
   | { readonly kind: 'reading' | 'circumference' | 'roundness' | 'tape-zero' | 'chords' }
   | { readonly kind: 'ring' | 'obi-height' | 'drift' };
 
-/** Why a flagged row is to be read again: it fits nothing around it, no pin is worth moving for it, or its pins are gone. */
-export type Rereading = 'stray' | 'borderline' | 'earlier';
+/**
+ * Why a flagged row is to be read again: it is far out of scale, it fits nothing around it, no pin is worth
+ * moving for it, or its pins are gone.
+ */
+export type Rereading = 'scale' | 'stray' | 'borderline' | 'earlier';
 
 export type PinFinding = Move & {
   readonly kind: 'pin';

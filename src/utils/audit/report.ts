@@ -16,6 +16,8 @@ export type Report = { readonly findings: readonly Finding[]; readonly offsets?:
 
 /** More stray readings than this are no longer single slips, and the rest cannot be trusted either. */
 const MOST_STRAYS = 3;
+/** Beyond a diameter taken for the circumference, and short of centimetres taken for millimetres. */
+const OUT_OF_SCALE = 5;
 
 const rereading = ({ kind, index }: AuditRow, reason: Rereading): Finding => ({
   kind: 'reading',
@@ -23,6 +25,16 @@ const rereading = ({ kind, index }: AuditRow, reason: Rereading): Finding => ({
   index,
   reason,
 });
+
+/** Readings typed in another unit agree with each other, so a fit would take them for a ball of another size. */
+export function wrongScale({ observations, earlier }: Evidence): Finding[] {
+  const filled = [...observations, ...earlier];
+  const outOfScale = filled.filter(
+    ({ valueMm, expectedMm }) => Math.max(valueMm / expectedMm, expectedMm / valueMm) > OUT_OF_SCALE,
+  );
+  const isHabit = outOfScale.length > Math.min(MOST_STRAYS, filled.length / 2);
+  return isHabit ? outOfScale.slice(0, MOST_STRAYS).map(({ row }) => rereading(row, 'scale')) : [];
+}
 
 /** `unsure` are flagged rows that nothing explains as yet, and whose pins have other rows to be read. */
 function waitingFindings(

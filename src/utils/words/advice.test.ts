@@ -205,6 +205,22 @@ describe('readings that are easy to take for something else', () => {
     expect(shown(...ball).cards).toEqual([expect.stringMatching(card)]);
   });
 
+  test.each([
+    ['a first edge in centimetres', ['C10', 330, { edge: [5.8] }], 1],
+    ['every row in centimetres', ['S8', 400, { pole: times(4, 20), segment: times(8, 5) }], 3],
+    ['every row in inches', ['S8', 400, { girth: times(3, 15.75), pole: times(4, 7.9) }], 3],
+    ['one section in centimetres', ['S8', 400, { pole: times(4, 20), segment: times(8, 50) }], 3],
+    ['millimetres where the unit is centimetres', ['S8', 400, { segment: [500, 505] }], 2],
+  ])('%s is put down to the unit, not to the ball', (_, ball, count) => {
+    expect(shown(...ball).cards).toEqual(times(count, expect.stringMatching(/nowhere near.*Check the unit/)));
+  });
+
+  test('a diameter that was given as the circumference is still put down to the size', () => {
+    expect(shown('S8', 135, { girth: times(3, 424) }).cards).toEqual([
+      expect.stringMatching(/^These readings fit a 424 mm ball/),
+    ]);
+  });
+
   test('several uneven segments get one plan, after which they are even', () => {
     const segment = [61.5, 61.5, 58, 61.5, 71, 56];
     const { findings, cards } = shown('S6', 370, { pole: [185.5, 186, 184.5, 184.5], segment });

@@ -37,7 +37,7 @@ function nextStepFor(row: AuditRow, { reason }: Rereading, readings: Readings, u
   const valueMm = readingOf(row, readings) ?? 0;
   const expectedMm = lengthOf(row.share, readings.circumferenceMm).toNumber();
   if (reason === 'earlier') return 'betweenLines';
-  if (reason === 'stray' && likelyMeaning(valueMm, expectedMm, unit)) return 'typing';
+  if (reason === 'scale' || (reason === 'stray' && likelyMeaning(valueMm, expectedMm, unit))) return 'typing';
   if (row.kind === 'girth' || row.kind === 'height') return row.kind;
   if (row.kind === 'pole') return 'shape';
 

@@ -54,6 +54,7 @@ export const advice = {
       segment: 'Measure the segment {{row}} again.',
       edge: 'Measure the edge {{row}} again.',
     },
+    scale: 'It reads {{value, fine}}, which is nowhere near the expected {{expected, fine}}.',
     stray:
       'It reads {{value, fine}} where {{expected, fine}} is expected, and no other reading bears that out.',
     borderline:

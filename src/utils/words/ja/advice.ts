@@ -56,6 +56,7 @@ export const advice: Translated<'advice'> = {
       segment: '赤道の間隔「{{row}}」を測り直します。',
       edge: '辺「{{row}}」を測り直します。',
     },
+    scale: '測定値は{{value, fine}}で、基準の{{expected, fine}}とかけ離れています。',
     stray:
       '{{expected, fine}}のはずが{{value, fine}}になっています。ほかの測定値には、これに見合うズレがありません。',
     borderline:
