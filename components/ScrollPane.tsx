@@ -32,15 +32,15 @@ const PaneContext = createContext<Pane>({ reveal: () => undefined, scrollState: 
 export const useReveal = (): Reveal => useContext(PaneContext).reveal;
 export const useScrollState = (): Pane['scrollState'] => useContext(PaneContext).scrollState;
 
-/** A ref for a view that scrolls into sight when `isWanted` turns true. */
-export function useRevealWhen(isWanted: boolean): RefObject<View | null> {
+/** A ref for a view that scrolls into sight when `isWanted` turns true, and again when its `content` changes. */
+export function useRevealWhen(isWanted: boolean, content?: unknown): RefObject<View | null> {
   const view = useRef<View>(null);
   const reveal = useReveal();
   useEffect(() => {
     if (!isWanted) return;
     reveal(view.current);
     return () => reveal(null);
-  }, [isWanted, reveal]);
+  }, [isWanted, content, reveal]);
   return view;
 }
 

@@ -48,6 +48,25 @@ test('three findings are all in sight on a tablet, and one tap away on a phone',
   await expect(page.getByRole('dialog')).toContainText(/Move U1/);
 });
 
+test('a phone keeps the last verdict in sight, and the whole finding after the last row', async ({
+  page,
+}) => {
+  await page.setViewportSize(VIEWPORTS.phone);
+  await createProject(page, 'S10', 327);
+  await tap(page, 'tab-audit');
+  for (const value of ['327', '326.5']) {
+    await hesitate(page);
+    await tapeKey(page, value).click();
+  }
+  await expect(page.getByTestId('audit-row-girth-1').getByText('−0.5')).toBeInViewport({ ratio: 1 });
+  const title = await page.getByTestId('tape-row').getByText('Round the poles over mid E3–E4').boundingBox();
+  expect(title.x + title.width).toBeLessThan((await page.getByTestId('tape-skip').boundingBox()).x);
+
+  const s10 = idealBall('S10', 327);
+  await enterReadings(page, measure(movePin(s10, 'E10', tangent(s10.pins.E10, s10.pins.E1, 5))));
+  await expect(page.getByTestId('finding-moved')).toBeInViewport({ ratio: 1 });
+});
+
 test('a phone on its side shows three rows, the globe and the keys', async ({ page }) => {
   await page.setViewportSize({ width: 667, height: 375 });
   await createProject(page, 'C10', 327);

@@ -41,7 +41,7 @@ function Keys({ desk }: { desk: AuditDesk }): ReactElement | null {
 
 function FindingsAfterRows({ advice, desk }: { advice: AdviceState; desk: AuditDesk }): ReactElement {
   const isIdle = useStore(desk.state, (state) => state.inHand === null);
-  const view = useRevealWhen(isIdle && advice.kind !== 'waiting');
+  const view = useRevealWhen(isIdle && advice.kind !== 'waiting', advice);
   return (
     <View ref={view} collapsable={false}>
       <Findings advice={advice} desk={desk} />
