@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState } from 'react-native';
 import { createMemoryStore } from '../../testing/memoryStore';
 import { enterReading, openTab, press, renderApp, settle, submit, tap, type } from '../../testing/renderApp';
@@ -56,7 +56,7 @@ test('half a number is saved neither by a pause nor by the background, and shows
     await typeSlowly(ROUTE, text);
     await goToBackground();
     expect(await reading(0)).toBe(204);
-    expect(shown('audit-row-pole-0')).not.toHaveTextContent(/Outlier/);
+    expect(within(shown('audit-row-pole-0')).queryByText('Outlier')).toBeNull();
   }
   expect(device.ticks).toEqual([]);
 });

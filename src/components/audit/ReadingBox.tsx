@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { FieldError } from '../../../components/Field';
 import { Input } from '../../../components/Input';
@@ -103,8 +103,8 @@ export function ReadingBox({ row, isLast, desk, chain }: ReadingProps): ReactEle
           }}
         />
       </View>
-      <View style={styles.verdict}>
-        {deviationMm !== null && !input.isUnsaved && (
+      <View aria-hidden={input.isUnsaved} style={[styles.verdict, input.isUnsaved && styles.withheld]}>
+        {deviationMm !== null && (
           <RowVerdict deviationMm={deviationMm} limitMm={limitMm} isOutlier={isOutlier} />
         )}
         {isOutdated && (
@@ -131,5 +131,7 @@ const styles = StyleSheet.create({
   box: { ...LAYOUT_BOUNDARY.input, width: textWidth(80), paddingHorizontal: space.sm, textAlign: 'right' },
   inchBox: { width: textWidth(92), paddingHorizontal: space.xs, fontSize: textSize(17) },
   verdict: { minWidth: textWidth(116) },
+  // Hidden and not removed, which would make a keystroke lay out the whole list.
+  withheld: Platform.select<object>({ web: { visibility: 'hidden' }, default: { opacity: 0 } }),
   error: { width: '100%' },
 });
