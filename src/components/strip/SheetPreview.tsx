@@ -64,7 +64,7 @@ export function SheetPreview({ sheet, pdf }: { sheet: Sheet; pdf: Pdf | null }):
                 </ErrorBoundary>
               )}
             </View>
-            {rendered !== pdf?.base64 && (
+            {width > 0 && rendered !== pdf?.base64 && (
               <View style={[styles.layer, styles.paper]}>
                 <SheetArtwork sheet={sheet} />
               </View>

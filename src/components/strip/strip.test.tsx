@@ -26,6 +26,7 @@ async function openStrip(name = 'Kiku', services = {}) {
   const store = services.store ?? createMemoryStore();
   const app = await renderApp([sampleProject(name, 'C10', 400)], { ...services, store });
   await openTab(name, 'strip');
+  layOut(screen.getByTestId('strip-preview'), 800, 600);
   await tap('paper-a4');
   return { ...app, store };
 }
@@ -160,7 +161,6 @@ test.each([
 test('fully zoomed on a dense screen, the preview is at most 4096 physical pixels wide', async () => {
   const density = jest.spyOn(PixelRatio, 'get').mockReturnValue(3);
   await openStrip();
-  layOut(screen.getByTestId('strip-preview'), 800, 600);
   for (let step = 0; step < 4; step++) await press('Zoom in');
   expect(StyleSheet.flatten(screen.getByTestId('strip-preview').props.style).width).toBe(1365);
   expect(screen.getByRole('button', { name: 'Zoom in' })).toBeDisabled();
