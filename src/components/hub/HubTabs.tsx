@@ -1,5 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { TabBar } from '../../../components/TabBar';
 import { useWidthClass } from '../../../components/useWidthClass';
@@ -24,7 +24,7 @@ const TABS = {
   notes: { icon: 'document-text-outline', getComponent: () => NotesTab },
 } as const;
 
-/** Nearly every visit to a project goes on to these, and they take longest to mount. */
+/** Nearly every visit to a project goes on to these, and they take longest to mount, so they render in the background. */
 const MADE_READY: readonly TabName[] = ['audit', 'checklist'];
 
 const Tabs = createBottomTabNavigator<Record<TabName, TabParams | undefined>>();
@@ -32,6 +32,7 @@ const Tabs = createBottomTabNavigator<Record<TabName, TabParams | undefined>>();
 export function HubTabs(): ReactElement {
   const { t } = useWords();
   const isRail = useWidthClass() !== 'compact';
+  const madeReady = useDeferredValue(MADE_READY, []);
   const tabs = TAB_NAMES.map((name) => ({ name, label: t(`projects.tab.${name}`), icon: TABS[name].icon }));
   const tabBar = ({ state, navigation }: BottomTabBarProps): ReactElement => (
     <TabBar
@@ -62,7 +63,7 @@ export function HubTabs(): ReactElement {
           key={name}
           name={name}
           getComponent={TABS[name].getComponent}
-          options={{ lazy: !MADE_READY.includes(name) }}
+          options={{ lazy: !madeReady.includes(name) }}
         />
       ))}
     </Tabs.Navigator>

@@ -1,11 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { layout } from '../../../components/Layout';
 import { colors } from '../../../components/theme';
 import { useWords } from '../../context/WordsContext';
-import { useIsVisited } from '../../hooks/useIsVisited';
 
 /** A browser would otherwise lay out, paint and tab through the scenes under the open one. */
 const AWAY = Platform.OS === 'web' && ({ display: 'none' } as const);
@@ -15,9 +14,6 @@ type Props = { onBackToChecklist?: () => void; children: ReactNode };
 export function TabScene({ onBackToChecklist, children }: Props): ReactElement {
   const { t } = useWords();
   const isFocused = useIsFocused();
-  const isVisited = useIsVisited();
-  // A tab that is made ready before its first visit renders in the background.
-  const isReady = useDeferredValue(true, isVisited) || isVisited;
   return (
     <View style={[layout.fill, !isFocused && AWAY]}>
       {onBackToChecklist && isFocused && (
@@ -31,7 +27,7 @@ export function TabScene({ onBackToChecklist, children }: Props): ReactElement {
           onPress={onBackToChecklist}
         />
       )}
-      {isReady && children}
+      {children}
     </View>
   );
 }

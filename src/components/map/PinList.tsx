@@ -31,20 +31,35 @@ function groupsOf(division: Division, isBase: boolean): Group[] {
   return groups.filter(({ pins }) => pins.length > 0);
 }
 
-export function PinList({ division, isBase, selected, isOneLine, onSelect }: Props): ReactElement {
+type ChipProps = Pick<Props, 'division' | 'onSelect'> & { pin: Pin; isSelected: boolean };
+
+function PinChip({ pin, division, isSelected, onSelect }: ChipProps): ReactElement {
   const { t } = useWords();
-  const groups = groupsOf(division, isBase);
-  const chip = (pin: Pin): ReactElement => (
+  return (
     <Touchable
-      key={pin.label}
       aria-label={t('map.pinChoice', { pin: pin.label, opposite: oppositeOf(pin, allPins(division)).label })}
       onPress={() => onSelect(pin)}
-      style={[layout.row, styles.chip, pin === selected && styles.selected]}
+      style={[layout.row, styles.chip, isSelected && styles.selected]}
     >
       <PinDot pin={pin} />
       <Text variant="strong">{pin.label}</Text>
     </Touchable>
   );
+}
+
+export function PinList({ division, isBase, selected, isOneLine, onSelect }: Props): ReactElement {
+  const { t } = useWords();
+  const groups = groupsOf(division, isBase);
+  const chip = (pin: Pin): ReactElement => (
+    <PinChip
+      key={pin.label}
+      pin={pin}
+      division={division}
+      isSelected={pin === selected}
+      onSelect={onSelect}
+    />
+  );
+
   if (isOneLine) {
     return (
       <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.line}>
