@@ -1,5 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useDeferredValue, type ReactElement } from 'react';
+import { startTransition, useEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { TabBar } from '../../../components/TabBar';
 import { useWidthClass } from '../../../components/useWidthClass';
@@ -24,15 +24,24 @@ const TABS = {
   notes: { icon: 'document-text-outline', getComponent: () => NotesTab },
 } as const;
 
-/** Nearly every visit to a project goes on to these, and they take longest to mount, so they render in the background. */
+/** Nearly every visit to a project goes on to these, and they take longest to mount. */
 const MADE_READY: readonly TabName[] = ['audit', 'checklist'];
+
+/** They render in the background one at a time, because a tap throws away whatever has not been committed. */
+function useMadeReady(): readonly TabName[] {
+  const [count, setCount] = useState(0);
+  useEffect(() => {
+    if (count < MADE_READY.length) startTransition(() => setCount(count + 1));
+  }, [count]);
+  return MADE_READY.slice(0, count);
+}
 
 const Tabs = createBottomTabNavigator<Record<TabName, TabParams | undefined>>();
 
 export function HubTabs(): ReactElement {
   const { t } = useWords();
   const isRail = useWidthClass() !== 'compact';
-  const madeReady = useDeferredValue(MADE_READY, []);
+  const madeReady = useMadeReady();
   const tabs = TAB_NAMES.map((name) => ({ name, label: t(`projects.tab.${name}`), icon: TABS[name].icon }));
   const tabBar = ({ state, navigation }: BottomTabBarProps): ReactElement => (
     <TabBar
