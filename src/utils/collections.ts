@@ -9,8 +9,10 @@ export const median = (values: readonly number[]): number =>
 export const clamp = (value: number, min: number, max: number): number => Math.min(max, Math.max(min, value));
 
 /** The first item with the highest score. `items` must not be empty. */
-export const maxBy = <T>(items: readonly T[], score: (item: T) => number): T =>
-  items.reduce((best, item) => (score(item) > score(best) ? item : best));
+export function maxBy<T>(items: readonly T[], score: (item: T) => number): T {
+  const scores = items.map((item) => score(item));
+  return items[scores.reduce((best, value, at) => (value > scores[best] ? at : best), 0)];
+}
 
 /** Remembers every result, so use it only where the keys are few. */
 export function memoize<K, V>(compute: (key: K) => V): (key: K) => V {

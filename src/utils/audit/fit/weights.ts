@@ -11,9 +11,17 @@ export type Weights = {
   readonly logDeterminant: number;
 };
 
+/** Four rows to a pass, which halves the array accesses that an interpreter spends its time on. */
 function times(matrix: readonly number[][], { at, by }: Sparse): number[] {
   const product = zeros(matrix.length);
-  for (let k = 0; k < at.length; k++) addDense(product, matrix[at[k]], by[k]);
+  let k = 0;
+  for (; k + 4 <= at.length; k += 4) {
+    const [a, b, c, d] = [matrix[at[k]], matrix[at[k + 1]], matrix[at[k + 2]], matrix[at[k + 3]]];
+    const [byA, byB, byC, byD] = by.slice(k, k + 4);
+    for (let i = product.length - 1; i >= 0; i--)
+      product[i] += a[i] * byA + b[i] * byB + c[i] * byC + d[i] * byD;
+  }
+  for (; k < at.length; k++) addDense(product, matrix[at[k]], by[k]);
   return product;
 }
 
