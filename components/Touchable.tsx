@@ -1,25 +1,13 @@
-import { useId, type ReactElement, type Ref } from 'react';
-import {
-  Platform,
-  Pressable,
-  StyleSheet,
-  type GestureResponderEvent,
-  type PressableProps,
-  type StyleProp,
-  type View,
-  type ViewStyle,
-} from 'react-native';
+import { useId, type ReactElement } from 'react';
+import { StyleSheet, type GestureResponderEvent } from 'react-native';
 import { acceptsTap } from './doubleTap';
+import { PressTarget, type PressTargetProps } from './PressTarget';
 import { useScrollState } from './ScrollPane';
 import { TOUCH_TARGET } from './theme';
 
-export type TouchableProps = Omit<PressableProps, 'style' | 'onPress'> & {
-  /** The space bar gives no event. */
-  onPress: (event?: GestureResponderEvent) => void;
+export type TouchableProps = PressTargetProps & {
   /** For an action that must not run twice for one double tap. */
   isOneShot?: boolean;
-  style?: StyleProp<ViewStyle>;
-  ref?: Ref<View>;
 };
 
 export function Touchable({
@@ -38,23 +26,11 @@ export function Touchable({
     if (!isFinger || acceptsTap({ control, x, y, time: event.timeStamp, scroll: scrollState() }, isOneShot))
       onPress(event);
   };
-  // react-native-web answers the space bar only on buttons.
-  const onKeyDown = (event: KeyboardEvent): void => {
-    if (event.key !== ' ' || event.repeat) return;
-    event.preventDefault();
-    onPress();
-  };
   return (
-    <Pressable
+    <PressTarget
       role={role}
       onPress={press}
-      style={({ pressed }) => [
-        styles.target,
-        style,
-        pressed && styles.pressed,
-        rest.disabled && styles.disabled,
-      ]}
-      {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown })}
+      style={[styles.target, style, rest.disabled && styles.disabled]}
       {...rest}
     />
   );
@@ -62,6 +38,5 @@ export function Touchable({
 
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
-  pressed: { opacity: 0.6 },
   disabled: { opacity: 0.4 },
 });

@@ -156,3 +156,24 @@ for (const [name, viewport] of Object.entries(VIEWPORTS)) {
     expect(file.suggestedFilename()).toBe('temari-C10-Kiku.pdf');
   });
 }
+
+test('a control shows a press, and answers Enter and the space bar once each, unless it is disabled', async ({
+  page,
+}) => {
+  await createProject(page, 'C8', 400);
+  const [base, final] = ['map-base', 'map-final'].map((testId) => page.getByTestId(testId));
+  await base.hover();
+  await page.mouse.down();
+  await expect(base).toHaveCSS('opacity', '0.6');
+  await page.mouse.up();
+  await expect(base).toHaveCSS('opacity', '1');
+  await expect(button(page, 'Previous wrap')).toBeDisabled();
+  await button(page, 'Previous wrap').click({ force: true });
+  await expect(base).toBeChecked();
+  await final.press('Enter');
+  await expect(final).toBeChecked();
+  await base.press('Space');
+  await expect(base).toBeChecked();
+  for (const key of ['Enter', 'Space']) await button(page, 'Next wrap').press(key);
+  await expect(page.getByTestId('wrap-step')).toContainText('Wrap 2 ');
+});

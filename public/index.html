@@ -35,6 +35,9 @@
       #root {
         display: flex;
       }
+      [data-pressable]:active {
+        opacity: 0.6;
+      }
       :focus-visible {
         outline: 3px solid #a06f10;
         outline-offset: -1px;
