@@ -5,18 +5,18 @@ import { Text } from './Text';
 import { colors, CORNER, space } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
 
-const KINDS = {
-  primary: { color: colors.white, backgroundColor: colors.indigo, borderColor: colors.indigo },
-  secondary: { color: colors.indigo, backgroundColor: colors.panel, borderColor: colors.outline },
-  quiet: { color: colors.indigo, backgroundColor: 'transparent', borderColor: 'transparent' },
-  danger: { color: colors.white, backgroundColor: colors.fail, borderColor: colors.fail },
-  quietDanger: { color: colors.fail, backgroundColor: 'transparent', borderColor: 'transparent' },
+const INKS = {
+  primary: colors.white,
+  secondary: colors.indigo,
+  quiet: colors.indigo,
+  danger: colors.white,
+  quietDanger: colors.fail,
 };
 
 type Props = TouchableProps & {
   label: string;
   icon?: IconName;
-  kind?: keyof typeof KINDS;
+  kind?: keyof typeof INKS;
   /** The label is then read out but not shown. */
   iconOnly?: boolean;
   isFixed?: boolean;
@@ -31,12 +31,17 @@ export function Button({
   style,
   ...rest
 }: Props): ReactElement {
-  const { color, ...surface } = KINDS[kind];
-  const isQuiet = surface.borderColor === 'transparent';
+  const color = INKS[kind];
+  const isQuiet = kind === 'quiet' || kind === 'quietDanger';
   return (
     <Touchable
       aria-label={label}
-      style={[styles.button, !iconOnly && (isQuiet ? styles.snug : styles.padded), surface, style]}
+      style={[
+        styles.button,
+        !iconOnly && (isQuiet ? styles.snug : styles.padded),
+        !isQuiet && styles[kind],
+        style,
+      ]}
       {...rest}
     >
       {icon && <Icon name={icon} color={color} size={iconOnly ? 24 : 20} />}
@@ -57,8 +62,12 @@ const styles = StyleSheet.create({
     gap: 6,
     maxWidth: '100%',
     borderWidth: 1,
+    borderColor: 'transparent',
     borderRadius: CORNER,
   },
+  primary: { backgroundColor: colors.indigo, borderColor: colors.indigo },
+  secondary: { backgroundColor: colors.panel, borderColor: colors.outline },
+  danger: { backgroundColor: colors.fail, borderColor: colors.fail },
   padded: { paddingHorizontal: space.lg, paddingVertical: space.xs },
   snug: { paddingHorizontal: space.sm },
 });

@@ -1,22 +1,13 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { colors } from './theme';
+import { StyleSheet, View } from 'react-native';
+import { colors, ROUND } from './theme';
 
-export const Swatch = ({
-  color = 'transparent',
-  size = 20,
-}: {
-  color?: string;
-  size?: number;
-}): ReactElement => (
-  <View
-    style={{
-      width: size,
-      height: size,
-      borderRadius: size / 2,
-      backgroundColor: color,
-      borderWidth: 1,
-      borderColor: colors.outline,
-    }}
-  />
+type Props = { color?: string; size?: number };
+
+export const Swatch = ({ color = 'transparent', size = 20 }: Props): ReactElement => (
+  <View style={[styles.swatch, { width: size, height: size, backgroundColor: color }]} />
 );
+
+const styles = StyleSheet.create({
+  swatch: { borderRadius: ROUND, borderWidth: 1, borderColor: colors.outline },
+});

@@ -1,17 +1,40 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Icon, type IconName } from './Icon';
+import { ONE_LAYER } from './oneLayer';
 import { Text } from './Text';
 import { colors, CORNER, space } from './theme';
 import { Touchable } from './Touchable';
 import { useKeyboardShown } from './useKeyboardShown';
 
+type Tab = { name: string; label: string; icon: IconName };
+
 type Props = {
-  tabs: readonly { name: string; label: string; icon: IconName }[];
+  tabs: readonly Tab[];
   selected: number;
   isRail: boolean;
   onSelect: (name: string) => void;
 };
+
+type ButtonProps = Tab & Pick<Props, 'isRail' | 'onSelect'> & { isSelected: boolean };
+
+function TabButton({ name, label, icon, isSelected, isRail, onSelect }: ButtonProps): ReactElement {
+  const color = isSelected ? colors.white : colors.indigo;
+  return (
+    <Touchable
+      testID={`tab-${name}`}
+      role="tab"
+      aria-selected={isSelected}
+      onPress={() => onSelect(name)}
+      style={[styles.tab, isRail ? styles.railTab : styles.bottomTab, isSelected && styles.selected]}
+    >
+      <Icon name={icon} color={color} size={isRail ? 24 : 22} />
+      <Text variant={isRail ? 'small' : 'tiny'} color={color} isFixed>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
 
 /** Each tab is as wide as its label needs, which is how seven fit a phone. */
 export function TabBar({ tabs, selected, isRail, onSelect }: Props): ReactElement | null {
@@ -19,34 +42,16 @@ export function TabBar({ tabs, selected, isRail, onSelect }: Props): ReactElemen
   return (
     <ScrollView
       role="tablist"
+      {...ONE_LAYER}
       horizontal={!isRail}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={[styles.bar, isRail ? styles.rail : styles.bottom]}
       contentContainerStyle={isRail ? styles.railContent : styles.bottomContent}
     >
-      {tabs.map(({ name, label, icon }, at) => {
-        const color = at === selected ? colors.white : colors.indigo;
-        return (
-          <Touchable
-            key={name}
-            testID={`tab-${name}`}
-            role="tab"
-            aria-selected={at === selected}
-            onPress={() => onSelect(name)}
-            style={[
-              styles.tab,
-              isRail ? styles.railTab : styles.bottomTab,
-              at === selected && styles.selected,
-            ]}
-          >
-            <Icon name={icon} color={color} size={isRail ? 24 : 22} />
-            <Text variant={isRail ? 'small' : 'tiny'} color={color} isFixed>
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {tabs.map((tab, at) => (
+        <TabButton key={tab.name} {...tab} isSelected={at === selected} isRail={isRail} onSelect={onSelect} />
+      ))}
     </ScrollView>
   );
 }

@@ -32,6 +32,8 @@ export type Tone = keyof typeof tones;
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const CORNER = 6;
+/** A radius that makes the ends of any box half circles. */
+export const ROUND = 999;
 export const TOUCH_TARGET = 48;
 export const READING_WIDTH = 720;
 

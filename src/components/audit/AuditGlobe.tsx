@@ -21,9 +21,10 @@ export function AuditGlobe({
   // A row's verdict does not wait for the ball.
   const verdicts = useDeferredValue(useOpenProject((project) => auditOf(project).verdicts));
   const focus = useDeferredValue(useStore(desk.state, (state) => state.focus));
-  const camera = useGlobeCamera();
   // With nothing in hand, the ball turns to what has to be mended.
   const shown = focus ?? (findings.length > 0 ? focusOf(findings[0], division) : null);
+  const camera = useGlobeCamera(shown ? viewpointOf(shown, division) : undefined);
+  // Asking for the same place again undoes a drag.
   useEffect(() => {
     if (shown) camera.face(viewpointOf(shown, division));
   }, [camera, shown, division]);

@@ -1,18 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type ViewStyle } from 'react-native';
-import { fonts } from '../../../components/theme';
+import { fonts, ROUND } from '../../../components/theme';
 
 /** A round-ended box, centered on its parent's origin. */
-export const pill = (width: number, height: number): ViewStyle => ({
-  position: 'absolute',
-  left: -width / 2,
-  top: -height / 2,
-  width,
-  height,
-  borderRadius: height / 2,
-  alignItems: 'center',
-  justifyContent: 'center',
-});
+export const pill = (width: number, height: number): ViewStyle[] => [
+  styles.pill,
+  { left: -width / 2, top: -height / 2, width, height },
+];
 
 type Props = { text: string; fontSize: number; color: string };
 
@@ -24,5 +18,6 @@ export const PillText = ({ text, fontSize, color }: Props): ReactElement => (
 );
 
 const styles = StyleSheet.create({
+  pill: { position: 'absolute', borderRadius: ROUND, alignItems: 'center', justifyContent: 'center' },
   text: { fontFamily: fonts.strong, textAlign: 'center', userSelect: 'none' },
 });

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import { clamp } from '../collections';
 import type { Vector } from '../geometry/vector';
 import { blend, facing, HOME, HOME_POINT, turned } from './orientation';
@@ -47,6 +48,8 @@ export function createGlobeCamera(viewpoint: Vector = HOME_POINT): GlobeCamera {
   }
 
   function moveTo(view: GlobeView, isGlide: boolean): void {
+    // A glide to where the ball already is would redraw it twenty times for nothing.
+    if (isGlide && view.zoom === target.zoom && shallow(view.orientation, target.orientation)) return;
     target = view;
     glide = isGlide && !isMotionReduced ? { from: shown.getState(), startedAt: performance.now() } : null;
     frame ??= requestAnimationFrame(onFrame);
