@@ -74,7 +74,7 @@ export function Input(props: InputProps): ReactElement {
       ]}
       onChangeText={(typed) => {
         forgetTap();
-        setText(typed);
+        if (value !== undefined) setText(typed);
         onChangeText?.(typed);
       }}
       onFocus={(event) => {

@@ -134,3 +134,27 @@ test('the form explains its errors, and a change of division asks first', async 
   await confirm(page, page.getByTestId('project-save'));
   await expect(page.getByTestId('audit-summary')).toContainText('23 missing');
 });
+
+test('a verdict is withheld while its box says something else, and the box ends on the stored value', async ({
+  page,
+}) => {
+  await createProject(page, 'S4', 400);
+  await tap(page, 'tab-audit');
+  const box = page.getByTestId('audit-input-pole-0');
+  const verdict = page.getByTestId('audit-row-pole-0').getByText('OK');
+  await enterReading(page, 'pole-0', '200,50');
+  await expect(box).toHaveValue('200.5');
+  await box.fill('2');
+  await expect(verdict).toBeHidden();
+  await page.keyboard.type('0.05 cm');
+  await expect(verdict).toBeVisible();
+  await expect(box).toHaveValue('20.05 cm');
+  await page.keyboard.press('Enter');
+  await expect(box).toHaveValue('200.5');
+  await box.fill('19');
+  await tapeKey(page, '201').click();
+  await expect(box).toHaveValue('201');
+  await expect(verdict).toBeVisible();
+  await confirm(page, button(page, 'Clear audit'));
+  await expect(box).toHaveValue('');
+});

@@ -35,6 +35,10 @@
       #root {
         display: flex;
       }
+      [data-one-layer] * {
+        position: static;
+        z-index: auto;
+      }
       [data-pressable]:active {
         opacity: 0.6;
       }

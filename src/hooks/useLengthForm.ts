@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useContext, useEffect, useState } from 'react';
-import { useForm, type Control, type UseFormReturn } from 'react-hook-form';
+import { useForm, type FieldError, type UseFormReturn } from 'react-hook-form';
 import { AppState, Keyboard } from 'react-native';
 import { TypingContext } from '../context/OpenProjectContext';
 import { beginLengthEdit, type LengthEdit, type LengthField } from '../utils/project/lengthEdit';
@@ -19,7 +19,9 @@ type Typing = {
 
 /** Boxes for lengths that save themselves. One is typed in at a time. */
 export type LengthForm = {
-  readonly control: Control<Drafts>;
+  readonly draftOf: (name: string) => string | undefined;
+  readonly errorOf: (name: string) => FieldError | undefined;
+  readonly subscribe: (name: string, onChange: () => void) => () => void;
   readonly type: <T extends number | null>(name: string, field: LengthField<T>, text: string) => void;
   readonly pause: () => void;
   readonly finish: () => void;
@@ -30,7 +32,7 @@ export type LengthForm = {
 };
 
 function createLengthForm(form: UseFormReturn<Drafts>, setTyping: (isTyping: boolean) => void): LengthForm {
-  const { control, getValues, setValue, setError, clearErrors, getFieldState } = form;
+  const { subscribe, getValues, setValue, setError, clearErrors, getFieldState } = form;
   let typing: Typing | null = null;
   const failed = new Map<string, Typing>();
 
@@ -59,7 +61,10 @@ function createLengthForm(form: UseFormReturn<Drafts>, setTyping: (isTyping: boo
   }
 
   return {
-    control,
+    draftOf: (name) => getValues(name),
+    errorOf: (name) => getFieldState(name).error,
+    subscribe: (name, callback) =>
+      subscribe({ name, exact: true, formState: { values: true, errors: true }, callback }),
     type: (name, field, text) => {
       if (typing?.name !== name) void settle('finish');
       typing ??= { name, edit: beginLengthEdit(field) };

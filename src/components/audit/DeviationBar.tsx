@@ -14,7 +14,7 @@ export function DeviationBar({ deviationMm, toleranceMm, color }: Props): ReactE
   return (
     <View style={styles.track}>
       <View style={styles.band} />
-      <View style={[styles.needle, { left, backgroundColor: color }]} />
+      <View style={[styles.needle, { marginLeft: left, backgroundColor: color }]} />
     </View>
   );
 }
@@ -25,8 +25,7 @@ const styles = StyleSheet.create({
     height: 6,
     marginVertical: 3,
     backgroundColor: colors.hairline,
-    alignItems: 'center',
   },
-  band: { width: (WIDTH - NEEDLE) / 2, height: 6, backgroundColor: colors.passBand },
-  needle: { position: 'absolute', top: -3, width: NEEDLE, height: 12 },
+  band: { alignSelf: 'center', width: (WIDTH - NEEDLE) / 2, height: 6, backgroundColor: colors.passBand },
+  needle: { marginTop: -9, width: NEEDLE, height: 12 },
 });

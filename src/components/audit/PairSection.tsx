@@ -3,6 +3,7 @@ import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { CheckRow } from '../../../components/CheckRow';
 import { Row, Stack } from '../../../components/Layout';
+import { ONE_LAYER } from '../../../components/oneLayer';
 import { useRevealWhen } from '../../../components/ScrollPane';
 import { Text } from '../../../components/Text';
 import { colors, space } from '../../../components/theme';
@@ -66,7 +67,7 @@ export function PairSection(props: Props): ReactElement {
   // The pairs come into sight together, so that none slides under a finger that is ticking them.
   const view = useRevealWhen(useStore(props.desk.state, ({ inHand }) => inHand !== null && isPair(inHand)));
   return (
-    <Stack ref={view} collapsable={false} gap="xs">
+    <Stack ref={view} collapsable={false} gap="xs" {...ONE_LAYER}>
       <Text variant="heading">{t('audit.pairs.title')}</Text>
       <Text variant="small" color={colors.muted}>
         {t('audit.pairs.how', { halfMm: baseLengths(division, circumferenceMm).pole })}

@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { useSyncExternalStore, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { FieldError } from '../../../components/Field';
-import { Input } from '../../../components/Input';
 import { LAYOUT_BOUNDARY } from '../../../components/layoutBoundary';
+import { LiveInput, LiveView } from '../../../components/Live';
 import { Text } from '../../../components/Text';
 import { colors, space, textSize, textWidth } from '../../../components/theme';
 import { useWords } from '../../context/WordsContext';
@@ -38,14 +38,19 @@ function useVerdict(row: AuditRow): Verdict & { isOutdated: boolean } {
   });
 }
 
-/** The length that a box was last given, whether it was stored or refused. */
-function enteredMm({ refusal, isUnsaved, typedMm }: LengthInput, unit: Unit): number | null {
-  if (!refusal) return isUnsaved ? null : typedMm;
-  const parsed = parseLength(refusal.text, unit);
+/** A figure with no unit of its own, which may have been meant in another. */
+function bareLength(text: string, unit: Unit): number | null {
+  const parsed = parseLength(text, unit);
   return parsed.kind === 'length' && !parsed.hasUnit ? parsed.valueMm : null;
 }
 
-/** The part of a row that renders on a keystroke. */
+function Fractions({ text, props }: LengthInput): ReactElement {
+  return (
+    <FractionKeys text={useSyncExternalStore(text.subscribe, text.readText)} onChange={props.onChangeText} />
+  );
+}
+
+/** A row's box, and what is said of the reading in it. */
 export function ReadingBox({ row, isLast, desk, chain }: ReadingProps): ReactElement {
   const words = useWords();
   const { t, unit } = words;
@@ -62,8 +67,15 @@ export function ReadingBox({ row, isLast, desk, chain }: ReadingProps): ReactEle
     read: readReading,
     save: (value, previous) => edit(enterReading(row, value, previous)),
   });
-  const entered = enteredMm(input, unit);
+  const { subscribe } = input.text;
+  // While the text is not what is stored, whatever is said of the stored value would mislead.
+  const readIsUnsaved = (): boolean => input.readTyped() !== valueMm;
+  const entered = input.refusal ? bareLength(input.refusal.text, unit) : valueMm;
   const meaning = entered === null ? null : likelyMeaning(entered, expectedMm, unit);
+  const isRetyped = useSyncExternalStore(
+    subscribe,
+    () => meaning !== null && !input.refusal && readIsUnsaved(),
+  );
 
   function accept(meant: Meaning): Promise<boolean> {
     desk.lengths.finish();
@@ -74,7 +86,7 @@ export function ReadingBox({ row, isLast, desk, chain }: ReadingProps): ReactEle
   return (
     <>
       <View style={styles.boundary}>
-        <Input
+        <LiveInput
           ref={(box) => chain.register(row, box)}
           testID={`audit-input-${name}`}
           aria-label={t('audit.box', {
@@ -88,6 +100,7 @@ export function ReadingBox({ row, isLast, desk, chain }: ReadingProps): ReactEle
           returnKeyType={isLast ? 'done' : 'next'}
           keepsKeyboard
           style={[styles.box, unit === 'in' && styles.inchBox]}
+          {...input.text}
           {...input.props}
           onFocus={() => {
             desk.take(row);
@@ -103,7 +116,7 @@ export function ReadingBox({ row, isLast, desk, chain }: ReadingProps): ReactEle
           }}
         />
       </View>
-      <View aria-hidden={input.isUnsaved} style={[styles.verdict, input.isUnsaved && styles.withheld]}>
+      <LiveView subscribe={subscribe} readIsHidden={readIsUnsaved} style={styles.verdict}>
         {deviationMm !== null && (
           <RowVerdict deviationMm={deviationMm} limitMm={limitMm} isOutlier={isOutlier} />
         )}
@@ -112,16 +125,16 @@ export function ReadingBox({ row, isLast, desk, chain }: ReadingProps): ReactEle
             {t('audit.again')}
           </Text>
         )}
-      </View>
+      </LiveView>
       {input.error !== undefined && (
         <View style={styles.error}>
           <FieldError message={input.error} />
         </View>
       )}
-      {meaning && isReading(meaning.valueMm) && (
+      {meaning && !isRetyped && isReading(meaning.valueMm) && (
         <DidYouMean meaning={meaning} onAccept={() => accept(meaning)} />
       )}
-      {needsFractions && <FractionKeys text={input.props.value} onChange={input.props.onChangeText} />}
+      {needsFractions && <Fractions {...input} />}
     </>
   );
 }
@@ -131,7 +144,5 @@ const styles = StyleSheet.create({
   box: { ...LAYOUT_BOUNDARY.input, width: textWidth(80), paddingHorizontal: space.sm, textAlign: 'right' },
   inchBox: { width: textWidth(92), paddingHorizontal: space.xs, fontSize: textSize(17) },
   verdict: { minWidth: textWidth(116) },
-  // Hidden and not removed, which would make a keystroke lay out the whole list.
-  withheld: Platform.select<object>({ web: { visibility: 'hidden' }, default: { opacity: 0 } }),
   error: { width: '100%' },
 });

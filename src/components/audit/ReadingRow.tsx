@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { layout, Row } from '../../../components/Layout';
+import { ONE_LAYER } from '../../../components/oneLayer';
 import { useRevealWhen } from '../../../components/ScrollPane';
 import { colors, space, textWidth, TOUCH_TARGET } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
@@ -22,6 +23,7 @@ export function ReadingRow(props: ReadingProps): ReactElement {
     <Row
       ref={view}
       wraps
+      {...ONE_LAYER}
       collapsable={false}
       testID={`audit-row-${boxNameOf(row)}`}
       style={[layout.ruled, styles.row, isInHand && styles.inHand]}

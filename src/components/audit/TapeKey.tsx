@@ -15,7 +15,7 @@ export const cellStyle = (columns: number): ViewStyle => ({ width: `${Math.floor
 function InchFigure({ figure }: { figure: string }): ReactElement {
   const [, whole, fraction] = /^(\d+(?: |$))?(.*)$/.exec(figure) ?? [];
   return (
-    <Text variant="small" isFixed style={styles.inches}>
+    <Text variant="small" isFixed style={[styles.centered, styles.inches]}>
       <Text variant="strong" isFixed style={styles.inches}>
         {whole}
       </Text>
@@ -47,7 +47,7 @@ export function TapeKey({ valueMm, columns, onPress }: Props): ReactElement {
           isFixed
           numberOfLines={1}
           adjustsFontSizeToFit
-          style={styles.figure}
+          style={[styles.centered, styles.figure]}
         >
           {figure}
         </Text>
@@ -59,14 +59,14 @@ export function TapeKey({ valueMm, columns, onPress }: Props): ReactElement {
 const styles = StyleSheet.create({
   key: {
     alignItems: 'center',
-    justifyContent: 'center',
     backgroundColor: colors.goldWash,
     borderWidth: 1,
     borderColor: colors.panel,
     borderTopColor: colors.outline,
   },
-  tick: { position: 'absolute', top: 0, width: 1, height: 5, backgroundColor: colors.ink },
-  longTick: { width: 2, height: 10 },
+  tick: { width: 1, height: 5, marginBottom: -5, backgroundColor: colors.ink },
+  longTick: { width: 2, height: 10, marginBottom: -10 },
+  centered: { marginVertical: 'auto' },
   figure: { letterSpacing: -0.3 },
   inches: { textAlign: 'center', lineHeight: 18 },
 });

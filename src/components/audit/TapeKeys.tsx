@@ -4,6 +4,7 @@ import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../../components/Button';
 import { layout, Row } from '../../../components/Layout';
+import { ONE_LAYER } from '../../../components/oneLayer';
 import { useToastLift } from '../../../components/Overlays';
 import { Text } from '../../../components/Text';
 import { colors, space, TOUCH_TARGET } from '../../../components/theme';
@@ -106,7 +107,7 @@ export function TapeKeys({ desk, grid }: Props): ReactElement {
   if (check === null) return <Idle desk={desk} back={back} />;
 
   return (
-    <View role="group" aria-label={t('audit.keys.label')} style={styles.panel}>
+    <View role="group" aria-label={t('audit.keys.label')} style={styles.panel} {...ONE_LAYER}>
       {hasTitle && (
         <Row>
           {back}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useSyncExternalStore, type ReactElement } from 'react';
 import { Field } from '../../../components/Field';
 import { ScrollPane } from '../../../components/ScrollPane';
 import { Text } from '../../../components/Text';
@@ -25,19 +25,22 @@ export function MeasurementsTab(): ReactElement {
     read: readCircumference,
     save: (value) => edit(setFields({ circumferenceMm: value })),
   });
-  const circumferenceMm = input.error ? saved : (input.typedMm ?? saved);
+  const text = useSyncExternalStore(input.text.subscribe, input.text.readText);
+  const typedMm = useSyncExternalStore(input.text.subscribe, input.readTyped);
+  const circumferenceMm = input.error ? saved : (typedMm ?? saved);
   return (
     <ScrollPane>
       <Field
         testID="bench-circumference"
         label={t('measurements.circumference', { unit })}
+        value={text}
         error={input.error}
         returnKeyType="done"
         onSubmitEditing={input.submit}
         {...input.props}
       />
       <CircumferenceHelp
-        text={input.props.value}
+        text={text}
         problem={input.refusal?.problem}
         onChange={input.props.onChangeText}
         onPick={(text) => {

@@ -28,6 +28,7 @@ export function beginLengthEdit<T extends number | null>(field: LengthField<T>):
   const { saved: before, expectedMm, unit, read, save } = field;
   let text = '';
   let stored = before;
+  let hasSettled = false;
   let lastWrite = Promise.resolve(true);
 
   const store = (value: T): Promise<boolean> =>
@@ -48,6 +49,7 @@ export function beginLengthEdit<T extends number | null>(field: LengthField<T>):
   }
 
   async function settle(isWhole: boolean): Promise<EditOutcome> {
+    hasSettled = true;
     const typed = read(text, unit);
     if (!typed.problem && isWhole) return (await store(typed.value)) ? 'saved' : 'failed';
     await store(before);
@@ -57,7 +59,7 @@ export function beginLengthEdit<T extends number | null>(field: LengthField<T>):
   return {
     change: (typed) => {
       text = typed;
-      if (!looksWhole()) void store(before);
+      if (hasSettled && !looksWhole()) void store(before);
     },
     pause: () => settle(looksWhole()),
     finish: () => settle(true),
