@@ -71,7 +71,7 @@ export function ScrollPane({ children, style, label, isTight, contentKey }: Prop
       reveal: (target) => {
         known.current.target = target;
         const visible = scroller.current?.getNativeScrollRef()?.getBoundingClientRect().height;
-        // A hidden pane has no height. Its next layout reveals again.
+        // A hidden pane may have no height. Its next layout reveals again.
         if (!target || !content.current || !visible) return;
         const { top: onScreen, height } = target.getBoundingClientRect();
         const whole = content.current.getBoundingClientRect();

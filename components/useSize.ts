@@ -1,9 +1,9 @@
-import { useLayoutEffect, useState, type RefObject } from 'react';
+import { startTransition, useEffect, useEffectEvent, useLayoutEffect, useState, type RefObject } from 'react';
 import type { LayoutChangeEvent, View } from 'react-native';
 
 type Size = { readonly width: number; readonly height: number };
 
-/** A hidden tab reports zero, and the last real size is kept so that nothing redraws. */
+/** A hidden view may report zero, and the last real size is kept so that nothing redraws. */
 const resized =
   ({ width, height }: Size) =>
   (old: Size): Size =>
@@ -15,10 +15,18 @@ export function useSize(
   isShown = true,
 ): [Size, (event: LayoutChangeEvent) => void] {
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
-  useLayoutEffect(() => {
-    const box = isShown && view.current?.getBoundingClientRect();
-    // eslint-disable-next-line react-hooks/set-state-in-effect -- A size can only be read after layout.
+  const measure = useEffectEvent(() => {
+    const box = view.current?.getBoundingClientRect();
     if (box) setSize(resized(box));
-  }, [view, isShown]);
+  });
+  useLayoutEffect(() => {
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- A size can only be read after layout.
+    if (isShown) measure();
+  }, [isShown]);
+  // Asking lays out a tab that is mounted in the background, so that its opening need not.
+  const isAhead = !isShown && size.width === 0;
+  useEffect(() => {
+    if (isAhead) startTransition(() => measure());
+  }, [isAhead]);
   return [size, (event) => setSize(resized(event.nativeEvent.layout))];
 }

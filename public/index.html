@@ -35,6 +35,9 @@
       #root {
         display: flex;
       }
+      svg text {
+        text-rendering: geometricPrecision;
+      }
       [data-one-layer] * {
         position: static;
         z-index: auto;

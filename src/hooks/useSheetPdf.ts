@@ -5,6 +5,7 @@ import type { Lettering } from '../utils/strip/pdfText';
 import { layOutSheet, type Sheet } from '../utils/strip/sheet';
 import type { DrawText } from '../utils/strip/deviceText';
 import type { WrittenPdf } from '../utils/strip/writePdf';
+import { useIsVisited } from './useIsVisited';
 import { useOpenProject } from './useProject';
 
 export type Pdf = WrittenPdf & { readonly base64: string };
@@ -33,7 +34,7 @@ function pdfOf(sheet: Sheet, lettering: Lettering): Promise<Pdf> {
   return pdf;
 }
 
-/** The open project's sheet at this scale, and its PDF. */
+/** The open project's sheet at this scale, and its PDF from the tab's first visit on. */
 export function useSheetPdf(scale: number, drawText: DrawText): SheetPdf {
   const project = useOpenProject(({ name, division, circumferenceMm, paper }) => ({
     name,
@@ -47,7 +48,9 @@ export function useSheetPdf(scale: number, drawText: DrawText): SheetPdf {
   const sheet = useMemo(() => layOutSheet({ ...project, scale }, words), [project, scale, words]);
 
   const [made, setMade] = useState<{ sheet: Sheet; pdf: Pdf } | null>(null);
+  const isVisited = useIsVisited();
   useEffect(() => {
+    if (!isVisited) return;
     let isCurrent = true;
     // On failure the artwork stays, and Print reports the cause.
     pdfOf(sheet, { loadFont, drawText }).then(
@@ -55,7 +58,7 @@ export function useSheetPdf(scale: number, drawText: DrawText): SheetPdf {
       () => undefined,
     );
     return () => void (isCurrent = false);
-  }, [sheet, loadFont, drawText]);
+  }, [isVisited, sheet, loadFont, drawText]);
 
   return {
     sheet,

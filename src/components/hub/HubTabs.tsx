@@ -1,4 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { startTransition, useEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { TabBar } from '../../../components/TabBar';
@@ -24,28 +25,26 @@ const TABS = {
   notes: { icon: 'document-text-outline', getComponent: () => NotesTab },
 } as const;
 
-/** Nearly every visit to a project goes on to these, and they take longest to mount. */
-const MADE_READY: readonly TabName[] = ['audit', 'checklist'];
+/** These take longest to mount. The likeliest to be opened comes first. */
+const MADE_READY: readonly TabName[] = ['audit', 'checklist', 'strip'];
 
 /** They render in the background one at a time, because a tap throws away whatever has not been committed. */
 function useMadeReady(): readonly TabName[] {
+  const isOpen = useIsFocused();
   const [count, setCount] = useState(0);
   useEffect(() => {
-    if (count < MADE_READY.length) startTransition(() => setCount(count + 1));
-  }, [count]);
+    if (isOpen && count < MADE_READY.length) startTransition(() => setCount(count + 1));
+  }, [isOpen, count]);
   return MADE_READY.slice(0, count);
 }
 
 const Tabs = createBottomTabNavigator<Record<TabName, TabParams | undefined>>();
 
-export function HubTabs(): ReactElement {
+function HubTabBar({ state, navigation, isRail }: BottomTabBarProps & { isRail: boolean }): ReactElement {
   const { t } = useWords();
-  const isRail = useWidthClass() !== 'compact';
-  const madeReady = useMadeReady();
-  const tabs = TAB_NAMES.map((name) => ({ name, label: t(`projects.tab.${name}`), icon: TABS[name].icon }));
-  const tabBar = ({ state, navigation }: BottomTabBarProps): ReactElement => (
+  return (
     <TabBar
-      tabs={tabs}
+      tabs={TAB_NAMES.map((name) => ({ name, label: t(`projects.tab.${name}`), icon: TABS[name].icon }))}
       selected={state.index}
       isRail={isRail}
       onSelect={(name) => {
@@ -54,10 +53,15 @@ export function HubTabs(): ReactElement {
       }}
     />
   );
+}
+
+export function HubTabs(): ReactElement {
+  const isRail = useWidthClass() !== 'compact';
+  const madeReady = useMadeReady();
   return (
     <Tabs.Navigator
       backBehavior="none"
-      tabBar={tabBar}
+      tabBar={(bar) => <HubTabBar {...bar} isRail={isRail} />}
       screenLayout={({ route, navigation, children }) => (
         <TabScene
           onBackToChecklist={route.params?.fromChecklist ? () => navigation.navigate('checklist') : undefined}

@@ -2,12 +2,16 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
-import { layout } from '../../../components/Layout';
 import { colors } from '../../../components/theme';
 import { useWords } from '../../context/WordsContext';
 
+/** It keeps a scene's layout for its next turn. Safari has it from version 18. */
+const KEPT: object = { contentVisibility: 'hidden' };
+
 /** A browser would otherwise lay out, paint and tab through the scenes under the open one. */
-const AWAY = Platform.OS === 'web' && ({ display: 'none' } as const);
+const AWAY =
+  Platform.OS === 'web' &&
+  (CSS.supports('content-visibility', 'hidden') ? KEPT : ({ display: 'none' } as const));
 
 type Props = { onBackToChecklist?: () => void; children: ReactNode };
 
@@ -15,7 +19,7 @@ export function TabScene({ onBackToChecklist, children }: Props): ReactElement {
   const { t } = useWords();
   const isFocused = useIsFocused();
   return (
-    <View style={[layout.fill, !isFocused && AWAY]}>
+    <View style={[styles.scene, !isFocused && AWAY]}>
       {onBackToChecklist && isFocused && (
         <Button
           testID="checklist-return"
@@ -33,5 +37,7 @@ export function TabScene({ onBackToChecklist, children }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // The navigator turns pointer events off above a hidden scene, which would restyle all that is in it.
+  scene: { flex: 1, pointerEvents: 'auto' },
   wayBack: { justifyContent: 'flex-start', borderRadius: 0, backgroundColor: colors.indigoWash },
 });

@@ -1,30 +1,30 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
 import { PixelRatio, ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Layout';
 import { colors, space } from '../../../components/theme';
 import { useSize } from '../../../components/useSize';
 import { useWords } from '../../context/WordsContext';
-import { useLazy } from '../../hooks/useLazy';
+import { useIsVisited } from '../../hooks/useIsVisited';
 import type { Pdf } from '../../hooks/useSheetPdf';
 import { clamp } from '../../utils/collections';
 import type { Sheet } from '../../utils/strip/sheet';
+import { PdfLayer } from './PdfLayer';
 import { SheetArtwork } from './SheetArtwork';
 import { MAX_BITMAP_PIXELS } from './svgSettings';
 
 /** Wide enough to read the smallest figures. */
 const MAX_WIDTH = 2600;
 const ZOOM_STEP = 2;
-const loadViewer = () => import('./PdfPage');
 
 export function SheetPreview({ sheet, pdf }: { sheet: Sheet; pdf: Pdf | null }): ReactElement {
   const { t } = useWords();
   const desk = useRef<View>(null);
-  const [pane, onLayout] = useSize(desk);
+  const [pane, onLayout] = useSize(desk, useIsFocused());
   const [zoom, setZoom] = useState(1);
   const [rendered, setRendered] = useState<string | null>(null);
-  const viewer = useLazy(loadViewer).module;
+  const isVisited = useIsVisited();
   const aspect = sheet.widthMm / sheet.heightMm;
   const fitted = Math.min(pane.width - 2 * space.md, Math.max(240, (pane.height - 2 * space.md) * aspect));
   const maxWidth = Math.floor(Math.min(MAX_WIDTH, MAX_BITMAP_PIXELS / PixelRatio.get()));
@@ -53,16 +53,7 @@ export function SheetPreview({ sheet, pdf }: { sheet: Sheet; pdf: Pdf | null }):
             style={[styles.paper, { width, height: width / aspect }]}
           >
             <View style={styles.layer}>
-              {viewer && pdf && (
-                <ErrorBoundary fallback={null}>
-                  <viewer.default
-                    base64={pdf.base64}
-                    width={width}
-                    onRendered={async (base64) => setRendered(base64)}
-                    dom={{ scrollEnabled: false }}
-                  />
-                </ErrorBoundary>
-              )}
+              {isVisited && <PdfLayer pdf={pdf} width={width} onRendered={setRendered} />}
             </View>
             {width > 0 && rendered !== pdf?.base64 && (
               <View style={[styles.layer, styles.paper]}>
