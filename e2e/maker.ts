@@ -3,6 +3,9 @@ import type { Locator, Page } from '@playwright/test';
 import { DOUBLE_TAP_MS } from '../components/doubleTap';
 import { ROW_KINDS } from '../src/utils/divisions/definition';
 import { toHalfMm } from '../src/utils/length/decimal';
+import type { Project } from '../src/utils/project/schema';
+import { toDocument } from '../src/utils/storage/document';
+import { keyOf } from '../src/utils/storage/generations';
 import type { SimulatedReadings } from '../testing/simulateBall';
 
 // The things a maker does, shared by the browser tests, the benchmarks and the pictures.
@@ -23,6 +26,9 @@ export async function startWith(page: Page, entries: Record<string, string>): Pr
   await page.evaluate((stored) => void Object.assign(localStorage, stored), entries);
   await page.reload();
 }
+
+export const startWithProjects = (page: Page, projects: readonly Project[]): Promise<void> =>
+  startWith(page, Object.fromEntries(projects.map((project) => [keyOf(0, project.id), toDocument(project)])));
 
 export async function createProject(
   page: Page,

@@ -1,23 +1,22 @@
 import { expect } from '@playwright/test';
 import { clamp, range } from '../src/utils/collections';
-import { toDocument } from '../src/utils/storage/document';
-import { keyOf } from '../src/utils/storage/generations';
 import { sampleProject } from '../testing/sampleProject';
 import { test } from './fixtures';
-import { addColorway, addNote, button, confirm, createProject, hesitate, tap, VIEWPORTS } from './maker';
+import {
+  addColorway,
+  addNote,
+  button,
+  confirm,
+  createProject,
+  hesitate,
+  startWithProjects,
+  tap,
+  VIEWPORTS,
+} from './maker';
 
 test.use({ viewport: VIEWPORTS.phone, hasTouch: true });
 
 const cards = (page) => page.getByTestId('project-card');
-
-async function startWith(page, projects) {
-  const entries = projects.map((project) => [keyOf(0, project.id), toDocument(project)]);
-  await page.evaluate(
-    (stored) => stored.forEach(([key, value]) => localStorage.setItem(key, value)),
-    entries,
-  );
-  await page.reload();
-}
 
 const balls = (count) => range(count).map((at) => sampleProject(`Ball ${at + 1}`, 'S4'));
 
@@ -54,7 +53,7 @@ async function doubleTap(page, control, aim) {
 test('a double tap on Delete stops at the question, and on Archive or Duplicate acts once', async ({
   page,
 }) => {
-  await startWith(page, balls(5));
+  await startWithProjects(page, balls(5));
   await button(page, 'Delete').first().click();
   const answer = await page.getByTestId('dialog-confirm').boundingBox();
   await tap(page, 'dialog-cancel');
@@ -76,7 +75,7 @@ test('a double tap on Delete stops at the question, and on Archive or Duplicate 
 test('a copy made far down the list comes into sight, and a long name stays in its card', async ({
   page,
 }) => {
-  await startWith(page, [
+  await startWithProjects(page, [
     { ...sampleProject('W'.repeat(60), 'S4'), updatedAt: '2020-01-01T00:00:00.000Z' },
     ...balls(6),
   ]);

@@ -1,14 +1,19 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useIsFocused,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { colors } from '../../components/theme';
-import { useProjectsState } from '../context/ProjectsContext';
+import { ScreenWords } from '../context/WordsContext';
 import { useStorageWarning } from '../hooks/useStorageWarning';
 import { linking } from './linking';
 import type { Routes } from './routes';
 import { AboutScreen } from './screens/AboutScreen';
 import { BackupScreen } from './screens/BackupScreen';
-import { LazyFormScreen, LazyHubScreen, preloadScreens } from './screens/LazyScreens';
+import { LazyFormScreen, LazyHubScreen, usePreloadedScreens } from './screens/LazyScreens';
 import { ListScreen } from './screens/ListScreen';
 import { SettingsScreen } from './screens/SettingsScreen';
 
@@ -22,15 +27,20 @@ const theme = {
   colors: { ...DefaultTheme.colors, background: colors.paper, primary: colors.indigo },
 };
 
+const Scene = ({ children }: { children: ReactNode }): ReactElement => (
+  <ScreenWords isCovered={!useIsFocused()}>{children}</ScreenWords>
+);
+
 export function Navigator(): ReactElement {
   useStorageWarning();
-  const isListed = useProjectsState((state) => state.status !== 'loading');
-  useEffect(() => {
-    if (isListed) preloadScreens();
-  }, [isListed]);
+  const navigation = useNavigationContainerRef<Routes>();
+  usePreloadedScreens(navigation);
   return (
-    <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
-      <Screens.Navigator screenOptions={SCREEN_OPTIONS}>
+    <NavigationContainer ref={navigation} theme={theme} linking={linking} documentTitle={{ enabled: false }}>
+      <Screens.Navigator
+        screenOptions={SCREEN_OPTIONS}
+        screenLayout={({ children }) => <Scene>{children}</Scene>}
+      >
         {/* With Metro's inline requires, getComponent keeps a screen's code from running until it opens. */}
         <Screens.Screen name="List" component={ListScreen} />
         <Screens.Screen name="Form" component={LazyFormScreen} />

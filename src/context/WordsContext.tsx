@@ -1,4 +1,11 @@
-import { useEffect, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useLayoutEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { KitLabelsContext } from '../../components/KitLabels';
 import { createQueue } from '../utils/queue';
 import type { Services } from '../utils/services';
@@ -53,4 +60,17 @@ export function WordsProvider({ children }: { children: ReactNode }): ReactEleme
       </ChangeSettingsContext>
     </WordsContext>
   );
+}
+
+/** A covered screen takes up a new unit or language after the open one, which then need not wait for it. */
+export function ScreenWords({
+  isCovered,
+  children,
+}: {
+  isCovered: boolean;
+  children: ReactNode;
+}): ReactElement {
+  const words = useWords();
+  const later = useDeferredValue(words);
+  return <WordsContext value={isCovered ? later : words}>{children}</WordsContext>;
 }

@@ -1,14 +1,19 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { useOpenProjectId } from '../context/OpenProjectContext';
 import type { Vector } from '../utils/geometry/vector';
 import { createGlobeCamera, type GlobeCamera } from '../utils/globe/camera';
 
 /**
  * The view lives outside React state, so that a drag renders the globe and nothing else.
- * Given a viewpoint, the ball starts there, and turns whenever it changes.
+ * Given a viewpoint, each project's ball starts there, and turns whenever it changes.
  */
 export function useGlobeCamera(viewpoint?: Vector): GlobeCamera {
-  const [camera] = useState(() => createGlobeCamera(viewpoint));
+  const projectId = useOpenProjectId();
+  const fresh = () => ({ projectId, camera: createGlobeCamera(viewpoint) });
+  const [held, hold] = useState(fresh);
+  if (held.projectId !== projectId) hold(fresh());
+  const { camera } = held;
   const [x, y, z] = viewpoint ?? [0, 0, 0];
   const isFollowing = viewpoint !== undefined;
   useEffect(() => {

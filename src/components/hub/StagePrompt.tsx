@@ -1,13 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { createStore } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import { Dialog } from '../../../components/Dialog';
 import { Text } from '../../../components/Text';
 import { TypingContext } from '../../context/OpenProjectContext';
 import { useWords } from '../../context/WordsContext';
 import { useAdviceNow } from '../../hooks/useAdvice';
 import { useAuditEvents } from '../../hooks/useAuditEvents';
+import { useIsVisited } from '../../hooks/useIsVisited';
 import { useOpenEdit } from '../../hooks/useProject';
 import { setFields } from '../../utils/project/edits';
 import { conclusionOf } from '../../utils/words/advice';
@@ -37,17 +38,23 @@ function StageOffer({ onClose }: { onClose: () => void }): ReactElement {
   );
 }
 
-/** Offers the Audited stage, once no field among its children is being typed in. */
-export function StagePrompt({ children }: { children: ReactNode }): ReactElement {
+function AuditWatch({ typing }: { typing: StoreApi<boolean> }): ReactNode {
   const { isOffering, endOffer } = useAuditEvents();
-  const [typing] = useState(() => createStore(() => false));
   // Typing causes a render only while there is an offer to hold back.
   const isDue = useStore(typing, (isTyping) => isOffering && !isTyping);
   const isFocused = useIsFocused();
+  return isDue && isFocused && <StageOffer onClose={endOffer} />;
+}
+
+/** Offers the Audited stage, once no field among its children is being typed in. */
+export function StagePrompt({ children }: { children: ReactNode }): ReactElement {
+  const [typing] = useState(() => createStore(() => false));
+  // What changes before the hub opens, by an import or a tap on another card, is no edit.
+  const isVisited = useIsVisited();
   return (
     <TypingContext value={typing.setState}>
       {children}
-      {isDue && isFocused && <StageOffer onClose={endOffer} />}
+      {isVisited && <AuditWatch typing={typing} />}
     </TypingContext>
   );
 }

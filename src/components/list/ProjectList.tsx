@@ -11,26 +11,17 @@ import { Touchable } from '../../../components/Touchable';
 import { useProjectsState } from '../../context/ProjectsContext';
 import { useWords } from '../../context/WordsContext';
 import { useHasHiddenData } from '../../hooks/useHasHiddenData';
-import type { Project } from '../../utils/project/schema';
+import { listedIds } from '../../utils/project/listedIds';
 import { CardList } from './CardList';
 import { EmptyList } from './EmptyList';
 import { StorageNotices } from './StorageNotices';
 
 type Props = { onOpen: (projectId: string) => void; onNew: () => void };
 
-const newestFirst = (a: Project, b: Project): number =>
-  Number(a.updatedAt < b.updatedAt) - Number(a.updatedAt > b.updatedAt);
-
-const idsOf = (projects: readonly Project[], archived: boolean): string[] =>
-  projects
-    .filter((project) => project.archived === archived)
-    .sort(newestFirst)
-    .map((project) => project.id);
-
 export function ProjectList({ onOpen, onNew }: Props): ReactElement | null {
   const { t } = useWords();
   const [showsArchived, setShowsArchived] = useState(false);
-  const ids = useProjectsState(useShallow((state) => idsOf(state.projects, showsArchived)));
+  const ids = useProjectsState(useShallow((state) => listedIds(state.projects, showsArchived)));
   const isLoading = useProjectsState((state) => state.status === 'loading');
   const hasProjects = useProjectsState((state) => state.projects.length > 0);
   const hasHiddenData = useHasHiddenData();

@@ -1,3 +1,4 @@
+import { useNavigationState } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { Page } from '../../../components/Page';
@@ -5,6 +6,7 @@ import { OpenProjectProvider } from '../../context/OpenProjectContext';
 import { useWords } from '../../context/WordsContext';
 import { useOpenProject } from '../../hooks/useProject';
 import { HubTabs } from '../hub/HubTabs';
+import { HubVisit } from '../hub/HubVisit';
 import { StageChip } from '../hub/StageChip';
 import { StagePrompt } from '../hub/StagePrompt';
 import type { ScreenProps } from '../routes';
@@ -45,9 +47,12 @@ function Hub({ onBack, onEdit }: { onBack: () => void; onEdit: () => void }): Re
 
 export function HubScreen({ navigation, route }: ScreenProps<'Hub'>): ReactElement {
   const { projectId } = route.params;
+  const isOpen = useNavigationState(({ routes }) => routes.some(({ key }) => key === route.key));
   return (
-    <OpenProjectProvider id={projectId} whenMissing={<MissingProject onBack={navigation.goBack} />}>
-      <Hub onBack={navigation.goBack} onEdit={() => navigation.navigate('Form', { projectId })} />
-    </OpenProjectProvider>
+    <HubVisit openId={isOpen ? projectId : null}>
+      <OpenProjectProvider id={projectId} whenMissing={<MissingProject onBack={navigation.goBack} />}>
+        <Hub onBack={navigation.goBack} onEdit={() => navigation.navigate('Form', { projectId })} />
+      </OpenProjectProvider>
+    </HubVisit>
   );
 }
