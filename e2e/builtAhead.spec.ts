@@ -1,7 +1,15 @@
 import { expect } from '@playwright/test';
 import { sampleProject } from '../testing/sampleProject';
 import { test } from './fixtures';
-import { createProject, hesitate, startWithProjects, tap, VIEWPORTS, waitForPdfPreview } from './maker';
+import {
+  button,
+  createProject,
+  hesitate,
+  startWithProjects,
+  tap,
+  VIEWPORTS,
+  waitForPdfPreview,
+} from './maker';
 
 // The hub and its slowest tabs are built before they are asked for. None of that may show.
 
@@ -34,21 +42,24 @@ test('the list holds nothing of the hub, and a lower card opens as if it had bee
   expect(Math.hypot(opened.x - afresh.x, opened.y - afresh.y)).toBeLessThan(5);
 });
 
-test("after the browser's Back, the next project gets neither the last one's tab nor its draft", async ({
+test("after a jump back in history, the next project gets neither the last one's tab nor its draft", async ({
   page,
 }) => {
   await launch(page);
   await open(page, 'Kiku');
-  await tap(page, 'tab-audit');
-  await page.getByTestId('audit-input-edge-29').fill('abc');
-  await page.keyboard.press('Enter');
-  await expect(page.getByTestId('audit-row-edge-29').getByRole('alert')).toBeVisible();
-  await page.goBack();
+  await tap(page, 'tab-notes');
+  await button(page, 'Add note').click();
+  await page.getByRole('textbox', { name: 'Note' }).fill('For Kiku only');
+  await tap(page, 'project-edit');
+  await page.getByTestId('project-save').waitFor();
+  await page.evaluate(() => history.go(-2));
+  await tap(page, 'dialog-confirm');
+  await hesitate(page);
   await open(page, 'Hana');
   await expect(page.getByTestId('globe')).toBeVisible();
-  await tap(page, 'tab-audit');
-  await expect(page.getByTestId('audit-input-edge-29')).toHaveValue('57.5');
-  await expect(page.getByTestId('audit-row-edge-29').getByRole('alert')).toHaveCount(0);
+  await tap(page, 'tab-notes');
+  await expect(button(page, 'Add note')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Note' })).toHaveCount(0);
 });
 
 test('a tab fits a tablet that was turned while it waited', async ({ page }) => {

@@ -25,7 +25,7 @@ type Props = { openId: string | null; children: ReactNode };
 
 /**
  * Until a project is open, the hub is built in the background, and then serves whichever one is tapped. It serves
- * only that visit: a browser's Back hands a used hub back as a waiting one, with its drafts still in it.
+ * only that visit: a jump in a browser's history hands a used hub back as a waiting one, drafts and all.
  */
 export function HubVisit({ openId, children }: Props): ReactElement {
   const [visits, setVisits] = useState({ openId, ended: 0 });
