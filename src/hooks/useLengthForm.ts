@@ -3,6 +3,7 @@ import { useContext, useEffect, useState } from 'react';
 import { useForm, type FieldError, type UseFormReturn } from 'react-hook-form';
 import { AppState, Keyboard } from 'react-native';
 import { TypingContext } from '../context/OpenProjectContext';
+import { memoize } from '../utils/collections';
 import { beginLengthEdit, type LengthEdit, type LengthField } from '../utils/project/lengthEdit';
 
 /** A pause this long saves a value that looks whole, so that the last row needs no Next. */
@@ -35,6 +36,12 @@ function createLengthForm(form: UseFormReturn<Drafts>, setTyping: (isTyping: boo
   const { subscribe, getValues, setValue, setError, clearErrors, getFieldState } = form;
   let typing: Typing | null = null;
   const failed = new Map<string, Typing>();
+  // One subscription for the form, because the library goes through all of them for each digit.
+  const listenersOf = memoize<string | undefined, Set<() => void>>(() => new Set());
+  subscribe({
+    formState: { values: true, errors: true },
+    callback: ({ name }) => listenersOf(name).forEach((onChange) => onChange()),
+  });
 
   function forget(name?: string): void {
     for (const box of name ? [name] : Object.keys(getValues())) {
@@ -63,8 +70,10 @@ function createLengthForm(form: UseFormReturn<Drafts>, setTyping: (isTyping: boo
   return {
     draftOf: (name) => getValues(name),
     errorOf: (name) => getFieldState(name).error,
-    subscribe: (name, callback) =>
-      subscribe({ name, exact: true, formState: { values: true, errors: true }, callback }),
+    subscribe: (name, onChange) => {
+      listenersOf(name).add(onChange);
+      return () => void listenersOf(name).delete(onChange);
+    },
     type: (name, field, text) => {
       if (typing?.name !== name) void settle('finish');
       typing ??= { name, edit: beginLengthEdit(field) };

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { layout } from '../../../components/Layout';
 import { colors } from '../../../components/theme';
 import { useWords } from '../../context/WordsContext';
 
@@ -19,7 +20,7 @@ export function TabScene({ onBackToChecklist, children }: Props): ReactElement {
   const { t } = useWords();
   const isFocused = useIsFocused();
   return (
-    <View style={[styles.scene, !isFocused && AWAY]}>
+    <View style={[layout.fill, !isFocused && AWAY]}>
       {onBackToChecklist && isFocused && (
         <Button
           testID="checklist-return"
@@ -37,7 +38,5 @@ export function TabScene({ onBackToChecklist, children }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // The navigator turns pointer events off above a hidden scene, which would restyle all that is in it.
-  scene: { flex: 1, pointerEvents: 'auto' },
   wayBack: { justifyContent: 'flex-start', borderRadius: 0, backgroundColor: colors.indigoWash },
 });
