@@ -53,7 +53,7 @@ type Props = {
   /** Names a pane that may hold nothing focusable, so that a keyboard can still scroll it. */
   label?: string;
   isTight?: boolean;
-  /** When this changes, what was last revealed is brought into sight again. */
+  /** When this changes, what was last revealed is brought into sight again. False while the pane is hidden. */
   contentKey?: unknown;
 };
 
@@ -88,7 +88,10 @@ export function ScrollPane({ children, style, label, isTight, contentKey }: Prop
     };
   });
 
-  useEffect(() => pane.reveal(known.current.target), [pane, contentKey]);
+  useEffect(() => {
+    // Measuring a tab that has just been left would hold up the next one.
+    if (contentKey !== false) pane.reveal(known.current.target);
+  }, [pane, contentKey]);
 
   return (
     <ScrollView
