@@ -1,6 +1,7 @@
 import { createContext, useContext, useId, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { Box } from './Box';
 import { Button } from './Button';
 import { KeyboardAvoider } from './KeyboardAvoider';
 import { useKitLabels } from './KitLabels';
@@ -38,7 +39,7 @@ function DialogSheet({
   return (
     <KeyboardAvoider style={styles.scrim}>
       <SafeAreaView style={styles.centered}>
-        <View style={styles.sheet}>
+        <Box style={styles.sheet}>
           <ScrollPane>
             <Text variant="heading">{title}</Text>
             {message !== undefined && <Text>{message}</Text>}
@@ -56,7 +57,7 @@ function DialogSheet({
               />
             )}
           </Row>
-        </View>
+        </Box>
       </SafeAreaView>
     </KeyboardAvoider>
   );

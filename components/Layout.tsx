@@ -1,8 +1,9 @@
-import type { ReactElement, Ref } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { Box, type BoxProps } from './Box';
 import { colors, CORNER, READING_WIDTH, space } from './theme';
 
-type Props = ViewProps & { ref?: Ref<View>; gap?: keyof typeof space };
+type Props = BoxProps & { gap?: keyof typeof space };
 
 // A browser turns a registered style into a class once, and a plain object into inline CSS on every render.
 const gaps = StyleSheet.create(
@@ -10,7 +11,7 @@ const gaps = StyleSheet.create(
 );
 
 export const Stack = ({ gap = 'sm', style, ...rest }: Props): ReactElement => (
-  <View style={[gaps[gap], style]} {...rest} />
+  <Box style={[gaps[gap], style]} {...rest} />
 );
 
 /** With `wraps`, what does not fit goes to the next line. */
@@ -25,6 +26,8 @@ export const Card = ({ style, ...rest }: Props): ReactElement => (
 export const layout = StyleSheet.create({
   column: { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center', paddingHorizontal: space.lg },
   fill: { flex: 1 },
+  /** It holds its absolute children, and a browser need not paint it again when its neighbours change. */
+  layer: Platform.OS === 'web' ? { position: 'relative', zIndex: 0 } : {},
   row: { flexDirection: 'row', alignItems: 'center' },
   wraps: { flexWrap: 'wrap' },
   spread: { justifyContent: 'space-between' },

@@ -1,5 +1,6 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box, type BoxProps } from './Box';
 import { Input, type InputProps } from './Input';
 
 // These follow something that is kept outside React, so that a keystroke need not render whatever holds them.
@@ -12,12 +13,12 @@ export function LiveInput({ subscribe, readText, ...rest }: LiveInputProps): Rea
   return <Input value={useSyncExternalStore(subscribe, readText)} {...rest} />;
 }
 
-type LiveViewProps = ViewProps & { subscribe: Subscribe; readIsHidden: () => boolean };
+type LiveViewProps = BoxProps & { subscribe: Subscribe; readIsHidden: () => boolean };
 
 /** While it is hidden it keeps its room, so nothing is laid out anew. */
 export function LiveView({ subscribe, readIsHidden, style, ...rest }: LiveViewProps): ReactElement {
   const isHidden = useSyncExternalStore(subscribe, readIsHidden);
-  return <View aria-hidden={isHidden} style={[style, isHidden && styles.hidden]} {...rest} />;
+  return <Box aria-hidden={isHidden} style={[style, isHidden && styles.hidden]} {...rest} />;
 }
 
 const styles = StyleSheet.create({ hidden: { opacity: 0 } });

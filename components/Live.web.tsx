@@ -1,5 +1,6 @@
 import { useImperativeHandle, useLayoutEffect, useRef, type RefObject } from 'react';
-import { View, type TextInput } from 'react-native';
+import type { TextInput, View } from 'react-native';
+import { Box } from './Box';
 import { Input } from './Input';
 import type { LiveInput as NativeInput, LiveView as NativeView, Subscribe } from './Live';
 
@@ -28,5 +29,5 @@ export const LiveView: typeof NativeView = ({ subscribe, readIsHidden, ...rest }
   const view = useLiveElement<View & HTMLElement>(subscribe, ({ style }) => {
     style.visibility = readIsHidden() ? 'hidden' : '';
   });
-  return <View ref={view} {...rest} />;
+  return <Box ref={view} {...rest} />;
 };

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAlert } from './announce';
+import type { BoxProps } from './Box';
 import { Icon, TONE_ICONS } from './Icon';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
 import { CORNER, space, tones, type Tone } from './theme';
 
-type Props = ViewProps & { tone?: Tone; title: string; message?: string; isFixed?: boolean };
+type Props = BoxProps & { tone?: Tone; title: string; message?: string; isFixed?: boolean };
 
 export function Notice({
   tone = 'neutral',

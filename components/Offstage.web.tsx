@@ -1,5 +1,6 @@
 import { useEffect, useLayoutEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type View } from 'react-native';
+import { Box } from './Box';
 import { layout } from './Layout';
 import type { Offstage as NativeOffstage } from './Offstage';
 
@@ -25,10 +26,10 @@ export const Offstage: typeof NativeOffstage = ({ isAway, children }) => {
   }, [isAway, isFilled]);
   // React removes only the outer view, so it never misses the inner one.
   return (
-    <View style={layout.fill}>
-      <View ref={box} style={[StyleSheet.absoluteFill, isAway && UNSEEN]}>
+    <Box style={layout.fill}>
+      <Box ref={box} style={[StyleSheet.absoluteFill, isAway && UNSEEN]}>
         {children}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 };

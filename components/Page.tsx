@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { Box } from './Box';
 import { Button } from './Button';
 import { useKitLabels } from './KitLabels';
 import { layout, Row } from './Layout';
@@ -21,7 +22,7 @@ export function Page({ title, subtitle, onBack, actions, children }: Props): Rea
     <SafeAreaView style={styles.page}>
       <Row role="banner" gap="xs" style={[styles.header, !onBack && styles.indented]}>
         {onBack && <Button label={labels.back} icon="chevron-back" iconOnly kind="quiet" onPress={onBack} />}
-        <View style={layout.fill}>
+        <Box style={layout.fill}>
           <Text variant={subtitle ? 'heading' : 'title'} isFixed numberOfLines={1}>
             {title}
           </Text>
@@ -30,12 +31,12 @@ export function Page({ title, subtitle, onBack, actions, children }: Props): Rea
               {subtitle}
             </Text>
           )}
-        </View>
+        </Box>
         {actions}
       </Row>
-      <View role="main" style={layout.fill}>
+      <Box role="main" style={layout.fill}>
         {children}
-      </View>
+      </Box>
     </SafeAreaView>
   );
 }

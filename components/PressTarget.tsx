@@ -1,11 +1,11 @@
-import type { ReactElement, Ref } from 'react';
-import { Pressable, StyleSheet, type GestureResponderEvent, type View, type ViewProps } from 'react-native';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, type GestureResponderEvent } from 'react-native';
+import type { BoxProps } from './Box';
 
-export type PressTargetProps = ViewProps & {
+export type PressTargetProps = BoxProps & {
   /** A key may give no event. */
   onPress: (event?: GestureResponderEvent) => void;
   disabled?: boolean;
-  ref?: Ref<View>;
 };
 
 /** A view that can be pressed, and shows it. */

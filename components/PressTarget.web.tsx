@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from './Box';
 import type { PressTarget as NativeTarget } from './PressTarget';
 
 /** Pressable would render for the press, its end, the blur and the focus before a tap acts. The page's CSS shows the press. */
@@ -10,17 +11,16 @@ export const PressTarget: typeof NativeTarget = ({ onPress, disabled, style, ...
     if (!event.repeat) onPress();
   };
   return (
-    <View
-      aria-disabled={disabled}
+    <Box
       tabIndex={disabled ? -1 : 0}
       style={[!disabled && styles.enabled, style]}
-      {...(!disabled && { onClick: onPress, onKeyDown, dataSet: PRESSABLE })}
+      {...(disabled
+        ? { 'aria-disabled': true, disabled: rest.role === 'button' }
+        : { onClick: onPress, onKeyDown, 'data-pressable': true })}
       {...rest}
     />
   );
 };
-
-const PRESSABLE = { pressable: true };
 
 const styles = StyleSheet.create({
   enabled: { cursor: 'pointer', touchAction: 'manipulation', userSelect: 'none' } as object,

@@ -12,11 +12,12 @@ import {
   Platform,
   ScrollView,
   StyleSheet,
-  View,
   type HostInstance,
   type StyleProp,
   type ViewStyle,
+  type View,
 } from 'react-native';
+import { Box } from './Box';
 import { layout } from './Layout';
 import { space } from './theme';
 
@@ -103,13 +104,9 @@ export function ScrollPane({ children, style, label, isTight, contentKey }: Prop
       onLayout={() => pane.reveal(known.current.target)}
       {...(label && { role: 'group', 'aria-label': label, tabIndex: 0 })}
     >
-      <View
-        ref={content}
-        collapsable={false}
-        style={isTight ? styles.tight : [layout.column, styles.content]}
-      >
+      <Box ref={content} collapsable={false} style={isTight ? styles.tight : [layout.column, styles.content]}>
         <PaneContext value={pane}>{children}</PaneContext>
-      </View>
+      </Box>
     </ScrollView>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Box } from './Box';
 import { Text } from './Text';
 import { colors, CORNER, space } from './theme';
 import { Touchable } from './Touchable';
@@ -14,7 +15,7 @@ type Props<T> = {
 
 export function Segmented<T>({ label, options, value, onChange, style }: Props<T>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
+    <Box role="radiogroup" aria-label={label} style={[styles.group, style]}>
       {options.map((option) => {
         const isChosen = option.value === value;
         return (
@@ -36,7 +37,7 @@ export function Segmented<T>({ label, options, value, onChange, style }: Props<T
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from './Box';
 import { colors, ROUND } from './theme';
 
 type Props = { color?: string; size?: number };
 
 export const Swatch = ({ color = 'transparent', size = 20 }: Props): ReactElement => (
-  <View style={[styles.swatch, { width: size, height: size, backgroundColor: color }]} />
+  <Box style={[styles.swatch, { width: size, height: size, backgroundColor: color }]} />
 );
 
 const styles = StyleSheet.create({

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Icon, type IconName } from './Icon';
-import { ONE_LAYER } from './oneLayer';
 import { Text } from './Text';
 import { colors, CORNER, space } from './theme';
 import { Touchable } from './Touchable';
@@ -42,7 +41,6 @@ export function TabBar({ tabs, selected, isRail, onSelect }: Props): ReactElemen
   return (
     <ScrollView
       role="tablist"
-      {...ONE_LAYER}
       horizontal={!isRail}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, type TextStyle } from 'react-native';
+import { BareText, type BareTextProps } from './BareText';
 import { colors, FIXED_TEXT_SCALE, fonts, textSize } from './theme';
 
 const VARIANTS = {
@@ -38,9 +39,9 @@ const fixed = sheetFor(true);
 
 // Registered styles are much cheaper in a browser than inline ones.
 const inks = StyleSheet.create(Object.fromEntries(Object.values(colors).map((color) => [color, { color }])));
-const inkOf = (color: string): TextStyle => inks[color] ?? { color };
+export const inkOf = (color: string): TextStyle => inks[color] ?? { color };
 
-type Props = TextProps & {
+type Props = BareTextProps & {
   variant?: Variant;
   color?: string;
   /** For text that cannot be scrolled away, which grows less with the system's text size. */
@@ -49,7 +50,7 @@ type Props = TextProps & {
 
 export function Text({ variant = 'body', color, isFixed, style, ...rest }: Props): ReactElement {
   return (
-    <NativeText
+    <BareText
       role={variant === 'title' || variant === 'heading' ? 'heading' : undefined}
       maxFontSizeMultiplier={isFixed ? FIXED_TEXT_SCALE : undefined}
       style={[(isFixed ? fixed : scaling)[variant], color !== undefined && inkOf(color), style]}

@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAlert } from './announce';
+import { Box } from './Box';
 import { Button } from './Button';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -39,13 +40,13 @@ export function Toast({ toast, lift, isAtTop, onDone }: Props): ReactElement {
     return () => clearTimeout(timer);
   }, [toast]);
   return (
-    <View style={[styles.holder, isAtTop || !hasRoom ? { top: insets.top + space.xs } : { bottom }]}>
+    <Box style={[styles.holder, isAtTop || !hasRoom ? { top: insets.top + space.xs } : { bottom }]}>
       <Row testID="toast" role="alert" gap="md" style={styles.toast}>
-        <View style={styles.message}>
+        <Box style={styles.message}>
           <Text color={colors.white} isFixed>
             {message}
           </Text>
-        </View>
+        </Box>
         {action && (
           <Button
             key={message}
@@ -58,7 +59,7 @@ export function Toast({ toast, lift, isAtTop, onDone }: Props): ReactElement {
           />
         )}
       </Row>
-    </View>
+    </Box>
   );
 }
 

@@ -164,9 +164,9 @@ test('a control shows a press, and answers Enter and the space bar once each, un
   const [base, final] = ['map-base', 'map-final'].map((testId) => page.getByTestId(testId));
   await base.hover();
   await page.mouse.down();
-  await expect(base).toHaveCSS('opacity', '0.6');
+  await expect(base).toHaveCSS('background-image', /gradient/);
   await page.mouse.up();
-  await expect(base).toHaveCSS('opacity', '1');
+  await expect(base).toHaveCSS('background-image', 'none');
   await expect(button(page, 'Previous wrap')).toBeDisabled();
   await button(page, 'Previous wrap').click({ force: true });
   await expect(base).toBeChecked();

@@ -38,12 +38,33 @@
       svg text {
         text-rendering: geometricPrecision;
       }
-      [data-one-layer] * {
-        position: static;
-        z-index: auto;
+      /* The kit's elements start as React Native's do. With :where, any style of their own wins. */
+      :where(.box),
+      :where(.text) {
+        box-sizing: border-box;
+        margin: 0;
+        padding: 0;
+        border: 0 solid black;
+        background-color: transparent;
       }
+      :where(.box) {
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        align-content: flex-start;
+        align-items: stretch;
+        min-width: 0;
+        min-height: 0;
+      }
+      :where(.text) {
+        font: 14px system-ui;
+        text-align: start;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
+      /* A change of opacity would lay the page out twice for each tap. */
       [data-pressable]:active {
-        opacity: 0.6;
+        background-image: linear-gradient(#8c847547, #8c847547);
       }
       :focus-visible {
         outline: 3px solid #a06f10;

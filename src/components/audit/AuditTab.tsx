@@ -1,7 +1,8 @@
 import { useIsFocused, useRoute } from '@react-navigation/native';
-import { useDeferredValue, useEffect, useEffectEvent, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
+import { Box } from '../../../components/Box';
 import { layout, Stack } from '../../../components/Layout';
 import { ScrollPane, useRevealWhen } from '../../../components/ScrollPane';
 import { useKeyboardShown } from '../../../components/useKeyboardShown';
@@ -9,8 +10,8 @@ import { useWidthClass } from '../../../components/useWidthClass';
 import { useWords } from '../../context/WordsContext';
 import { findingsOf, useAdvice, type AdviceState } from '../../hooks/useAdvice';
 import { useAuditDesk, type AuditDesk } from '../../hooks/useAuditDesk';
-import { useIsVisited } from '../../hooks/useIsVisited';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
+import { useMountedChecks } from '../../hooks/useMountedChecks';
 import { useDivision } from '../../hooks/useProject';
 import { Legend } from '../globe/Legend';
 import type { TabParams, TabProps } from '../routes';
@@ -43,24 +44,27 @@ function FindingsAfterRows({ advice, desk }: { advice: AdviceState; desk: AuditD
   const isIdle = useStore(desk.state, (state) => state.inHand === null);
   const view = useRevealWhen(isIdle && advice.kind !== 'waiting', advice);
   return (
-    <View ref={view} collapsable={false}>
+    <Box ref={view} collapsable={false}>
       <Findings advice={advice} desk={desk} />
-    </View>
+    </Box>
   );
 }
 
-/** The rows out of sight follow the first visit, or come at once for a maker who is quicker than that. */
-function useIsWhole(desk: AuditDesk): boolean {
-  const hasBegun = useStore(desk.state, ({ isTyping, trail }) => isTyping || trail.length > 0);
-  return useDeferredValue(useIsVisited(), false) || hasBegun;
+function Rows({ desk, children }: { desk: AuditDesk; children: ReactNode }): ReactElement {
+  const isFocused = useIsFocused();
+  const mounted = useMountedChecks(desk);
+  return (
+    <ScrollPane style={layout.fill} contentKey={mounted && isFocused && mounted.length}>
+      <AuditForm desk={desk} mounted={mounted} />
+      {children}
+    </ScrollPane>
+  );
 }
 
 function DivisionAudit({ params }: { params: TabParams | undefined }): ReactElement {
   const { t } = useWords();
   const desk = useAuditDesk();
   const advice = useAdvice();
-  const isFocused = useIsFocused();
-  const isWhole = useIsWhole(desk);
   const { arrangement } = useArrangement();
   const { panes, hasFindingsPane } = ARRANGEMENTS[arrangement];
   const isWide = arrangement === 'wide';
@@ -71,12 +75,12 @@ function DivisionAudit({ params }: { params: TabParams | undefined }): ReactElem
   }, [params]);
 
   return (
-    <View style={layout.fill}>
-      <View style={[layout.fill, panes.both]}>
-        <View style={[OVERVIEW, panes.overview]}>
-          <View style={panes.globe}>
+    <Box style={layout.fill}>
+      <Box style={[layout.fill, panes.both]}>
+        <Box style={[layout.layer, OVERVIEW, panes.overview]}>
+          <Box style={panes.globe}>
             <AuditGlobe desk={desk} findings={findingsOf(advice)} />
-          </View>
+          </Box>
           <Stack gap={hasFindingsPane ? 'sm' : 'xs'} style={panes.words}>
             {isWide && findingsOf(advice).length < 2 && (
               <Legend
@@ -97,17 +101,16 @@ function DivisionAudit({ params }: { params: TabParams | undefined }): ReactElem
             {advice && arrangement === 'compact' && <FindingsButton advice={advice} desk={desk} />}
           </Stack>
           {advice && arrangement === 'short' && <FindingsButton advice={advice} desk={desk} isInCorner />}
-        </View>
-        <View style={layout.fill}>
-          <ScrollPane style={layout.fill} contentKey={isWhole ? 'whole' : isFocused}>
-            <AuditForm desk={desk} isWhole={isWhole} />
+        </Box>
+        <Box style={layout.fill}>
+          <Rows desk={desk}>
             {advice && !hasFindingsPane && <FindingsAfterRows advice={advice} desk={desk} />}
-          </ScrollPane>
+          </Rows>
           {isWide && <Keys desk={desk} />}
-        </View>
-      </View>
+        </Box>
+      </Box>
       {!isWide && <Keys desk={desk} />}
-    </View>
+    </Box>
   );
 }
 

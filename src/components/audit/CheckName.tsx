@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '../../../components/Box';
 import { Row, Stack } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { colors } from '../../../components/theme';
@@ -31,14 +32,14 @@ export function CheckName({ check, note, isFixed }: Props): ReactElement {
           <PinDot key={pin.label} pin={pin} size={DOT} />
         ))}
       </Stack>
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text variant={variant} isFixed={isFixed} numberOfLines={isFixed ? 1 : undefined}>
           {name}
         </Text>
         <Text variant="small" color={colors.muted} isFixed={isFixed}>
           {note}
         </Text>
-      </View>
+      </Box>
     </Row>
   );
 }

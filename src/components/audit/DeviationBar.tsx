@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '../../../components/Box';
 import { colors } from '../../../components/theme';
 import { clamp } from '../../utils/collections';
 
@@ -12,10 +13,10 @@ type Props = { deviationMm: number; toleranceMm: number; color: string };
 export function DeviationBar({ deviationMm, toleranceMm, color }: Props): ReactElement {
   const left = ((clamp(deviationMm / toleranceMm / 2, -1, 1) + 1) / 2) * (WIDTH - NEEDLE);
   return (
-    <View style={styles.track}>
-      <View style={styles.band} />
-      <View style={[styles.needle, { marginLeft: left, backgroundColor: color }]} />
-    </View>
+    <Box style={styles.track}>
+      <Box style={styles.band} />
+      <Box style={[styles.needle, { marginLeft: left, backgroundColor: color }]} />
+    </Box>
   );
 }
 

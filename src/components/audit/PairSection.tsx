@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
+import { Box } from '../../../components/Box';
 import { CheckRow } from '../../../components/CheckRow';
-import { Row, Stack } from '../../../components/Layout';
-import { ONE_LAYER } from '../../../components/oneLayer';
+import { layout, Row, Stack } from '../../../components/Layout';
 import { useRevealWhen } from '../../../components/ScrollPane';
 import { Text } from '../../../components/Text';
 import { colors, space } from '../../../components/theme';
@@ -33,7 +33,7 @@ function PairRow({
   const isConfirmed = useOpenProject((project) => auditOf(project).pairs[pairIndex]);
   const isInHand = useStore(desk.state, (state) => state.inHand === pairIndex);
   return (
-    <View style={[styles.row, isInHand && styles.inHand]}>
+    <Box style={[layout.layer, styles.row, isInHand && styles.inHand]}>
       <CheckRow
         ref={(box) => chain.register(pairIndex, box)}
         testID={`audit-pair-${pairIndex}`}
@@ -56,7 +56,7 @@ function PairRow({
           ))}
         </Row>
       </CheckRow>
-    </View>
+    </Box>
   );
 }
 
@@ -67,16 +67,16 @@ export function PairSection(props: Props): ReactElement {
   // The pairs come into sight together, so that none slides under a finger that is ticking them.
   const view = useRevealWhen(useStore(props.desk.state, ({ inHand }) => inHand !== null && isPair(inHand)));
   return (
-    <Stack ref={view} collapsable={false} gap="xs" {...ONE_LAYER}>
+    <Stack ref={view} collapsable={false} gap="xs">
       <Text variant="heading">{t('audit.pairs.title')}</Text>
       <Text variant="small" color={colors.muted}>
         {t('audit.pairs.how', { halfMm: baseLengths(division, circumferenceMm).pole })}
       </Text>
-      <View>
+      <Box>
         {division.oppositePairs.map((pair, pairIndex) => (
           <PairRow key={pairIndex} pair={pair} pairIndex={pairIndex} {...props} />
         ))}
-      </View>
+      </Box>
     </Stack>
   );
 }

@@ -1,6 +1,7 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
+import { Box } from '../../../components/Box';
 import { FieldError } from '../../../components/Field';
 import { LAYOUT_BOUNDARY } from '../../../components/layoutBoundary';
 import { LiveInput, LiveView } from '../../../components/Live';
@@ -10,14 +11,11 @@ import { useWords } from '../../context/WordsContext';
 import { boxNameOf, type AuditDesk } from '../../hooks/useAuditDesk';
 import type { FocusChain } from '../../hooks/useFocusChain';
 import { useLengthInput, type LengthInput } from '../../hooks/useLengthInput';
-import { useOpenEdit, useOpenProject } from '../../hooks/useProject';
+import { useOpenEdit } from '../../hooks/useProject';
 import type { Verdict } from '../../utils/audit/evaluate';
-import type { AuditRow } from '../../utils/divisions/definition';
 import { likelyMeaning, type Meaning } from '../../utils/length/likelyMeaning';
 import { parseLength } from '../../utils/length/parseLength';
 import type { Unit } from '../../utils/length/units';
-import { isRow } from '../../utils/project/checks';
-import { auditOf } from '../../utils/project/projectAudit';
 import { enterReading } from '../../utils/project/repair';
 import { isReading, readReading } from '../../utils/project/typedInput';
 import { rowName } from '../../utils/words/names';
@@ -25,18 +23,12 @@ import { FractionKeys } from '../length/FractionKeys';
 import { DidYouMean } from './DidYouMean';
 import { RowVerdict } from './RowVerdict';
 
-export type ReadingProps = { row: AuditRow; isLast: boolean; desk: AuditDesk; chain: FocusChain };
-
-function useVerdict(row: AuditRow): Verdict & { isOutdated: boolean } {
-  return useOpenProject((project) => {
-    const { verdicts } = auditOf(project);
-    // On a change of division this runs once more, for a row that is on its way out.
-    const verdict = verdicts.find((other) => other.row === row) ?? verdicts[0];
-    const isOutdated =
-      verdict.valueMm === null && project.measurements.some((saved) => saved.outdated && isRow(saved, row));
-    return { ...verdict, isOutdated };
-  });
-}
+export type ReadingProps = Verdict & {
+  isOutdated: boolean;
+  isLast: boolean;
+  desk: AuditDesk;
+  chain: FocusChain;
+};
 
 /** A figure with no unit of its own, which may have been meant in another. */
 function bareLength(text: string, unit: Unit): number | null {
@@ -51,11 +43,12 @@ function Fractions({ text, props }: LengthInput): ReactElement {
 }
 
 /** A row's box, and what is said of the reading in it. */
-export function ReadingBox({ row, isLast, desk, chain }: ReadingProps): ReactElement {
+export function ReadingBox(props: ReadingProps): ReactElement {
+  const { row, valueMm, expectedMm, deviationMm, limitMm, isOutlier, isOutdated, isLast, desk, chain } =
+    props;
   const words = useWords();
   const { t, unit } = words;
   const edit = useOpenEdit();
-  const { valueMm, expectedMm, deviationMm, limitMm, isOutlier, isOutdated } = useVerdict(row);
   const needsFractions = useStore(
     desk.state,
     (state) => unit === 'in' && state.isTyping && state.inHand === row,
@@ -85,7 +78,7 @@ export function ReadingBox({ row, isLast, desk, chain }: ReadingProps): ReactEle
 
   return (
     <>
-      <View style={styles.boundary}>
+      <Box style={styles.boundary}>
         <LiveInput
           ref={(box) => chain.register(row, box)}
           testID={`audit-input-${name}`}
@@ -115,7 +108,7 @@ export function ReadingBox({ row, isLast, desk, chain }: ReadingProps): ReactEle
             chain.next(row);
           }}
         />
-      </View>
+      </Box>
       <LiveView subscribe={subscribe} readIsHidden={readIsUnsaved} style={styles.verdict}>
         {deviationMm !== null && (
           <RowVerdict deviationMm={deviationMm} limitMm={limitMm} isOutlier={isOutlier} />
@@ -127,9 +120,9 @@ export function ReadingBox({ row, isLast, desk, chain }: ReadingProps): ReactEle
         )}
       </LiveView>
       {input.error !== undefined && (
-        <View style={styles.error}>
+        <Box style={styles.error}>
           <FieldError message={input.error} />
-        </View>
+        </Box>
       )}
       {meaning && !isRetyped && isReading(meaning.valueMm) && (
         <DidYouMean meaning={meaning} onAccept={() => accept(meaning)} />

@@ -1,32 +1,29 @@
-import type { ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
+import { Box } from '../../../components/Box';
 import { layout, Row } from '../../../components/Layout';
-import { ONE_LAYER } from '../../../components/oneLayer';
 import { useRevealWhen } from '../../../components/ScrollPane';
 import { colors, space, textWidth, TOUCH_TARGET } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
 import { useWords } from '../../context/WordsContext';
 import { boxNameOf } from '../../hooks/useAuditDesk';
-import { useOpenProject } from '../../hooks/useProject';
-import { lengthOf } from '../../utils/length/share';
 import { CheckName } from './CheckName';
 import { ReadingBox, type ReadingProps } from './ReadingBox';
 
-export function ReadingRow(props: ReadingProps): ReactElement {
-  const { row, desk } = props;
+/** The compiler does not memoise the items of a list. */
+export const ReadingRow = memo(function ReadingRow(props: ReadingProps): ReactElement {
+  const { row, expectedMm, desk } = props;
   const words = useWords();
-  const circumferenceMm = useOpenProject((project) => project.circumferenceMm);
   const isInHand = useStore(desk.state, (state) => state.inHand === row);
   const view = useRevealWhen(isInHand);
   return (
     <Row
       ref={view}
       wraps
-      {...ONE_LAYER}
       collapsable={false}
       testID={`audit-row-${boxNameOf(row)}`}
-      style={[layout.ruled, styles.row, isInHand && styles.inHand]}
+      style={[layout.layer, layout.ruled, styles.row, isInHand && styles.inHand]}
     >
       {/* The box beside it takes the row too, so a keyboard needs no stop here. */}
       <Touchable
@@ -38,15 +35,15 @@ export function ReadingRow(props: ReadingProps): ReactElement {
           desk.take(row);
         }}
       >
-        <CheckName check={row} note={words.length(lengthOf(row.share, circumferenceMm), 'fine')} />
+        <CheckName check={row} note={words.length(expectedMm, 'fine')} />
       </Touchable>
       <ReadingBox {...props} />
     </Row>
   );
-}
+});
 
 /** Keeps the place of a row that is yet to mount. */
-export const RowRoom = (): ReactElement => <View style={styles.room} />;
+export const RowRoom = (): ReactElement => <Box style={styles.room} />;
 
 const styles = StyleSheet.create({
   row: { paddingVertical: space.xs, paddingHorizontal: space.sm, marginHorizontal: -space.sm },

@@ -1,55 +1,65 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Box } from '../../../components/Box';
 import { layout, Row, Stack } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { colors } from '../../../components/theme';
 import { useWords } from '../../context/WordsContext';
 import type { AuditDesk } from '../../hooks/useAuditDesk';
 import type { FocusChain } from '../../hooks/useFocusChain';
-import { useDivision, useOpenProject } from '../../hooks/useProject';
-import type { AuditRow, RowKind } from '../../utils/divisions/definition';
-import { rowsOfKind } from '../../utils/divisions/rows';
-import { auditOf } from '../../utils/project/projectAudit';
+import { useDivision } from '../../hooks/useProject';
+import type { Section } from '../../utils/audit/evaluate';
+import type { RowKind } from '../../utils/divisions/definition';
+import type { Check } from '../../utils/project/checks';
 import { ReadingRow, RowRoom } from './ReadingRow';
 
-type Props = { kind: RowKind; isMounted: (row: AuditRow) => boolean; desk: AuditDesk; chain: FocusChain };
+type Props = Section & {
+  outdated: readonly Check[];
+  isMounted: (check: Check) => boolean;
+  desk: AuditDesk;
+  chain: FocusChain;
+};
 
-function Spread({ kind }: { kind: RowKind }): ReactElement {
+export function ReadingSection({
+  kind,
+  verdicts,
+  spreadMm,
+  outdated,
+  isMounted,
+  desk,
+  chain,
+}: Props): ReactElement {
   const { t } = useWords();
-  const spreadMm = useOpenProject(
-    (project) => auditOf(project).sections.find((section) => section.kind === kind)?.spreadMm ?? null,
-  );
-  const isOptional = !rowsOfKind(useDivision(), kind)[0]?.isRequired;
+  const { rows, wording } = useDivision();
+  const isOptional = !verdicts[0].row.isRequired;
   const notes = [isOptional && t('audit.optional'), spreadMm !== null && t('audit.spread', { spreadMm })];
-  return (
-    <Text variant="small" color={colors.muted}>
-      {notes.filter(Boolean).join(' · ')}
-    </Text>
-  );
-}
-
-export function ReadingSection({ kind, isMounted, desk, chain }: Props): ReactElement {
-  const { t } = useWords();
-  const division = useDivision();
-  const { rows, wording } = division;
   return (
     <Stack gap="xs">
       <Row wraps style={layout.spread}>
         <Text variant="heading">{t(`audit.section.${kind}.title`)}</Text>
-        <Spread kind={kind} />
+        <Text variant="small" color={colors.muted}>
+          {notes.filter(Boolean).join(' · ')}
+        </Text>
       </Row>
       <Text variant="small" color={colors.muted}>
         {t([`audit.how.${kind}_${wording}` as `audit.how.${RowKind}`, `audit.how.${kind}`])}
       </Text>
-      <View>
-        {rowsOfKind(division, kind).map((row) =>
+      <Box>
+        {verdicts.map(({ row, ...verdict }) =>
           isMounted(row) ? (
-            <ReadingRow key={row.index} row={row} isLast={row === rows.at(-1)} desk={desk} chain={chain} />
+            <ReadingRow
+              key={row.index}
+              row={row}
+              {...verdict}
+              isOutdated={outdated.includes(row)}
+              isLast={row === rows.at(-1)}
+              desk={desk}
+              chain={chain}
+            />
           ) : (
             <RowRoom key={row.index} />
           ),
         )}
-      </View>
+      </Box>
     </Stack>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import { Box } from '../../../components/Box';
 import { Text } from '../../../components/Text';
 import { colors } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
@@ -38,7 +39,7 @@ export function TapeKey({ valueMm, columns, onPress }: Props): ReactElement {
       style={[styles.key, cellStyle(columns)]}
       onPress={() => onPress(valueMm)}
     >
-      <View style={[styles.tick, isMajor && styles.longTick]} />
+      <Box style={[styles.tick, isMajor && styles.longTick]} />
       {unit === 'in' ? (
         <InchFigure figure={figure} />
       ) : (

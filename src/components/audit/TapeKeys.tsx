@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
+import { Box } from '../../../components/Box';
 import { Button } from '../../../components/Button';
 import { layout, Row } from '../../../components/Layout';
-import { ONE_LAYER } from '../../../components/oneLayer';
 import { useToastLift } from '../../../components/Overlays';
 import { Text } from '../../../components/Text';
 import { colors, space, TOUCH_TARGET } from '../../../components/theme';
@@ -41,9 +41,9 @@ function CheckTitle({ check }: { check: Check }): ReactElement {
     ? t('audit.keys.opposite')
     : t('audit.keys.expected', { expectedMm: lengthOf(check.share, circumferenceMm) });
   return (
-    <View testID="tape-row" aria-live="polite" style={styles.title}>
+    <Box testID="tape-row" aria-live="polite" style={styles.title}>
       <CheckName check={check} note={note} isFixed />
-    </View>
+    </Box>
   );
 }
 
@@ -107,7 +107,7 @@ export function TapeKeys({ desk, grid }: Props): ReactElement {
   if (check === null) return <Idle desk={desk} back={back} />;
 
   return (
-    <View role="group" aria-label={t('audit.keys.label')} style={styles.panel} {...ONE_LAYER}>
+    <Box role="group" aria-label={t('audit.keys.label')} style={[layout.layer, styles.panel]}>
       {hasTitle && (
         <Row>
           {back}
@@ -115,7 +115,7 @@ export function TapeKeys({ desk, grid }: Props): ReactElement {
           {skip}
         </Row>
       )}
-      <View style={[styles.keys, { height: rows * rowHeight }]}>
+      <Box style={[styles.keys, { height: rows * rowHeight }]}>
         {!hasTitle && back}
         {isPair(check) ? (
           <Button
@@ -138,8 +138,8 @@ export function TapeKeys({ desk, grid }: Props): ReactElement {
           ).map((valueMm, at) => <TapeKey key={at} valueMm={valueMm} columns={columns} onPress={enter} />)
         )}
         {!hasTitle && skip}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

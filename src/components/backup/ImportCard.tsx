@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from '../../../components/Box';
 import { Button } from '../../../components/Button';
 import { Card, layout } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
@@ -15,9 +15,9 @@ import { ImportPreview } from './ImportPreview';
 function Revealed({ children }: { children: ReactNode }): ReactElement {
   const view = useRevealWhen(true);
   return (
-    <View ref={view} collapsable={false}>
+    <Box ref={view} collapsable={false}>
       {children}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useDeferredValue, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '../../../components/Box';
 import { layout } from '../../../components/Layout';
 import { ScrollPane } from '../../../components/ScrollPane';
 import { colors } from '../../../components/theme';
@@ -28,8 +29,8 @@ function BallChecklist({ circumferenceMm }: { circumferenceMm: number }): ReactE
   const open = ({ tab, ...params }: StepLink): void =>
     navigation.navigate(tab, { fromChecklist: true, ...params });
   return (
-    <View style={[layout.fill, isBeside && styles.sideBySide]}>
-      <View style={isBeside ? layout.fill : styles.above}>
+    <Box style={[layout.fill, isBeside && styles.sideBySide]}>
+      <Box style={isBeside ? layout.fill : styles.above}>
         <StepGlobe
           division={division}
           circumferenceMm={circumferenceMm}
@@ -37,8 +38,8 @@ function BallChecklist({ circumferenceMm }: { circumferenceMm: number }): ReactE
           wrap={wrapOnBall}
           isCramped={isCramped}
         />
-      </View>
-      <View style={[styles.panel, isBeside ? styles.side : styles.below]}>
+      </Box>
+      <Box style={[styles.panel, isBeside ? styles.side : styles.below]}>
         <Progress
           done={states.filter(({ isDone }) => isDone).length}
           total={states.length}
@@ -53,7 +54,7 @@ function BallChecklist({ circumferenceMm }: { circumferenceMm: number }): ReactE
               onUntick={dropOldTicks}
             />
           )}
-          <View>
+          <Box>
             {states.map((state) => {
               const isInHand = state.step === focus?.step;
               return (
@@ -72,10 +73,10 @@ function BallChecklist({ circumferenceMm }: { circumferenceMm: number }): ReactE
                 />
               );
             })}
-          </View>
+          </Box>
         </ScrollPane>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '../../../components/Box';
 import { Icon, TONE_ICONS } from '../../../components/Icon';
 import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
@@ -11,17 +12,17 @@ type Props = { done: number; total: number; isCramped: boolean };
 export function Progress({ done, total, isCramped }: Props): ReactElement {
   const { t } = useWords();
   return (
-    <View>
+    <Box>
       <Row style={[styles.count, isCramped && styles.snug]}>
         <Text testID="checklist-count" variant={isCramped ? 'strong' : 'heading'} aria-live="polite" isFixed>
           {t('steps.count', { done, total })}
         </Text>
         {done === total && <Icon name={TONE_ICONS.pass} color={colors.pass} />}
       </Row>
-      <View style={styles.track}>
-        <View style={[styles.bar, { width: `${(100 * done) / total}%` }]} />
-      </View>
-    </View>
+      <Box style={styles.track}>
+        <Box style={[styles.bar, { width: `${(100 * done) / total}%` }]} />
+      </Box>
+    </Box>
   );
 }
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '../../../components/Box';
 import { layout } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { space } from '../../../components/theme';
@@ -39,7 +40,7 @@ export function StepGlobe({ division, circumferenceMm, step, wrap, isCramped }: 
           {name ? t('steps.numbered', name) : t('steps.finished')}
         </Text>
       )}
-      <View style={layout.fill}>
+      <Box style={[layout.fill, layout.layer]}>
         <Globe
           testID="checklist-globe"
           scene={focus ? stepScene(division, focus, circumferenceMm) : finishedScene(division)}
@@ -52,7 +53,7 @@ export function StepGlobe({ division, circumferenceMm, step, wrap, isCramped }: 
           isCramped={isCramped}
           onReset={() => camera.face(viewpoint)}
         />
-      </View>
+      </Box>
     </>
   );
 }

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '../../../components/Box';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
+import { layout } from '../../../components/Layout';
 import { useRevealWhen } from '../../../components/ScrollPane';
 import { Text } from '../../../components/Text';
 import { colors, space, TOUCH_TARGET } from '../../../components/theme';
@@ -38,7 +40,7 @@ export function StepRow(props: Props): ReactElement {
   const { title, text } = describeStep(step, division, circumferenceMm, words);
   const isOpen = isInHand || !isDone;
   return (
-    <View ref={row} collapsable={false} style={[styles.step, isInHand && styles.inHand]}>
+    <Box ref={row} collapsable={false} style={[layout.layer, styles.step, isInHand && styles.inHand]}>
       <Touchable
         role="checkbox"
         aria-checked={isDone}
@@ -51,7 +53,7 @@ export function StepRow(props: Props): ReactElement {
           color={isDone ? colors.pass : colors.muted}
           size={BOX}
         />
-        <View style={styles.words}>
+        <Box style={styles.words}>
           <Text
             variant={isOpen ? 'strong' : 'body'}
             color={isOpen ? colors.ink : colors.muted}
@@ -69,7 +71,7 @@ export function StepRow(props: Props): ReactElement {
               {text}
             </Text>
           )}
-        </View>
+        </Box>
       </Touchable>
       <Button
         label={t('steps.show', { number })}
@@ -89,7 +91,7 @@ export function StepRow(props: Props): ReactElement {
           onOpen={onOpen}
         />
       )}
-    </View>
+    </Box>
   );
 }
 

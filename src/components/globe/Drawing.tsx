@@ -1,6 +1,7 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import Svg from 'react-native-svg';
+import { Box } from '../../../components/Box';
 import { clamp } from '../../utils/collections';
 import type { GlobeCamera } from '../../utils/globe/camera';
 import { drawScene } from '../../utils/globe/drawScene';
@@ -28,7 +29,7 @@ export function Drawing({ scene, tags, camera, size, paint }: Props): ReactEleme
   const radius = ballRadiusOf(size, view.zoom);
   const weight = clamp(radius / FULL_RADIUS, 0.6, 1);
   return (
-    <View aria-hidden style={styles.drawing}>
+    <Box aria-hidden style={styles.drawing}>
       <Ball {...size} radius={radius} color={paint.ball} />
       <Svg
         {...size}
@@ -43,21 +44,21 @@ export function Drawing({ scene, tags, camera, size, paint }: Props): ReactEleme
         ))}
       </Svg>
       {markers.map(({ marker, x, y, ...placing }) => (
-        <View key={marker.label} style={[placing.hasLabel ? styles.labelled : styles.bare, at({ x, y })]}>
+        <Box key={marker.label} style={[placing.hasLabel ? styles.labelled : styles.bare, at({ x, y })]}>
           <PinHead {...marker} {...placing} />
-        </View>
+        </Box>
       ))}
       {placedTags.map((tag) => (
-        <View key={tag.order} style={[styles.labelled, at(tag)]}>
+        <Box key={tag.order} style={[styles.labelled, at(tag)]}>
           <TagLabel {...tag} />
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }
 
 const styles = StyleSheet.create({
-  drawing: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  drawing: { position: 'absolute', inset: 0, zIndex: 0, pointerEvents: 'none' },
   bare: { position: 'absolute', left: 0, top: 0 },
   labelled: { position: 'absolute', left: 0, top: 0, zIndex: 1 },
 });

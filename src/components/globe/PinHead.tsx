@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '../../../components/Box';
 import { colors, CORNER } from '../../../components/theme';
 import { BARE_SIZE, FRAME, type Plate } from '../../utils/globe/labels';
 import type { Marker } from '../../utils/globe/scene';
@@ -24,19 +25,19 @@ export function PinHead(props: Props): ReactElement {
     ? { backgroundColor: head, borderColor: ink }
     : [styles.faint, isBehind && styles.behind, { backgroundColor: head + TINT }];
   if (!hasLabel)
-    return <View style={[pill(BARE_SIZE, BARE_SIZE), styles.bare, surface, !isSolid && styles.backing]} />;
+    return <Box style={[pill(BARE_SIZE, BARE_SIZE), styles.bare, surface, !isSolid && styles.backing]} />;
   return (
     <>
       {selection && (
-        <View style={[pill(width + 2 * FRAME, height + 2 * FRAME), styles.frame, styles[selection]]} />
+        <Box style={[pill(width + 2 * FRAME, height + 2 * FRAME), styles.frame, styles[selection]]} />
       )}
       {isHighlighted && (
-        <View style={[pill(width + 2 * HALO, height + 2 * HALO), styles.halo, isBehind && styles.farHalo]} />
+        <Box style={[pill(width + 2 * HALO, height + 2 * HALO), styles.halo, isBehind && styles.farHalo]} />
       )}
-      {!isSolid && <View style={[pill(width, height), styles.backing]} />}
-      <View style={[pill(width, height), styles.head, surface]}>
+      {!isSolid && <Box style={[pill(width, height), styles.backing]} />}
+      <Box style={[pill(width, height), styles.head, surface]}>
         <PillText text={label} fontSize={props.fontSize} color={isSolid ? ink : colors.ink} />
-      </View>
+      </Box>
     </>
   );
 }

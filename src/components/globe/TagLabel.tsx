@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '../../../components/Box';
 import { colors } from '../../../components/theme';
 import type { Plate, WrittenTag } from '../../utils/globe/labels';
 import { pill, PillText } from './pill';
@@ -7,9 +8,9 @@ import { pill, PillText } from './pill';
 type Props = Plate & Pick<WrittenTag, 'text' | 'look'>;
 
 export const TagLabel = ({ text, look, width, height, fontSize }: Props): ReactElement => (
-  <View style={[pill(width, height), styles[look]]}>
+  <Box style={[pill(width, height), styles[look]]}>
     <PillText text={text} fontSize={fontSize} color={look === 'line' ? colors.indigo : colors.ink} />
-  </View>
+  </Box>
 );
 
 const styles = StyleSheet.create({

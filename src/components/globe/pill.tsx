@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text as NativeText, type ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import { BareText } from '../../../components/BareText';
 import { fonts, ROUND } from '../../../components/theme';
 
 /** A round-ended box, centered on its parent's origin. */
@@ -12,9 +13,9 @@ type Props = { text: string; fontSize: number; color: string };
 
 /** Its room is worked out beforehand, so it does not follow the system's text size. */
 export const PillText = ({ text, fontSize, color }: Props): ReactElement => (
-  <NativeText allowFontScaling={false} style={[styles.text, { color, fontSize }]}>
+  <BareText allowFontScaling={false} style={[styles.text, { color, fontSize }]}>
     {text}
-  </NativeText>
+  </BareText>
 );
 
 const styles = StyleSheet.create({

@@ -1,10 +1,11 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { startTransition, useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { TabBar } from '../../../components/TabBar';
 import { useWidthClass } from '../../../components/useWidthClass';
 import { useWords } from '../../context/WordsContext';
+import { useCountUp } from '../../hooks/useCountUp';
 import { AuditTab } from '../audit/AuditTab';
 import { ChecklistTab } from '../checklist/ChecklistTab';
 import { MapTab } from '../map/MapTab';
@@ -28,16 +29,6 @@ const TABS = {
 /** These take longest to mount. The likeliest to be opened comes first. */
 const MADE_READY: readonly TabName[] = ['audit', 'checklist', 'strip'];
 
-/** They render in the background one at a time, because a tap throws away whatever has not been committed. */
-function useMadeReady(): readonly TabName[] {
-  const isOpen = useIsFocused();
-  const [count, setCount] = useState(0);
-  useEffect(() => {
-    if (isOpen && count < MADE_READY.length) startTransition(() => setCount(count + 1));
-  }, [isOpen, count]);
-  return MADE_READY.slice(0, count);
-}
-
 const Tabs = createBottomTabNavigator<Record<TabName, TabParams | undefined>>();
 
 function HubTabBar({ state, navigation, isRail }: BottomTabBarProps & { isRail: boolean }): ReactElement {
@@ -57,7 +48,7 @@ function HubTabBar({ state, navigation, isRail }: BottomTabBarProps & { isRail: 
 
 export function HubTabs(): ReactElement {
   const isRail = useWidthClass() !== 'compact';
-  const madeReady = useMadeReady();
+  const madeReady = MADE_READY.slice(0, useCountUp(MADE_READY.length, useIsFocused()));
   return (
     <Tabs.Navigator
       backBehavior="none"

@@ -1,5 +1,6 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type View } from 'react-native';
+import { Box } from '../../../components/Box';
 import { Stack } from '../../../components/Layout';
 import { useReveal } from '../../../components/ScrollPane';
 import { Text } from '../../../components/Text';
@@ -43,8 +44,8 @@ export function MapPanel({
   }, [selection, reveal]);
 
   return (
-    <View style={[styles.columns, isCramped && styles.cramped]}>
-      <View style={styles.column}>
+    <Box style={[styles.columns, isCramped && styles.cramped]}>
+      <Box style={styles.column}>
         <PinList
           division={division}
           isBase={stage === 'base'}
@@ -52,17 +53,17 @@ export function MapPanel({
           isOneLine={isCramped}
           onSelect={turnTo}
         />
-      </View>
+      </Box>
       <Stack gap={isCramped ? 'sm' : 'lg'} style={styles.column}>
         {selection && (
-          <View ref={details} collapsable={false}>
+          <Box ref={details} collapsable={false}>
             <PinDetails
               pin={selection.pin}
               division={division}
               circumferenceMm={circumferenceMm}
               onTurnTo={turnTo}
             />
-          </View>
+          </Box>
         )}
         <Stack testID="map-legend" gap="xs">
           <Text variant="heading">{title}</Text>
@@ -70,7 +71,7 @@ export function MapPanel({
           {note !== undefined && <Text variant="small">{note}</Text>}
         </Stack>
       </Stack>
-    </View>
+    </Box>
   );
 }
 

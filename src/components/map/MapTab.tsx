@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '../../../components/Box';
 import { layout } from '../../../components/Layout';
 import { ScrollPane } from '../../../components/ScrollPane';
 import { Segmented } from '../../../components/Segmented';
@@ -32,8 +33,8 @@ export function MapTab(): ReactElement {
   const paint = shown ? paintOf(shown) : PLAIN_PAINT;
   const { isBeside, isCramped } = useGlobeLayout();
   return (
-    <View style={[layout.fill, isBeside && styles.sideBySide]}>
-      <View style={layout.fill}>
+    <Box style={[layout.fill, isBeside && styles.sideBySide]}>
+      <Box style={layout.fill}>
         {division.isCombination && (
           <Segmented
             label={t('map.modes')}
@@ -43,7 +44,7 @@ export function MapTab(): ReactElement {
             style={[styles.switch, isCramped && styles.snug]}
           />
         )}
-        <View style={layout.fill}>
+        <Box style={[layout.fill, layout.layer]}>
           <Globe
             testID="globe"
             scene={mapScene(division, stage, circumferenceMm, selection?.pin ?? null)}
@@ -54,9 +55,9 @@ export function MapTab(): ReactElement {
           />
           {isChosen && <ColorwaySwitch isOn={shown !== null} isCramped={isCramped} onChange={show} />}
           <GlobeControls camera={camera} hasZoom={!(isCramped && isBeside)} isCramped={isCramped} />
-        </View>
-      </View>
-      <View style={[styles.panel, isBeside ? styles.side : styles.below]}>
+        </Box>
+      </Box>
+      <Box style={[styles.panel, isBeside ? styles.side : styles.below]}>
         {division.isCombination && (
           <WrapStepper wraps={division.addedWraps} stage={stage} onChange={showStage} />
         )}
@@ -71,8 +72,8 @@ export function MapTab(): ReactElement {
             isCramped={isCramped}
           />
         </ScrollPane>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Box } from '../../../components/Box';
 import { Button } from '../../../components/Button';
 import { layout, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
@@ -25,7 +25,7 @@ export function PinDetails({ pin, division, circumferenceMm, onTurnTo }: Props):
     neighbours.filter((other) => shownTo(other) === shown),
   );
   return (
-    <View testID="center-details" aria-live="polite">
+    <Box testID="center-details" aria-live="polite">
       <Row wraps style={layout.spread}>
         <Row>
           <PinDot pin={pin} size={22} />
@@ -50,6 +50,6 @@ export function PinDetails({ pin, division, circumferenceMm, onTurnTo }: Props):
           })}
         </Text>
       ))}
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { announce } from '../../../components/announce';
+import { Box } from '../../../components/Box';
 import { Button } from '../../../components/Button';
 import { layout, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
@@ -34,20 +35,20 @@ export function WrapStepper({ wraps, stage, onChange }: Props): ReactElement {
         disabled={stage === 'base'}
         onPress={() => go(previous)}
       />
-      <View testID="wrap-step" aria-live="polite" style={layout.fill}>
+      <Box testID="wrap-step" aria-live="polite" style={layout.fill}>
         {typeof stage === 'number' ? (
-          <View accessible role="img" aria-label={spoken(stage)}>
+          <Box accessible role="img" aria-label={spoken(stage)}>
             <Text variant="strong" isFixed style={styles.text}>
               {t('map.wrapNumber', { number: stage + 1, wraps: count })}
             </Text>
             <WrapRoute wrap={wraps[stage]} isFixed />
-          </View>
+          </Box>
         ) : (
           <Text variant="label" isFixed style={styles.text}>
             {t('map.stepThrough', { wraps: count })}
           </Text>
         )}
-      </View>
+      </Box>
       <Button
         label={t('map.nextWrap')}
         icon="chevron-forward"

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '../../../components/Box';
 import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { colors, CORNER, space } from '../../../components/theme';
@@ -46,14 +47,14 @@ function ObiPositions({ division, circumferenceMm }: Props): ReactElement {
       <Text variant="label">{t('measurements.positions', { unit })}</Text>
       <Row wraps testID="bench-positions">
         {division.obiPins.slice(1).map(({ label }, at) => (
-          <View key={label} accessible style={styles.position}>
+          <Box key={label} accessible style={styles.position}>
             <Text variant="small" color={colors.muted}>
               {label}
             </Text>
             <Text variant="title" role="none">
               {length(positions[at + 1], 'tapeFigure')}
             </Text>
-          </View>
+          </Box>
         ))}
       </Row>
     </>
@@ -67,7 +68,7 @@ export function LengthTable(props: Props): ReactElement {
   const thread = markingThread(division, circumferenceMm);
   const threadNote = division.temporaryCircles.length > 0 ? 'threadNoteWithObi' : 'threadNote';
   return (
-    <View>
+    <Box>
       <CenterToCenter {...props} />
       <LengthValue
         testID="bench-pole"
@@ -100,7 +101,7 @@ export function LengthTable(props: Props): ReactElement {
         length={thread.length}
         lengthStyle="thread"
       />
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '../../../components/Box';
 import { layout, Row, Stack } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { colors, space } from '../../../components/theme';
@@ -21,12 +22,12 @@ export function LengthValue({ label, note, length, lengthStyle, testID, children
   return (
     <Stack style={[layout.ruled, styles.row]}>
       <Row wraps style={layout.spread}>
-        <View style={styles.words}>
+        <Box style={styles.words}>
           <Text variant="strong">{label}</Text>
           <Text variant="small" color={colors.muted}>
             {note}
           </Text>
-        </View>
+        </Box>
         <Text testID={testID} variant="value">
           {words.length(length, lengthStyle)}
         </Text>

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Box } from '../../../components/Box';
 import { Dialog } from '../../../components/Dialog';
 import { Field } from '../../../components/Field';
 import { layout, Row } from '../../../components/Layout';
@@ -54,7 +54,7 @@ export function SlotDialog({ slotKey, slots, onTry, save, onClose }: Props): Rea
       onCancel={onClose}
     >
       <Row gap="md">
-        <View style={layout.fill}>
+        <Box style={layout.fill}>
           <Field
             label={t('palette.hex')}
             autoCapitalize="characters"
@@ -63,12 +63,12 @@ export function SlotDialog({ slotKey, slots, onTry, save, onClose }: Props): Rea
             {...field}
             onChangeText={onType}
           />
-        </View>
+        </Box>
         <ColorwayPicture slots={slots} size={120} />
       </Row>
-      <View testID="color-picker" style={{ minHeight: PICKER_HEIGHT }}>
+      <Box testID="color-picker" style={{ minHeight: PICKER_HEIGHT }}>
         {picker && <picker.Picker key={start.count} start={start.hex} onPick={onPick} />}
-      </View>
+      </Box>
     </Dialog>
   );
 }

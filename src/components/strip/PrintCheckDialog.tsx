@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Box } from '../../../components/Box';
 import { Dialog } from '../../../components/Dialog';
 import { Field } from '../../../components/Field';
 import { Stack } from '../../../components/Layout';
@@ -25,7 +25,7 @@ function Outcome({
   const view = useRevealWhen(verdict !== null && isSubmitted);
   if (!hasNotice) return null;
   return (
-    <View ref={view} collapsable={false}>
+    <Box ref={view} collapsable={false}>
       {needsStamp && <Notice role="alert" title={t('strip.check.chooseSheet')} />}
       {stamp === 'other' && <Notice role="alert" tone="caution" title={t('strip.check.olderSheet')} />}
       {verdict && (
@@ -37,7 +37,7 @@ function Outcome({
           message={verdict.detail}
         />
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Box } from '../../../components/Box';
 import { layout } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { ScrollPane } from '../../../components/ScrollPane';
@@ -33,7 +34,7 @@ export function StripTab(): ReactElement {
   const isLow = height < LEAST_STACKED_HEIGHT && width > height;
   const isCompact = useWidthClass() === 'compact';
   return (
-    <View style={[layout.fill, isLow && styles.sideBySide]}>
+    <Box style={[layout.fill, isLow && styles.sideBySide]}>
       {/* One pane in both layouts, so that an open dialog outlives a turn of the device or its keyboard. */}
       <ScrollPane isTight style={[styles.notices, isLow ? styles.beside : styles.above]}>
         <CalibrationNotice paper={paper} {...correction} />
@@ -41,14 +42,14 @@ export function StripTab(): ReactElement {
           <Notice role="alert" tone="fail" title={t('strip.nameLost')} isFixed />
         )}
       </ScrollPane>
-      <View style={layout.fill}>
-        <View style={styles.covered}>
+      <Box style={layout.fill}>
+        <Box style={styles.covered}>
           {isFocused && drawing && <TextCanvas key={drawing.widthEms} drawing={drawing} />}
           <SheetPreview sheet={sheetPdf.sheet} pdf={sheetPdf.pdf} />
-        </View>
+        </Box>
         <SheetActions {...stripExport} isCorrected={correction.scale !== 1} isNarrow={isCompact || isLow} />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
