@@ -14,6 +14,8 @@ const LEFT_OUT = [
 ];
 
 config.resolver.resolveRequest = (context, name, platform) => {
+  if (platform === 'web' && name === 'react-native-screens' && /bottom-tabs/.test(context.originModulePath))
+    return { type: 'sourceFile', filePath: require.resolve('./src/components/hub/browserScreens.tsx') };
   const isLeftOut = LEFT_OUT.some(
     ([importer, module, only = platform]) =>
       only === platform && module.test(name) && importer.test(context.originModulePath),
