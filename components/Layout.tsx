@@ -28,6 +28,8 @@ export const layout = StyleSheet.create({
   fill: { flex: 1 },
   /** It holds its absolute children, and a browser need not paint it again when its neighbours change. */
   layer: Platform.OS === 'web' ? { position: 'relative', zIndex: 0 } : {},
+  /** For a long column with no gap. As a flex box, a browser would lay out every item when one changes. */
+  list: (Platform.OS === 'web' ? { display: 'block' } : {}) as object,
   row: { flexDirection: 'row', alignItems: 'center' },
   wraps: { flexWrap: 'wrap' },
   spread: { justifyContent: 'space-between' },

@@ -47,6 +47,7 @@ export function useRevealWhen(isWanted: boolean, content?: unknown): RefObject<V
 
 /** Enough to show the next row, or a field's error, too. */
 const MARGIN = 72;
+const isWeb = Platform.OS === 'web';
 
 type Props = {
   children: ReactNode;
@@ -66,7 +67,7 @@ export function ScrollPane({ children, style, label, isTight, contentKey }: Prop
   const [pane] = useState((): Pane => {
     // A browser reports a scroll a frame late, but can be asked.
     const offsetNow = (): number =>
-      Platform.OS === 'web' ? (scroller.current?.getScrollableNode()?.scrollTop ?? 0) : known.current.offset;
+      isWeb ? (scroller.current?.getScrollableNode()?.scrollTop ?? 0) : known.current.offset;
     return {
       scrollState: () => ({ pane: known, byHand: offsetNow() - known.current.byItself }),
       reveal: (target) => {
@@ -100,7 +101,7 @@ export function ScrollPane({ children, style, label, isTight, contentKey }: Prop
       style={style}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
-      onScroll={(event) => (known.current.offset = event.nativeEvent.contentOffset.y)}
+      onScroll={isWeb ? undefined : (event) => (known.current.offset = event.nativeEvent.contentOffset.y)}
       onLayout={() => pane.reveal(known.current.target)}
       {...(label && { role: 'group', 'aria-label': label, tabIndex: 0 })}
     >

@@ -72,7 +72,7 @@ export function PairSection(props: Props): ReactElement {
       <Text variant="small" color={colors.muted}>
         {t('audit.pairs.how', { halfMm: baseLengths(division, circumferenceMm).pole })}
       </Text>
-      <Box>
+      <Box style={layout.list}>
         {division.oppositePairs.map((pair, pairIndex) => (
           <PairRow key={pairIndex} pair={pair} pairIndex={pairIndex} {...props} />
         ))}

@@ -43,7 +43,7 @@ export function ReadingSection({
       <Text variant="small" color={colors.muted}>
         {t([`audit.how.${kind}_${wording}` as `audit.how.${RowKind}`, `audit.how.${kind}`])}
       </Text>
-      <Box>
+      <Box style={layout.list}>
         {verdicts.map(({ row, ...verdict }) =>
           isMounted(row) ? (
             <ReadingRow

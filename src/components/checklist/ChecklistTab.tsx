@@ -54,7 +54,7 @@ function BallChecklist({ circumferenceMm }: { circumferenceMm: number }): ReactE
               onUntick={dropOldTicks}
             />
           )}
-          <Box>
+          <Box style={layout.list}>
             {states.map((state) => {
               const isInHand = state.step === focus?.step;
               return (

@@ -27,16 +27,19 @@ const NUDGE_ANGLE = Math.PI / 9;
 export function createGlobeCamera(viewpoint: Vector = HOME_POINT): GlobeCamera {
   let target: GlobeView = { orientation: facing(viewpoint), zoom: 1 };
   const shown = createStore(() => target);
-  let glide: { from: GlobeView; startedAt: number } | null = null;
+  let glide: { from: GlobeView; startedAt?: number } | null = null;
   let frame: number | null = null;
   let isMotionReduced = false;
 
   function onFrame(): void {
-    const share = glide ? (performance.now() - glide.startedAt) / GLIDE_MS : 1;
+    // A glide starts with its first frame, so the render that asked for it neither eats into it nor is drawn twice.
+    const now = performance.now();
+    const share = glide ? (now - (glide.startedAt ??= now)) / GLIDE_MS : 1;
     if (glide && share < 1) {
       const eased = 1 - (1 - share) ** 3;
       const { orientation, zoom } = glide.from;
       frame = requestAnimationFrame(onFrame);
+      if (share === 0) return;
       shown.setState({
         orientation: blend(orientation, target.orientation, eased),
         zoom: zoom + (target.zoom - zoom) * eased,
@@ -51,7 +54,7 @@ export function createGlobeCamera(viewpoint: Vector = HOME_POINT): GlobeCamera {
     // A glide to where the ball already is would redraw it twenty times for nothing.
     if (isGlide && view.zoom === target.zoom && shallow(view.orientation, target.orientation)) return;
     target = view;
-    glide = isGlide && !isMotionReduced ? { from: shown.getState(), startedAt: performance.now() } : null;
+    glide = isGlide && !isMotionReduced ? { from: shown.getState() } : null;
     frame ??= requestAnimationFrame(onFrame);
   }
 
