@@ -1,4 +1,12 @@
-import { startTransition, useEffect, useEffectEvent, useLayoutEffect, useState, type RefObject } from 'react';
+import {
+  startTransition,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type RefObject,
+} from 'react';
 import type { LayoutChangeEvent, View } from 'react-native';
 
 type Size = { readonly width: number; readonly height: number };
@@ -23,10 +31,11 @@ export function useSize(
     // eslint-disable-next-line react-hooks/set-state-in-effect -- A size can only be read after layout.
     if (isShown) measure();
   }, [isShown]);
-  // Asking lays out a tab that is mounted in the background, so that its opening need not.
-  const isAhead = !isShown && size.width === 0;
+  // Asking lays out a tab that waits in the background, and then what is drawn to size, so that its opening need not.
+  const wasShown = useRef(false);
   useEffect(() => {
-    if (isAhead) startTransition(() => measure());
-  }, [isAhead]);
+    if (isShown) wasShown.current = true;
+    if (!wasShown.current) startTransition(() => measure());
+  }, [isShown, size]);
   return [size, (event) => setSize(resized(event.nativeEvent.layout))];
 }

@@ -38,6 +38,7 @@ export function StepRow(props: Props): ReactElement {
   const row = useRevealWhen(props.staysInSight);
   const number = division.steps.indexOf(step) + 1;
   const { title, text } = describeStep(step, division, circumferenceMm, words);
+  const heading = t('steps.numbered', { number, title });
   const isOpen = isInHand || !isDone;
   return (
     <Box ref={row} collapsable={false} style={[layout.layer, styles.step, isInHand && styles.inHand]}>
@@ -59,7 +60,7 @@ export function StepRow(props: Props): ReactElement {
             color={isOpen ? colors.ink : colors.muted}
             style={styles.title}
           >
-            {t('steps.numbered', { number, title })}
+            {heading}
           </Text>
           {oldSizeMm !== undefined && (
             <Text variant="small" color={colors.caution}>
