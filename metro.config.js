@@ -14,6 +14,7 @@ const LEFT_OUT = [
 ];
 
 config.resolver.resolveRequest = (context, name, platform) => {
+  // The tab view's screens in a browser. That file says why.
   if (platform === 'web' && name === 'react-native-screens' && /bottom-tabs/.test(context.originModulePath))
     return { type: 'sourceFile', filePath: require.resolve('./src/components/hub/browserScreens.tsx') };
   const isLeftOut = LEFT_OUT.some(

@@ -16,5 +16,5 @@ export type PlainProps = Pick<
 
 export type BoxProps = PlainProps & Pick<ViewProps, 'style'> & { ref?: Ref<View> };
 
-/** A view that only lays out and paints. Give it `layout.layer` if a child of it is absolute. */
+/** A view that only lays out and paints. Give it `layout.layer` if one of its children is absolute. */
 export const Box: ComponentType<BoxProps> = View;

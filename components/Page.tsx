@@ -20,7 +20,7 @@ export function Page({ title, subtitle, onBack, actions, children }: Props): Rea
   const labels = useKitLabels();
   return (
     <SafeAreaView style={styles.page}>
-      <Row role="banner" gap="xs" style={[styles.header, !onBack && styles.indented]}>
+      <Row role="banner" gap="xs" style={[layout.layer, styles.header, !onBack && styles.indented]}>
         {onBack && <Button label={labels.back} icon="chevron-back" iconOnly kind="quiet" onPress={onBack} />}
         <Box style={layout.fill}>
           <Text variant={subtitle ? 'heading' : 'title'} isFixed numberOfLines={1}>

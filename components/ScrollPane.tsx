@@ -57,12 +57,14 @@ type Props = {
   isTight?: boolean;
   /** When this changes, what was last revealed is brought into sight again. False while the pane is hidden. */
   contentKey?: unknown;
+  /** The same for content that is still arriving, which must not undo a scroll by hand. */
+  growthKey?: unknown;
 };
 
-export function ScrollPane({ children, style, label, isTight, contentKey }: Props): ReactElement {
+export function ScrollPane({ children, style, label, isTight, contentKey, growthKey }: Props): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
-  const known = useRef({ offset: 0, byItself: 0, target: null as HostInstance | null });
+  const known = useRef({ offset: 0, byItself: 0, byHandAtReveal: 0, target: null as HostInstance | null });
 
   const [pane] = useState((): Pane => {
     // A browser reports a scroll a frame late, but can be asked.
@@ -82,6 +84,7 @@ export function ScrollPane({ children, style, label, isTight, contentKey }: Prop
         const margin = Math.min(MARGIN, Math.max(0, (visible - height) / 2));
         const wanted = Math.min(top - margin, Math.max(offset, top + height + margin - visible));
         const y = Math.max(0, Math.min(wanted, whole.height - visible));
+        known.current.byHandAtReveal = offset - known.current.byItself;
         if (Math.abs(y - offset) < 1) return;
         known.current.byItself += y - offset;
         known.current.offset = y;
@@ -94,6 +97,10 @@ export function ScrollPane({ children, style, label, isTight, contentKey }: Prop
     // Measuring a tab that has just been left would hold up the next one.
     if (contentKey !== false) pane.reveal(known.current.target);
   }, [pane, contentKey]);
+  useEffect(() => {
+    const { target, byHandAtReveal } = known.current;
+    if (target && Math.abs((pane.scrollState()?.byHand ?? 0) - byHandAtReveal) < 2) pane.reveal(target);
+  }, [pane, growthKey]);
 
   return (
     <ScrollView

@@ -1,4 +1,4 @@
-import { useIsFocused, useRoute } from '@react-navigation/native';
+import { useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
@@ -10,6 +10,7 @@ import { useWidthClass } from '../../../components/useWidthClass';
 import { useWords } from '../../context/WordsContext';
 import { findingsOf, useAdvice, type AdviceState } from '../../hooks/useAdvice';
 import { useAuditDesk, type AuditDesk } from '../../hooks/useAuditDesk';
+import { useIsVisited } from '../../hooks/useIsVisited';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useMountedChecks } from '../../hooks/useMountedChecks';
 import { useDivision } from '../../hooks/useProject';
@@ -51,10 +52,10 @@ function FindingsAfterRows({ advice, desk }: { advice: AdviceState; desk: AuditD
 }
 
 function Rows({ desk, children }: { desk: AuditDesk; children: ReactNode }): ReactElement {
-  const isFocused = useIsFocused();
+  const isVisited = useIsVisited();
   const mounted = useMountedChecks(desk);
   return (
-    <ScrollPane style={layout.fill} contentKey={mounted && isFocused && mounted.length}>
+    <ScrollPane style={layout.fill} contentKey={isVisited} growthKey={mounted?.length}>
       <AuditForm desk={desk} mounted={mounted} />
       {children}
     </ScrollPane>

@@ -33,7 +33,7 @@ function PairRow({
   const isConfirmed = useOpenProject((project) => auditOf(project).pairs[pairIndex]);
   const isInHand = useStore(desk.state, (state) => state.inHand === pairIndex);
   return (
-    <Box style={[layout.layer, styles.row, isInHand && styles.inHand]}>
+    <Box style={[styles.row, isInHand && styles.inHand]}>
       <CheckRow
         ref={(box) => chain.register(pairIndex, box)}
         testID={`audit-pair-${pairIndex}`}
@@ -67,7 +67,7 @@ export function PairSection(props: Props): ReactElement {
   // The pairs come into sight together, so that none slides under a finger that is ticking them.
   const view = useRevealWhen(useStore(props.desk.state, ({ inHand }) => inHand !== null && isPair(inHand)));
   return (
-    <Stack ref={view} collapsable={false} gap="xs">
+    <Stack ref={view} collapsable={false} gap="xs" style={layout.layer}>
       <Text variant="heading">{t('audit.pairs.title')}</Text>
       <Text variant="small" color={colors.muted}>
         {t('audit.pairs.how', { halfMm: baseLengths(division, circumferenceMm).pole })}

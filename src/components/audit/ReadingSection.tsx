@@ -33,7 +33,7 @@ export function ReadingSection({
   const isOptional = !verdicts[0].row.isRequired;
   const notes = [isOptional && t('audit.optional'), spreadMm !== null && t('audit.spread', { spreadMm })];
   return (
-    <Stack gap="xs">
+    <Stack gap="xs" style={layout.layer}>
       <Row wraps style={layout.spread}>
         <Text variant="heading">{t(`audit.section.${kind}.title`)}</Text>
         <Text variant="small" color={colors.muted}>

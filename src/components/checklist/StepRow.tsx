@@ -102,6 +102,8 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.hairline,
     borderLeftWidth: 4,
     borderLeftColor: 'transparent',
+    // When a step above it folds, a browser then moves what it has painted and does not paint it again.
+    transform: [{ translateY: 0 }],
   },
   inHand: { backgroundColor: colors.goldWash, borderLeftColor: colors.gold },
   tick: {

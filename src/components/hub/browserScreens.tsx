@@ -1,11 +1,15 @@
 import { useLayoutEffect, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import type { ScreenProps } from 'react-native-screens';
 import { Box, type BoxProps } from '../../../components/Box';
 import { layout } from '../../../components/Layout';
 
 // In a browser, metro.config.js gives the tab view these in place of react-native-screens. That package's screens
 // switch `pointerEvents`, which restyles every element of both tabs at each change of tab.
+
+/** The first keeps a tab's layout for its next turn. Safari has it from version 18. */
+const AWAY: object = CSS.supports('content-visibility', 'hidden')
+  ? { contentVisibility: 'hidden' }
+  : { display: 'none' };
 
 export const screensEnabled = (): boolean => true;
 
@@ -19,13 +23,5 @@ export function Screen({ activityState, style, children }: ScreenProps): ReactEl
     // A caret that is left in a hidden tab makes the browser keep that tab up to date.
     if (isOpen) return () => getSelection()?.removeAllRanges();
   }, [isOpen]);
-  return <Box style={[styles.screen, !isOpen && styles.away, style]}>{children}</Box>;
+  return <Box style={[style, !isOpen && AWAY]}>{children}</Box>;
 }
-
-const styles = StyleSheet.create({
-  screen: { contain: 'size layout style' } as object,
-  // The first keeps a tab's layout for its next turn. Safari has it from version 18.
-  away: (CSS.supports('content-visibility', 'hidden')
-    ? { contentVisibility: 'hidden' }
-    : { display: 'none' }) as object,
-});

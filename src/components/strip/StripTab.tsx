@@ -43,7 +43,7 @@ export function StripTab(): ReactElement {
         )}
       </ScrollPane>
       <Box style={layout.fill}>
-        <Box style={styles.covered}>
+        <Box style={[layout.layer, styles.covered]}>
           {isFocused && drawing && <TextCanvas key={drawing.widthEms} drawing={drawing} />}
           <SheetPreview sheet={sheetPdf.sheet} pdf={sheetPdf.pdf} />
         </Box>
