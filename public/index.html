@@ -64,7 +64,7 @@
       }
       /* A change of opacity would lay the page out twice for each tap. */
       [data-pressable]:active {
-        background-image: linear-gradient(#8c847547, #8c847547);
+        background-image: linear-gradient(#8c847561, #8c847561);
       }
       :focus-visible {
         outline: 3px solid #a06f10;
